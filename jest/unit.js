@@ -1,0 +1,13 @@
+const { ES_MODULE_PACKAGES, PATH_ALIASES } = require("./shared");
+
+/** Pure modules, run in plain Node. */
+module.exports = {
+  displayName: "unit",
+  testEnvironment: "node",
+  testMatch: ["<rootDir>/{src,dev,scripts}/**/*.test.ts"],
+  testPathIgnorePatterns: ["\\.device\\.test\\.ts$"],
+  transform: { "\\.m?[jt]sx?$": "babel-jest" },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
+  moduleNameMapper: PATH_ALIASES,
+  setupFilesAfterEnv: ["<rootDir>/jest/failOnConsole.js"],
+};

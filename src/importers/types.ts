@@ -1,0 +1,19 @@
+import type { SourceDocument } from "@/domain/document/source";
+
+export interface ImportProgress {
+  readonly unit: "page" | "chapter" | "percent";
+  readonly completedCount: number;
+  readonly totalCount: number;
+}
+
+export interface ImportOptions {
+  /** Returns the packed pdf.js CMap called `name`, such as "UniJIS-UTF16-H". */
+  readonly loadCMap: (name: string) => Promise<Uint8Array>;
+  readonly onProgress?: (progress: ImportProgress) => void;
+  readonly signal?: AbortSignal;
+}
+
+/** What a format's parser returns. `importDocument` replaces a missing or junk title. */
+export type ParsedDocument = Omit<SourceDocument, "title" | "format"> & {
+  readonly title: string | null;
+};
