@@ -1,0 +1,12 @@
+export { canChooseFreeDocument, canUseFeature, type FeatureRequest } from "./featureAccess";
+export {
+  countTrialDaysLeft,
+  getTier,
+  getTrialEndAt,
+  hasFullAccess,
+  recordPurchase,
+  recordTrialExpiry,
+  startTrial,
+  TRIAL_DAY_COUNT,
+  type Tier,
+} from "./tier";

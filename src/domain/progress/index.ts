@@ -1,0 +1,2 @@
+export { getDayStartRanges, markRangeRead, markRangeUnread } from "./readProgress";
+export { addRange, countWordsInRanges, findFirstUnreadIndex, removeRange } from "./wordRanges";
