@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// pdf.js's packed character maps ship as assets, so they stay out of the JavaScript bundle.
+config.resolver.assetExts.push("bcmap");
+
+module.exports = config;
