@@ -1,16 +1,18 @@
 export const DOCUMENT_FORMATS = ["pdf", "epub", "fb2", "mobi", "docx", "txt", "paste"] as const;
 export type DocumentFormat = (typeof DOCUMENT_FORMATS)[number];
 
-export type BlockKind =
-  | "heading"
-  | "paragraph"
-  | "listItem"
-  | "quotation"
-  | "verse"
-  | "tableRow"
-  | "preformatted"
-  | "note"
-  | "figure";
+export const BLOCK_KINDS = [
+  "heading",
+  "paragraph",
+  "listItem",
+  "quotation",
+  "verse",
+  "tableRow",
+  "preformatted",
+  "note",
+  "figure",
+] as const;
+export type BlockKind = (typeof BLOCK_KINDS)[number];
 
 /** The start of a page of the source file, at a UTF-16 `offset` into a block's text. */
 export interface SourcePageStart {

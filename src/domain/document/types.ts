@@ -25,6 +25,10 @@ export interface PageBlock {
   /** Caption or alt text of a `figure`. */
   readonly figureText?: string;
   readonly isCaptioned?: boolean;
+  /** Label of the source page that a `figure` is on. */
+  readonly sourcePageLabel?: string;
+  /** Whitespace before the first word: the indentation of code, or a tab for each empty cell. */
+  readonly indent?: string;
   /** True when the block began on the previous page. */
   readonly isContinuation?: boolean;
 }
@@ -58,10 +62,26 @@ export interface DocumentIndex {
   readonly sourcePages: readonly SourcePage[];
 }
 
+/** The words that match a query, with the text around them on the same page. */
+export interface SearchMatch {
+  readonly range: WordRange;
+  readonly before: string;
+  readonly text: string;
+  readonly after: string;
+}
+
+export interface SearchOptions {
+  /** Called with each batch of matches, in document order. */
+  readonly onMatches: (matches: readonly SearchMatch[]) => void;
+  readonly signal?: AbortSignal;
+}
+
 /** An open document. It keeps only the most recently used chunks in memory. */
 export interface DocumentText {
   readonly index: DocumentIndex;
   /** Rejects when the chunk file is missing or damaged. */
   loadPage(pageIndex: number): Promise<Page>;
   getCachedPage(pageIndex: number): Page | undefined;
+  /** Ignores case, accents and punctuation between words. Rejects with `AbortError` on abort. */
+  search(query: string, options: SearchOptions): Promise<void>;
 }

@@ -1,0 +1,22 @@
+export { parseChunk } from "./chunkFormat";
+export { createDocumentText } from "./createDocumentText";
+export { findStrongDirection, getTextDirection, type TextDirection } from "./direction";
+export { encodeDocument } from "./encodeDocument";
+export { findLastIndexAtOrBefore } from "./findLastIndexAtOrBefore";
+export { parseIndex, serializeIndex } from "./indexFormat";
+export { MAX_WORD_COUNT, WordLimitError, WORDS_PER_PAGE } from "./limits";
+export {
+  findBlock,
+  findChapterIndex,
+  findPageIndex,
+  findSourcePage,
+  getChapterRange,
+  getPageRange,
+  getRangeText,
+  getSentenceRange,
+  getWord,
+  joinWords,
+} from "./lookups";
+export { MAX_MATCH_COUNT } from "./search";
+export type * from "./source";
+export type * from "./types";
