@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { createStylesHook, radii, spacing } from "@/theme";
+
+import { playHaptic } from "./haptics";
+import { Touchable } from "./Touchable";
+
+interface OptionTileProps {
+  readonly label: string;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+/** A bordered radio option with free content. Its parent has the `radiogroup` role. */
+export function OptionTile({
+  label,
+  isSelected,
+  onPress,
+  style,
+  children,
+}: OptionTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => {
+        playHaptic();
+        onPress();
+      }}
+      style={[styles.tile, isSelected && styles.selectedTile, style]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tile: {
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  // The inset shadow thickens the border without moving the content.
+  selectedTile: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
+}));

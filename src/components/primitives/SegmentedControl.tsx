@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { createStylesHook, radii, shadows, spacing, useTheme } from "@/theme";
+
+import { playHaptic } from "./haptics";
+import { Icon } from "./Icon";
+import type { SelectProps } from "./selectProps";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const THUMB_INSET = 3;
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={
+              option.isLocked ? t("common.lockedLabel", { label: option.label }) : option.label
+            }
+            onPress={() => {
+              playHaptic();
+              onChange(option.value);
+            }}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              {option.isLocked && (
+                <Icon name="lock-closed" size={13} color={colors.textSecondary} />
+              )}
+              <Text
+                variant="smallLabel"
+                color={isSelected ? "text" : "textSecondary"}
+                isCentered
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, isDark }) => ({
+  track: { flexDirection: "row", borderRadius: radii.button, backgroundColor: colors.fill },
+  target: { flex: 1, padding: THUMB_INSET },
+  segment: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button - THUMB_INSET,
+  },
+  selectedSegment: {
+    backgroundColor: isDark ? colors.background : colors.surface,
+    boxShadow: shadows.control,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,17 @@
+export { Banner } from "./Banner";
+export { Cover } from "./Cover";
+export { DialogProvider, useShowDialog } from "./DialogProvider";
+export { EmptyState } from "./EmptyState";
+export { Illustration } from "./Illustration";
+export { ListGroup } from "./ListGroup";
+export { ListRow } from "./ListRow";
+export { MenuSheet } from "./MenuSheet";
+export { Message } from "./Message";
+export { OpenBookIllustration } from "./OpenBookIllustration";
+export { Screen } from "./Screen";
+export { ScreenHeader } from "./ScreenHeader";
+export { SectionLabel } from "./SectionLabel";
+export { TabHeader } from "./TabHeader";
+export { ToastProvider, useShowToast } from "./ToastProvider";
+export { useConfirmDiscard, useDiscardGuard } from "./useDiscardGuard";
+export { useIsKeyboardOpen } from "./useIsKeyboardOpen";

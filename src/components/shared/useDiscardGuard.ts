@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useShowDialog } from "./DialogProvider";
+
+/** Returns a function that asks whether typed text may be lost, and resolves to the answer. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const showDialog = useShowDialog();
+  return () =>
+    showDialog({
+      title: t("common.discard.title"),
+      message: t("common.discard.message"),
+      confirmLabel: t("common.discard.confirm"),
+      cancelLabel: t("common.discard.cancel"),
+      isDestructive: true,
+    });
+}
+
+/**
+ * While `hasUnsavedText`, asks before the user goes back from the screen. Leaving by `replace`,
+ * `popTo` or `reset`, as a screen does after saving, is not held up.
+ */
+export function useDiscardGuard(hasUnsavedText: boolean): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  usePreventRemove(hasUnsavedText, async ({ data: { action } }) => {
+    const isGoingBack = action.type === "GO_BACK" || action.type === "POP";
+    if (!isGoingBack || (await confirmDiscard())) navigation.dispatch(action);
+  });
+}
