@@ -54,7 +54,8 @@ export function stepWordClock(clock: WordClock, word: CommittedWord, frameMs: nu
     if (!isFinished || sinceChangeMs > maxLatencyMs) elapsedMs = 0;
     isFinished = false;
     sinceChangeMs = 0;
-  } else if (!isFinished && elapsedMs >= word.durationMs) {
+  }
+  if (!isFinished && elapsedMs >= word.durationMs) {
     elapsedMs = Math.min(elapsedMs - word.durationMs, MAX_CARRY_MS);
     isFinished = true;
     sinceChangeMs = 0;

@@ -1,0 +1,2 @@
+export { closeSession, type SessionSettings, startSession } from "./sessionRecords";
+export { getSessionTarget, type SessionTarget } from "./sessionTarget";

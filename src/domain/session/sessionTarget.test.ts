@@ -1,0 +1,68 @@
+import { getSessionTarget } from "./sessionTarget";
+
+const WHOLE_TEXT = { start: 0, end: 20_000 };
+const INPUT = {
+  index: {
+    wordCount: WHOLE_TEXT.end,
+    chapters: [0, 3, 1000, 19_000].map((startWordIndex) => ({
+      title: "",
+      level: 1,
+      startWordIndex,
+    })),
+  },
+  wordIndex: 100,
+  wpm: 250,
+  plan: { range: WHOLE_TEXT, remainingTodayWordCount: 0 },
+  readRanges: [],
+};
+
+describe("without a quota", () => {
+  it.each([
+    ["the chapter's end when it is nearer", 100, "chapterEnd", 1000],
+    ["ten minutes when the chapter is long", 1000, "time", 3500],
+    ["the end of the text in the last chapter", 19_500, "textEnd", 20_000],
+    ["the following chapter's end from a part title", 0, "chapterEnd", 1000],
+  ])("is %s", (_, wordIndex, kind, end) => {
+    expect(getSessionTarget({ ...INPUT, wordIndex })).toEqual({
+      kind,
+      range: { start: wordIndex, end },
+    });
+  });
+});
+
+describe("with 1,250 words of the quota left", () => {
+  const plan = { range: WHOLE_TEXT, remainingTodayWordCount: 1250 };
+
+  it("lies that many words ahead, past the chapter's end", () => {
+    expect(getSessionTarget({ ...INPUT, plan })).toEqual({
+      kind: "quota",
+      range: { start: 100, end: 1350 },
+    });
+  });
+
+  it("does not count words that were already read", () => {
+    const readRanges = [
+      { start: 0, end: 200 },
+      { start: 500, end: 800 },
+    ];
+
+    expect(getSessionTarget({ ...INPUT, plan, readRanges }).range.end).toBe(1750);
+  });
+
+  it("counts only words of the exam's chapters", () => {
+    const examPlan = { ...plan, range: { start: 1000, end: 19_000 } };
+
+    expect(getSessionTarget({ ...INPUT, plan: examPlan }).range.end).toBe(2250);
+  });
+
+  it.each([18_500, 19_500])(
+    "falls back when the exam's chapters end too soon after %i",
+    (start) => {
+      const examPlan = { ...plan, range: { start: 0, end: 19_000 } };
+
+      expect(getSessionTarget({ ...INPUT, plan: examPlan, wordIndex: start }).kind).not.toBe(
+        "quota",
+      );
+    },
+  );
+});
