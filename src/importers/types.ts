@@ -1,4 +1,4 @@
-import type { SourceDocument } from "@/domain/document/source";
+import type { DocumentFormat, SourceDocument } from "@/domain/document/source";
 
 export interface ImportProgress {
   readonly unit: "page" | "chapter" | "percent";
@@ -13,7 +13,15 @@ export interface ImportOptions {
   readonly signal?: AbortSignal;
 }
 
-/** What a format's parser returns. `importDocument` replaces a missing or junk title. */
+/**
+ * What a format's parser returns. `importDocument` replaces a missing or junk `title`, and reduces
+ * `languageCode`, which may be any language tag here, to ISO 639-1.
+ */
 export type ParsedDocument = Omit<SourceDocument, "title" | "format"> & {
   readonly title: string | null;
 };
+
+export interface ParsedFile {
+  readonly format: DocumentFormat;
+  readonly parsed: ParsedDocument;
+}

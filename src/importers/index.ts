@@ -1,0 +1,5 @@
+export { importDocument } from "./importDocument";
+export { ImportError, type ImportFailureReason } from "./ImportError";
+export { importPastedText } from "./importPastedText";
+export { MAX_FILE_BYTES } from "./limits";
+export type { ImportOptions, ImportProgress } from "./types";

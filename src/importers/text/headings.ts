@@ -1,0 +1,121 @@
+import { endsSentence, getInitialCase, type Line } from "./lines";
+import { parseListItem } from "./listItems";
+
+const MAX_HEADING_WIDTH = 80;
+const MAX_UNMARKED_HEADING_WIDTH = 50;
+const MIN_BODY_WIDTH = 80;
+
+const PART_WORDS = "part|book|volume|act|partie|livre|teil|buch|parte|libro|часть|книга|том";
+const CHAPTER_WORDS =
+  "chapter|section|lecture|lesson|unit|week|appendix|canto|scene|stave|letter|chapitre|kapitel|" +
+  "capítulo|capitolo|hoofdstuk|rozdział|kapitola|глава|розділ|песнь|лекция";
+const NUMBER_WORDS =
+  "(?:the )?(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|" +
+  "(?:twen|thir|for|fif)ty(?:-[a-z]+)?|first|second|third|[a-z]+th|last|premier|[а-яё]+(?:ая|ья))";
+const NUMBERED_LABEL = new RegExp(
+  `^(?:${PART_WORDS}|${CHAPTER_WORDS}) +(?:\\d+|[ivxlc]+|[a-h]|${NUMBER_WORDS})(?:[.:]|$|(?= ))`,
+  "i",
+);
+const PART_LABEL = new RegExp(`^(?:${PART_WORDS}) |^第.{1,7}[卷部篇]`, "i");
+const CJK_LABEL =
+  /^(?:第[\d０-９〇零一二两三四五六七八九十百千]{1,7}[章回节節卷部篇話]|제 ?\d+ ?장)(?:\s|$|[^。，]*$)/;
+const BARE_NUMBER = /^(?:[IVXL]{1,7}|\d{1,3})\.?$/;
+const ROMAN_NUMBERED_TITLE = /^[IVXL]{1,7}\. /;
+const SECTION_NUMBER = /^\d{1,2}(?:\.\d{1,2})+(?=\.? )/;
+const HASH_PREFIX = /^(#{1,6}) +(?=\S)/;
+const RULE_LINE = /^(?:[-=_~*] *){3,}$/;
+
+export interface Heading {
+  readonly text: string;
+  readonly level: number;
+  /** 2 when the heading includes an underline or a title on the next line. */
+  readonly lineCount: number;
+}
+
+export function isRuleLine(text: string): boolean {
+  return RULE_LINE.test(text);
+}
+
+/** Whether `text` is like "Chapter 3" or "Part Two: Cells", and not "Chapter 3 shows that…". */
+export function isChapterLabel(text: string): boolean {
+  if (text.length > MAX_HEADING_WIDTH) return false;
+  if (CJK_LABEL.test(text)) return true;
+  const label = NUMBERED_LABEL.exec(text)?.[0];
+  if (label === undefined || getInitialCase(text) === "lower") return false;
+  return getInitialCase(text.slice(label.length).trimStart()) !== "lower";
+}
+
+/** Returns the heading that starts at `lines[index]`, judged by its wording and its neighbours. */
+export function findHeading(lines: readonly Line[], index: number): Heading | null {
+  const line = lines[index];
+  const nextLine = lines[index + 1];
+  if (!line || !nextLine || line.width - line.indentWidth > MAX_HEADING_WIDTH) return null;
+  const { text } = line;
+
+  const hashes = HASH_PREFIX.exec(text)?.[1];
+  if (hashes) return { text: text.slice(hashes.length), level: hashes.length, lineCount: 1 };
+  if (nextLine.precedingBlankCount === 0 && /^(={3,}|-{3,})$/.test(nextLine.text)) {
+    return { text, level: nextLine.text.startsWith("=") ? 1 : 2, lineCount: 2 };
+  }
+  if (isChapterLabel(text)) return readChapterHeading(line, lines, index);
+  if (!isUnmarkedHeading(line, lines, index)) return null;
+  const sectionDepth = SECTION_NUMBER.exec(text)?.[0].split(".").length ?? 1;
+  return { text, level: sectionDepth + 1, lineCount: 1 };
+}
+
+function readChapterHeading(line: Line, lines: readonly Line[], index: number): Heading | null {
+  const level = getLabelLevel(line.text);
+  const isInContentsList = [lines[index - 1], lines[index + 1]].some(
+    (neighbor) =>
+      neighbor && isChapterLabel(neighbor.text) && getLabelLevel(neighbor.text) === level,
+  );
+  if (isInContentsList) return null;
+
+  const titleLine = lines[index + 1];
+  const hasTitleLine =
+    titleLine?.precedingBlankCount === 0 &&
+    titleLine.width <= MAX_HEADING_WIDTH &&
+    (lines[index + 2]?.precedingBlankCount ?? 0) > 0 &&
+    NUMBERED_LABEL.exec(line.text)?.[0] === line.text &&
+    !isChapterLabel(titleLine.text);
+  return hasTitleLine
+    ? { text: `${line.text} ${titleLine.text}`, level, lineCount: 2 }
+    : { text: line.text, level, lineCount: 1 };
+}
+
+function getLabelLevel(text: string): number {
+  return PART_LABEL.test(text) ? 1 : 2;
+}
+
+/** A short line without closing punctuation that stands before body text and is set off above. */
+function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): boolean {
+  const { text, precedingBlankCount } = line;
+  const previousLine = lines[index - 1];
+  const nextLine = lines[index + 1];
+  if (!nextLine || getInitialCase(text) === "lower" || !isTitleLike(text)) return false;
+
+  const isAfterProse = !previousLine || isBodyText(previousLine);
+  const isSetOffAbove =
+    precedingBlankCount >= 2 ||
+    (precedingBlankCount === 1 && nextLine.precedingBlankCount === 0) ||
+    (isAfterProse && (!previousLine || precedingBlankCount >= nextLine.precedingBlankCount));
+  if (!isSetOffAbove) return false;
+
+  const isAlone = nextLine.precedingBlankCount > 0 && (precedingBlankCount > 0 || !previousLine);
+  if (BARE_NUMBER.test(text)) return isAlone || isBodyText(nextLine);
+  if (parseListItem(text)) return isAlone && isBodyText(nextLine) && !parseListItem(nextLine.text);
+  return isBodyText(nextLine) || parseListItem(nextLine.text) !== null;
+}
+
+function isTitleLike(text: string): boolean {
+  if (BARE_NUMBER.test(text)) return true;
+  if (/[,;:，；：\]—-]$|^["“«—–[(*-]|\t|:\/\//.test(text)) return false;
+  const isUpperCase = text === text.toUpperCase() && text !== text.toLowerCase();
+  if (ROMAN_NUMBERED_TITLE.test(text) && isUpperCase) return true;
+  const hasLongForm = isUpperCase || SECTION_NUMBER.test(text);
+  return !endsSentence(text) && (hasLongForm || text.length <= MAX_UNMARKED_HEADING_WIDTH);
+}
+
+function isBodyText(line: Line): boolean {
+  return line.width - line.indentWidth >= MIN_BODY_WIDTH;
+}
