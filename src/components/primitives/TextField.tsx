@@ -88,7 +88,7 @@ export function TextField({
           />
           {trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
-        {hasCounter && (
+        {hasCounter && inputProps.maxLength !== undefined && (
           <Text variant="caption" color="textSecondary" style={styles.counter}>
             {t("common.characterCount", {
               count: inputProps.value.length,

@@ -10,7 +10,7 @@ export { OptionTile } from "./OptionTile";
 export { ProgressBar } from "./ProgressBar";
 export { SegmentedControl } from "./SegmentedControl";
 export { Sheet } from "./sheet/Sheet";
-export { SheetHost } from "./sheet/SheetHost";
+export { SheetHost, SheetProvider } from "./sheet/SheetHost";
 export { Skeleton } from "./Skeleton";
 export { Stepper } from "./Stepper";
 export { Surface } from "./Surface";

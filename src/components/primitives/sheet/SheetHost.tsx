@@ -1,4 +1,4 @@
-import { PortalProvider } from "@gorhom/portal";
+import { PortalHost, PortalProvider } from "@gorhom/portal";
 import { createContext, type ReactNode, useContext, useEffect, useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
@@ -8,25 +8,40 @@ type SheetStack = StoreApi<readonly string[]>;
 
 const SheetStackContext = createContext<SheetStack | null>(null);
 
-/** Draws sheets above `children`, which are hidden from screen readers while one is open. */
-export function SheetHost({ children }: { readonly children: ReactNode }): ReactNode {
+function useSheetStack(): SheetStack {
+  const stack = useContext(SheetStackContext);
+  if (!stack) throw new Error("Sheet and SheetHost must be rendered inside SheetProvider.");
+  return stack;
+}
+
+export function SheetProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const [stack] = useState<SheetStack>(() => createStore<readonly string[]>(() => []));
-  const hasOpenSheet = useStore(stack, (sheetIds) => sheetIds.length > 0);
   return (
     <SheetStackContext value={stack}>
-      <PortalProvider>
-        <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
+      <PortalProvider shouldAddRootHost={false}>{children}</PortalProvider>
     </SheetStackContext>
+  );
+}
+
+/**
+ * Draws sheets above `children`, which are hidden from screen readers while one is open. The
+ * content of a sheet receives the contexts above this component, not those above its `Sheet`.
+ */
+export function SheetHost({ children }: { readonly children: ReactNode }): ReactNode {
+  const hasOpenSheet = useStore(useSheetStack(), (sheetIds) => sheetIds.length > 0);
+  return (
+    <>
+      <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      <PortalHost name="root" />
+    </>
   );
 }
 
 /** Keeps a sheet on the stack while `isOpen`, and returns whether it is the top one. */
 export function useIsTopSheet(isOpen: boolean): boolean {
-  const stack = useContext(SheetStackContext);
-  if (!stack) throw new Error("Sheet must be rendered inside SheetHost.");
+  const stack = useSheetStack();
   const sheetId = useId();
   useEffect(() => {
     if (!isOpen) return;
