@@ -1,0 +1,9 @@
+/** The approximate pace of a voice at its normal speed. */
+const NORMAL_SPEECH_WPM = 175;
+const MIN_SPEED = 0.6;
+const MAX_SPEED = 2;
+
+/** Converts the reading pace `wpm` to a multiple of the voice's normal speed. */
+export function getSpeechSpeed(wpm: number): number {
+  return Math.min(MAX_SPEED, Math.max(MIN_SPEED, wpm / NORMAL_SPEECH_WPM));
+}
