@@ -1,0 +1,105 @@
+import {
+  ARTICLES,
+  CONJUNCTIONS,
+  CONTEXT_DETERMINERS,
+  COPULAS,
+  createWordSet,
+  isFunctionWord,
+  PREPOSITIONS,
+} from "../englishWords";
+import { isAdverb, isFiniteVerb, isParticiple } from "./verbs";
+
+const MAX_TERM_WORD_COUNT = 9;
+const MAX_UNMARKED_TERM_WORD_COUNT = 4;
+
+/** Function words that are also parts of terms, as in "free will" and "the generalized other". */
+const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
+
+/** Nouns that classify a term instead of being one, as in "a second type of delusion". */
+const CLASSIFYING_PHRASE =
+  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?$/i;
+
+export function splitWords(text: string): string[] {
+  return text.split(" ").filter((word) => word !== "");
+}
+
+export function stripQuotes(text: string): string {
+  return text.replace(/[“”"]/g, "").replace(/^((?:an? |the )?)‘(.*)’$/i, "$1$2");
+}
+
+/** True for a short noun phrase that has a meaning without the surrounding text. */
+export function isTerm(phrase: string): boolean {
+  const words = splitWords(phrase.replace(/\([^()]*\)/g, ""));
+  const [firstWord = ""] = words;
+  if (words.length > MAX_TERM_WORD_COUNT || /[,;:!?—=]/.test(words.join(" "))) return false;
+  if (!words.some((word) => /\p{L}/u.test(word) && !isFunctionWord(word))) return false;
+  if (isFunctionWord(firstWord) && !ARTICLES.has(firstWord.toLowerCase())) return false;
+  if (words.at(-1) !== "A" && ARTICLES.has(words.at(-1) ?? "")) return false;
+  return words.slice(1).every((word, index) => canContinueTerm(word, words[index] ?? ""));
+}
+
+export function isClassifyingPhrase(phrase: string): boolean {
+  const firstWord = splitWords(phrase)[0]?.toLowerCase() ?? "";
+  return CONTEXT_DETERMINERS.has(firstWord) || CLASSIFYING_PHRASE.test(phrase);
+}
+
+function canContinueTerm(word: string, previousWord: string): boolean {
+  if (ARTICLES.has(word)) return PREPOSITIONS.has(previousWord) || CONJUNCTIONS.has(previousWord);
+  if (isNounLike(word)) return true;
+  return PREPOSITIONS.has(word) || word === "and" || word === "or" || isAdverb(word);
+}
+
+/** A capital inside a sentence marks a name or a numeral, as in "vitamin A" and "meiosis I". */
+function isNounLike(word: string): boolean {
+  return !isFunctionWord(word) || /^[A-Z]/.test(word) || NOUN_HOMOGRAPHS.has(word);
+}
+
+/** Returns the noun phrase that `text` begins with, as a prefix of `text`, or null. */
+export function readLeadingTerm(text: string): string | null {
+  const quotation = /^(?:an? |the )?[“"‘][^”"]{1,60}?[”"’](?![a-z])/.exec(text)?.[0];
+  if (quotation !== undefined) return quotation;
+
+  const clause =
+    /^(?:[^,;:.!?()[\]—–]|[.–](?=[^\s\d[])|(?<=\b(?:[A-Z]|St))\.|\([A-Z]\w*\)(?= [a-z]+(?:[.,]|$)))*/.exec(
+      text,
+    )?.[0] ?? "";
+  const words = splitWords(clause);
+  const endIndex = words.findIndex((_, index) => index > 0 && isTermEnd(words, index));
+  const term = (endIndex === -1 ? words : words.slice(0, endIndex)).join(" ");
+  return isTerm(term) ? term : null;
+}
+
+function isTermEnd(words: readonly string[], index: number): boolean {
+  const word = words[index] ?? "";
+  const previousWord = words[index - 1] ?? "";
+  const laterWords = words.slice(index + 1);
+  if (ARTICLES.has(previousWord)) return false;
+  if (word === "of") return /^(?:an?|this|that|these|its|their)$/.test(laterWords[0] ?? "");
+  if (word === "the") return previousWord !== "of";
+  if (word === "and") return !isShortConjunct(laterWords);
+  if (isFiniteVerb(words, index) || !isNounLike(word)) return true;
+  // A participle that opens a phrase of its own, as in "a pigment found in leaves".
+  const isModifier = isParticiple(word) || isAdverb(word);
+  return isModifier && previousWord !== "of" && isFunctionWord(laterWords[0] ?? "");
+}
+
+/** True for the second half of a term such as "checks and balances". */
+function isShortConjunct(words: readonly string[]): boolean {
+  const [firstWord = ""] = words;
+  if (words.length === 1) return !isFunctionWord(firstWord);
+  return words.length === 2 && !words.some(isFunctionWord) && !/(?:s|ed)$/.test(firstWord);
+}
+
+/** Returns the noun phrase that `text` ends with, or null when its start cannot be told. */
+export function readTrailingTerm(text: string): string | null {
+  const words = splitWords(text);
+  const boundaryIndex = words.findLastIndex(
+    (word, index) => (isFunctionWord(word) && word !== "of") || isFiniteVerb(words, index),
+  );
+  const boundaryWord = words[boundaryIndex] ?? "";
+  const termWords = words.slice(ARTICLES.has(boundaryWord) ? boundaryIndex : boundaryIndex + 1);
+  const term = termWords.join(" ");
+  const isComplement = COPULAS.has(boundaryWord) && isParticiple(termWords.at(-1) ?? "");
+  const isShort = words.length - boundaryIndex - 1 <= MAX_UNMARKED_TERM_WORD_COUNT;
+  return isShort && !isComplement && isTerm(term) ? term : null;
+}

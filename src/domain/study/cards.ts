@@ -1,0 +1,42 @@
+import type { CalendarDate } from "../calendar/calendarDate";
+import type { CardContent } from "../cards/types";
+import { type Grade, gradeCard, rescheduleCard } from "../scheduling";
+import type { Card, Study } from "./types";
+
+export function editCard(study: Study, cardId: string, content: CardContent): Study {
+  const question = content.question.trim();
+  const answer = content.answer.trim();
+  if (question === "" || answer === "") {
+    throw new RangeError(`The question and answer of card ${cardId} must not be blank.`);
+  }
+  return updateCard(study, cardId, (card) =>
+    card.question === question && card.answer === answer
+      ? card
+      : { ...card, question, answer, isEdited: true },
+  );
+}
+
+export function recordGrade(
+  study: Study,
+  cardId: string,
+  grade: Grade,
+  today: CalendarDate,
+): Study {
+  const examDate = study.exam?.examDate ?? null;
+  return updateCard(study, cardId, (card) => gradeCard(card, grade, { today, examDate }));
+}
+
+/** Puts back the schedule of `previous`. The card keeps any edit that was made since. */
+export function restoreCard(study: Study, previous: Card, today: CalendarDate): Study {
+  const examDate = study.exam?.examDate ?? null;
+  return updateCard(study, previous.id, ({ question, answer, isEdited }) => {
+    const card = { ...previous, question, answer, isEdited };
+    // The exam date may have changed since `previous` was taken.
+    const isStale = card.state === "done" || (examDate !== null && card.dueAt >= examDate);
+    return isStale ? rescheduleCard(card, { today, examDate }) : card;
+  });
+}
+
+function updateCard(study: Study, cardId: string, update: (card: Card) => Card): Study {
+  return { ...study, cards: study.cards.map((card) => (card.id === cardId ? update(card) : card)) };
+}
