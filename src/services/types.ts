@@ -1,5 +1,7 @@
 import type { Timestamp } from "@/domain/calendar/calendarDate";
 
+import type { NoiseOutput, Speech } from "./audio/types";
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -9,7 +11,7 @@ export interface Clock {
 }
 
 export interface AppLifecycle {
-  /** Calls `listener` each time the app enters or leaves the foreground. */
+  /** Calls `listener` when the app enters or leaves the foreground; a value may repeat. */
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
@@ -91,7 +93,8 @@ export interface ReminderContent {
 export interface Reminders {
   /** Never prompts. A permission that was not requested yet counts as denied. */
   getPermission(): Promise<ReminderPermission>;
-  requestPermission(): Promise<ReminderPermission>;
+  /** Android needs the notification channel of `content` to exist before it prompts. */
+  requestPermission(content: ReminderContent): Promise<ReminderPermission>;
   /** Replaces the daily reminder; `timeOfDay` is `HH:mm`. Does nothing without permission. */
   schedule(timeOfDay: string, content: ReminderContent): Promise<void>;
   cancel(): Promise<void>;
@@ -126,6 +129,8 @@ export interface Services {
   readonly filePicker: FilePicker;
   readonly incomingFiles: IncomingFiles;
   readonly sharing: Sharing;
+  readonly speech: Speech;
+  readonly noiseOutput: NoiseOutput;
   readonly reminders: Reminders;
   readonly billingStore: Store;
   readonly systemFont: SystemFont;
