@@ -98,8 +98,7 @@ export function createNarrator(speech: Speech, languageCode: string | null): Nar
 
   return {
     play(passage, listener) {
-      // Between two passages the audio session stays active, so other apps do not resume.
-      if (narration !== null) stop();
+      stop();
       narration = { passage, listener, wordIndex: passage.startWordIndex - 1 };
       if (voice === null) void selectVoiceAndSpeak(narration);
       else speakFrom(narration, passage.startWordIndex, voice);

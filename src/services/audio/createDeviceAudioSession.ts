@@ -21,15 +21,16 @@ function observeInterruptions(onInterruption: () => void): () => void {
 
 export function createDeviceAudioSession(): AudioSession {
   const holders = new Set<{ onInterruption: () => void }>();
+  /** Not null exactly while the session is active. */
   let stopObserving: (() => void) | null = null;
   let lastTransition = Promise.resolve();
 
   async function activate(): Promise<void> {
-    if (holders.size === 0) return;
+    if (holders.size === 0 || stopObserving !== null) return;
     // The playback category keeps speech audible when the iOS silent switch is on.
     AudioManager.setAudioSessionOptions({ iosCategory: "playback", iosMode: "default" });
     await AudioManager.setAudioSessionActivity(true);
-    stopObserving ??= observeInterruptions(() => {
+    stopObserving = observeInterruptions(() => {
       for (const holder of [...holders]) holder.onInterruption();
     });
   }
@@ -41,7 +42,10 @@ export function createDeviceAudioSession(): AudioSession {
     await AudioManager.setAudioSessionActivity(false);
   }
 
-  /** Transitions run one at a time, and a failed one does not block the next. */
+  /**
+   * Transitions run one at a time, and a failed one does not block the next. Each reads `holders`
+   * when it runs, so a release that an acquire follows in the same tick changes nothing.
+   */
   function enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
     const transition = lastTransition.then(runTransition);
     lastTransition = transition.catch(() => undefined);

@@ -101,12 +101,15 @@ describe("speak", () => {
     expect(events).toEqual(["boundary 7", "done"]);
   });
 
-  it("keeps audio focus between utterances", async () => {
-    await startSpeaking();
+  it("keeps the session, and adds no delay, between two passages", async () => {
+    const { speech, listener } = await startSpeaking();
 
     finishUtterance();
-    await flushNativeCalls();
+    speech.stop();
+    speech.speak(request, listener);
+    await jest.advanceTimersByTimeAsync(0);
 
+    expect(speechEngine.queue).toHaveLength(1);
     expect(audioSystem.hasAudioFocus).toBe(true);
   });
 

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton, Stepper, Switch } from "@/components/primitives";
+import { ListRow } from "@/components/shared";
+import { usePreferences, useStores } from "@/stores";
+import { spacing } from "@/theme";
+
+const VOLUME_RANGE = { min: 0.1, max: 1, step: 0.1 };
+
+/** The noise switch and, while it is on, the volume. Both change the stored preferences. */
+export function NoiseControls({ onOpenNote }: { readonly onOpenNote: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { isNoiseOn, noiseVolume } = usePreferences();
+
+  return (
+    <View>
+      <ListRow
+        icon="rainy-outline"
+        title={t("audio.noise.title")}
+        subtitle={t("audio.noise.caveat")}
+        trailing={
+          <View style={styles.actions}>
+            <IconButton
+              icon="information-circle-outline"
+              label={t("audio.noise.whyLabel")}
+              onPress={onOpenNote}
+            />
+            <Switch
+              label={t("audio.noise.title")}
+              isOn={isNoiseOn}
+              onChange={(isOn) => stores.updatePreferences({ isNoiseOn: isOn })}
+            />
+          </View>
+        }
+      />
+      {isNoiseOn && (
+        <ListRow
+          icon="volume-low-outline"
+          title={t("audio.noise.volume")}
+          trailing={
+            <Stepper
+              label={t("audio.noise.volumeLabel")}
+              value={noiseVolume}
+              range={VOLUME_RANGE}
+              formatValue={(volume) =>
+                t("audio.noise.volumeValue", { percent: Math.round(volume * 100) })
+              }
+              onChange={(volume) => stores.updatePreferences({ noiseVolume: volume })}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+});

@@ -1,0 +1,4 @@
+export { NoiseControls } from "./NoiseControls";
+export { NoiseNoteSheet } from "./NoiseNoteSheet";
+export { useNoise } from "./useNoise";
+export { useSpeechPlayback } from "./useSpeechPlayback";
