@@ -14,3 +14,7 @@ export function findStrongDirection(text: string): TextDirection | null {
 export function getTextDirection(text: string): TextDirection {
   return findStrongDirection(text) ?? "ltr";
 }
+
+export function hasRightToLeftLetter(text: string): boolean {
+  return RIGHT_TO_LEFT_LETTER.test(text);
+}

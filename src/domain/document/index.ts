@@ -1,6 +1,11 @@
 export { parseChunk } from "./chunkFormat";
 export { createDocumentText } from "./createDocumentText";
-export { findStrongDirection, getTextDirection, type TextDirection } from "./direction";
+export {
+  findStrongDirection,
+  getTextDirection,
+  hasRightToLeftLetter,
+  type TextDirection,
+} from "./direction";
 export { encodeDocument } from "./encodeDocument";
 export { findLastIndexAtOrBefore } from "./findLastIndexAtOrBefore";
 export { parseIndex, serializeIndex } from "./indexFormat";

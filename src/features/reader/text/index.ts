@@ -1,0 +1,4 @@
+export { BlockList } from "./BlockList";
+export { type ReadingTextStyle, useReadingTextStyle } from "./readingTypography";
+export { WordRow, type WordRowHandle } from "./WordRow";
+export { type WordMark, WordSurface, WordSurfaceContext } from "./WordSurface";
