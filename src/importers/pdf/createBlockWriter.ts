@@ -1,0 +1,132 @@
+import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
+
+import type { LineJoiner } from "./createLineJoiner";
+import { getWidth, sharesColumn } from "./geometry";
+import { DOT_LEADER, findListMarker, hasDotLeader } from "./linePatterns";
+import type { Cell, Line, LineGroup } from "./types";
+
+const MAX_LIST_LEVEL = 4;
+const MAX_CODE_INDENT = 40;
+
+/** A step of this many times the font size between lines of code is a blank line. */
+const MIN_BLANK_LINE_STEP = 1.9;
+
+/** Removes the soft hyphens that some producers leave inside words, and composes accents. */
+function finishText(text: string): string {
+  return /[\u00ad\u0300-\u1dff\u2126-\u212b\u3099\u309a\uf900-\ufaff]/.test(text)
+    ? text.replaceAll("\u00ad", "").normalize("NFC")
+    : text;
+}
+
+function joinLines(texts: readonly string[], joiner: LineJoiner): string[] {
+  return texts.map((text, index) => {
+    const next = texts[index + 1];
+    if (next === undefined) return finishText(text);
+    const { trimCount, separator } = joiner.getJoint(text, next);
+    return finishText(text.slice(0, text.length - trimCount)) + separator;
+  });
+}
+
+function formatCode(lines: readonly Line[]): string[] {
+  const leftByPage = new Map<number, number>();
+  for (const { pageIndex, left } of lines)
+    leftByPage.set(pageIndex, Math.min(left, leftByPage.get(pageIndex) ?? left));
+  return lines.map((line, index) => {
+    let position = leftByPage.get(line.pageIndex) ?? line.left;
+    const characterWidth =
+      line.cells.reduce((width, cell) => width + getWidth(cell), 0) / line.text.length ||
+      line.fontSize;
+    const paddedCells = line.cells.map(({ text, left, right }) => {
+      const spaceCount = Math.round((left - position) / characterWidth);
+      position = right;
+      return " ".repeat(Math.min(MAX_CODE_INDENT, Math.max(0, spaceCount))) + text;
+    });
+    const next = lines[index + 1];
+    const isBeforeBlank =
+      next && next.baseline - line.baseline > line.fontSize * MIN_BLANK_LINE_STEP;
+    return finishText(paddedCells.join("")) + (next ? (isBeforeBlank ? "\n\n" : "\n") : "");
+  });
+}
+
+function formatTableRow(lines: readonly Line[], joiner: LineJoiner): string {
+  const columns: [Cell, ...Cell[]][] = [];
+  for (const line of lines) {
+    if (hasDotLeader(line.text)) return finishText(line.text.replace(DOT_LEADER, "\t").trim());
+    for (const cell of line.cells) {
+      const column =
+        line === lines[0] ? undefined : columns.find(([first]) => sharesColumn(first, cell));
+      if (column) column.push(cell);
+      else columns.push([cell]);
+    }
+  }
+  return columns
+    .map((cells) =>
+      joinLines(
+        cells.map(({ text }) => text),
+        joiner,
+      ).join(""),
+    )
+    .join("\t");
+}
+
+export interface BlockWriterOptions {
+  readonly joiner: LineJoiner;
+  readonly getPageLabel: (pageIndex: number) => string;
+  readonly getHeadingLevel: (group: LineGroup) => number;
+}
+
+/** Returns a function that turns each group of a document, in order, into its block. */
+export function createBlockWriter({
+  joiner,
+  getPageLabel,
+  getHeadingLevel,
+}: BlockWriterOptions): (group: LineGroup) => SourceBlock {
+  let lastPageIndex = -1;
+  let listLefts: number[] = [];
+
+  function getListLevel({ left, fontSize }: Line): number {
+    listLefts = listLefts.filter(
+      (outerLeft) => outerLeft < left - fontSize * 0.8 && outerLeft > left - fontSize * 12,
+    );
+    return Math.min(MAX_LIST_LEVEL, listLefts.push(left));
+  }
+
+  /** `pieces` holds the text of each line, or of the whole block. */
+  function findPageStarts(lines: readonly Line[], pieces: readonly string[]): SourcePageStart[] {
+    const starts: SourcePageStart[] = [];
+    let offset = 0;
+    pieces.forEach((piece, index) => {
+      const pageIndex = lines[index]?.pageIndex ?? lastPageIndex;
+      if (pageIndex > lastPageIndex) starts.push({ label: getPageLabel(pageIndex), offset });
+      lastPageIndex = Math.max(lastPageIndex, pageIndex);
+      offset += piece.length;
+    });
+    return starts;
+  }
+
+  return (group) => {
+    const { kind, lines } = group;
+    const marker = kind === "listItem" ? findListMarker(lines[0].text) : null;
+    const texts = lines.map(({ text }, index) =>
+      index === 0 && marker ? text.slice(marker.length) : text,
+    );
+    const pieces =
+      kind === "preformatted"
+        ? formatCode(lines)
+        : kind === "tableRow"
+          ? [formatTableRow(lines, joiner)]
+          : joinLines(texts, joiner);
+    const text = pieces.join("");
+    const sourcePageStarts = findPageStarts(lines, pieces);
+    if (kind === "heading" || kind === "paragraph") listLefts = [];
+    return {
+      kind,
+      text,
+      ...(kind === "heading" && { level: getHeadingLevel(group) }),
+      ...(kind === "listItem" && { level: getListLevel(lines[0]) }),
+      ...(marker?.ordinal && { marker: marker.ordinal }),
+      ...(kind === "figure" && text !== "" && { isCaptioned: true }),
+      ...(sourcePageStarts.length > 0 && { sourcePageStarts }),
+    };
+  };
+}

@@ -1,0 +1,154 @@
+import { RTL_LETTER, toSuperscript, UNSPACED_CHARACTER } from "./characters";
+import type { Cell, Line, Span } from "./types";
+
+// Distances are in multiples of the font size.
+const MIN_WORD_GAP = 0.15;
+const MIN_CELL_GAP = 0.9;
+const MIN_ACCENT_OVERLAP = 0.15;
+const MAX_STACKED_OFFSET = 0.6;
+const MAX_OVERPRINT_OFFSET = 0.12;
+const MIN_SUPERSCRIPT_RISE = 0.18;
+const MAX_SUPERSCRIPT_SIZE = 0.86;
+
+/** The combining mark for each accent that TeX prints as a separate glyph over a letter. */
+const COMBINING_MARKS: Readonly<Record<string, string>> = {
+  "`": "\u0300",
+  "´": "\u0301",
+  ˆ: "\u0302",
+  "˜": "\u0303",
+  "¯": "\u0304",
+  "˘": "\u0306",
+  "˙": "\u0307",
+  "¨": "\u0308",
+  "˚": "\u030a",
+  "˝": "\u030b",
+  ˇ: "\u030c",
+  "¸": "\u0327",
+  "˛": "\u0328",
+};
+
+/** Sorts by position, unless the only steps back are to stacked accents and indices. */
+function sortSpans(spans: readonly Span[], isRtlPage: boolean): readonly Span[] {
+  const isInOrder = spans.every((span, index) => {
+    const stepBack = (spans[index - 1]?.left ?? -Infinity) - span.left;
+    return stepBack <= (isRtlPage ? 0 : span.fontSize * MAX_STACKED_OFFSET);
+  });
+  return isInOrder ? spans : [...spans].sort((first, second) => first.left - second.left);
+}
+
+/** Reverses each run of spans that reads against the page's direction. */
+function orderBidirectionally(spans: readonly Span[], isRtlPage: boolean): readonly Span[] {
+  if (!spans.some(({ text }) => RTL_LETTER.test(text)))
+    return isRtlPage ? [...spans].reverse() : spans;
+  const isOpposed = ({ text }: Span): boolean =>
+    RTL_LETTER.test(text) ? !isRtlPage : isRtlPage && /[A-Za-z0-9]/.test(text);
+  const ordered: Span[] = [];
+  let runStartIndex = 0;
+  for (const span of spans) {
+    if (isOpposed(span)) ordered.splice(runStartIndex, 0, span);
+    else runStartIndex = ordered.push(span);
+  }
+  return ordered;
+}
+
+/** True when `span` repeats `previous` almost in place, which imitates a bold font or a shadow. */
+function isOverprint(previous: Span, span: Span): boolean {
+  const maxOffset = span.fontSize * MAX_OVERPRINT_OFFSET;
+  return (
+    Math.abs(span.left - previous.left) < maxOffset && span.text.trim() === previous.text.trim()
+  );
+}
+
+function isSuperscriptNumber(span: Span, main: Span): boolean {
+  return (
+    span.fontSize <= main.fontSize * MAX_SUPERSCRIPT_SIZE &&
+    main.baseline - span.baseline >= main.fontSize * MIN_SUPERSCRIPT_RISE &&
+    /^[\d, ]+$/.test(span.text)
+  );
+}
+
+/** Joins two overlapping texts, combining an accent at the joint with the letter under it. */
+function joinOverlapping(before: string, after: string): string {
+  const trimmed = before.trimEnd();
+  const leadingMark = COMBINING_MARKS[trimmed.slice(-1)];
+  if (leadingMark) {
+    const letter = after.charAt(0).replace("ı", "i");
+    return trimmed.slice(0, -1) + letter + leadingMark + after.slice(1);
+  }
+  const trailingMark = COMBINING_MARKS[after.charAt(0)];
+  return trailingMark ? trimmed + trailingMark + after.slice(1) : before + after;
+}
+
+function joinTexts(before: string, after: string, gap: number): string {
+  if (gap < -MIN_ACCENT_OVERLAP) return joinOverlapping(before, after);
+  const isUnspaced =
+    UNSPACED_CHARACTER.test(after.charAt(0)) && UNSPACED_CHARACTER.test(before.trimEnd().slice(-1));
+  if (isUnspaced) return before.trimEnd() + after;
+  return gap >= MIN_WORD_GAP ? `${before} ${after}` : before + after;
+}
+
+function tidyText(text: string): string {
+  return (text.includes("  ") ? text.replace(/ {2,}/g, " ") : text).trim();
+}
+
+function createCells(spans: readonly Span[], main: Span): Cell[] {
+  const cells: { text: string; left: number; right: number }[] = [];
+  let previous: Span | undefined;
+  for (const span of spans) {
+    if (previous && isOverprint(previous, span)) continue;
+    const text = isSuperscriptNumber(span, main) ? toSuperscript(span.text) : span.text;
+    const cell = cells[cells.length - 1];
+    const gap = cell
+      ? (Math.max(span.left, cell.left) - Math.min(span.right, cell.right)) / main.fontSize
+      : Infinity;
+    if (cell && gap < MIN_CELL_GAP) {
+      cell.text = joinTexts(cell.text, text, gap);
+      cell.left = Math.min(cell.left, span.left);
+      cell.right = Math.max(cell.right, span.right);
+    } else {
+      cells.push({ text, left: span.left, right: span.right });
+    }
+    previous = span;
+  }
+  for (const cell of cells) cell.text = tidyText(cell.text);
+  return cells;
+}
+
+/** Returns the span that sets the line's size: the longest, unless it is an index or inline code. */
+function findMainSpan(spans: readonly Span[]): Span {
+  const getWeight = ({ text, fontSize, isMonospace }: Span): number =>
+    text.length * fontSize ** 3 * (isMonospace ? 0.01 : 1);
+  return spans.reduce((main, span) => (getWeight(span) > getWeight(main) ? span : main));
+}
+
+/** Creates a line from `cells`, with the typography of `style`. */
+export function createLineFromCells(
+  cells: readonly Cell[],
+  style: Omit<Line, "text" | "cells" | "left" | "right">,
+): Line {
+  let left = Infinity;
+  let right = -Infinity;
+  for (const cell of cells) {
+    left = Math.min(left, cell.left);
+    right = Math.max(right, cell.right);
+  }
+  const { pageIndex, baseline, fontSize, isBold, isMonospace } = style;
+  const text = cells.map((cell) => cell.text).join(" ");
+  return { text, left, right, baseline, fontSize, isBold, isMonospace, pageIndex, cells };
+}
+
+/** Joins the spans of one baseline, of which there is at least one, in reading order. */
+export function createLine(spans: readonly Span[], pageIndex: number, isRtlPage: boolean): Line {
+  const main = findMainSpan(spans);
+  const orderedSpans =
+    spans.length === 1 ? spans : orderBidirectionally(sortSpans(spans, isRtlPage), isRtlPage);
+  // Numbers, symbols and bullets are often set in another font than the words around them.
+  const isIncidental = ({ text }: Span): boolean => text.trim().length <= 2;
+  return createLineFromCells(createCells(orderedSpans, main), {
+    pageIndex,
+    baseline: main.baseline,
+    fontSize: main.fontSize,
+    isBold: main.isBold && spans.every((span) => span.isBold || isIncidental(span)),
+    isMonospace: main.isMonospace && spans.every((span) => span.isMonospace || isIncidental(span)),
+  });
+}
