@@ -1,1 +1,2 @@
-export {};
+export { ShelfScreen } from "./ShelfScreen";
+export { useStarterDocument } from "./useStarterDocument";

@@ -1,0 +1,3 @@
+import type { Scenarios } from "./types";
+
+export const SETTINGS_SCENARIOS: Scenarios = {};

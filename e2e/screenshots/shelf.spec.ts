@@ -1,0 +1,3 @@
+import { captureState } from "../support/captureState";
+
+captureState("shelf-empty", "shelf-empty");

@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+
+import { BreathingScreen } from "@/features/breathing";
+import { useLibrary } from "@/stores";
+
+import type { RootStackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// No screen uses a native modal presentation, which would cover the sheets and toasts.
+const FADE_OPTIONS = { animation: "fade" } as const;
+const TASK_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
+// The iOS back swipe competes with dragging over text to select it.
+const NO_SWIPE_OPTIONS = { gestureEnabled: false } as const;
+const SESSION_OPTIONS = { ...FADE_OPTIONS, ...NO_SWIPE_OPTIONS } as const;
+
+export function RootNavigator(): ReactNode {
+  const hasCompletedOnboarding = useLibrary((library) => library.hasCompletedOnboarding);
+  return (
+    <Stack.Navigator initialRouteName={"Tabs"} screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} options={FADE_OPTIONS} />
+      <Stack.Screen name="Breathing" component={BreathingScreen} options={SESSION_OPTIONS} />
+    </Stack.Navigator>
+  );
+}

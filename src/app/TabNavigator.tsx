@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+
+import { TrialEndSheet } from "@/features/entitlement";
+import { ShelfScreen, useStarterDocument } from "@/features/shelf";
+
+import type { TabParamList } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  useStarterDocument();
+  return (
+    <>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen name="Shelf" component={ShelfScreen} />
+      </Tabs.Navigator>
+      <TrialEndSheet />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "@/components/shared";
+import { useHasFailedWrite, useStores } from "@/stores";
+import { createStylesHook, spacing } from "@/theme";
+
+/** Shows a banner above every screen for as long as a change could not be stored. */
+export function WriteFailureLayout({ children }: { readonly children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const stores = useStores();
+  const hasFailedWrite = useHasFailedWrite();
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(
+    () => (hasFailedWrite ? { ...insets, top: 0 } : insets),
+    [hasFailedWrite, insets],
+  );
+  const bannerInsets = {
+    marginTop: insets.top,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
+
+  return (
+    <View style={styles.layout}>
+      {hasFailedWrite && (
+        <View style={[styles.banner, bannerInsets]}>
+          <Banner
+            icon="warning-outline"
+            tone="unclear"
+            message={t("app.writeFailure")}
+            action={{ label: t("common.tryAgain"), onPress: stores.flush }}
+          />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  layout: { flex: 1, backgroundColor: colors.background },
+  banner: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
+}));

@@ -1,0 +1,3 @@
+export { EntitlementCard } from "./EntitlementCard";
+export { EntitlementProvider, useFeatureAccess } from "./EntitlementProvider";
+export { TrialEndSheet } from "./TrialEndSheet";

@@ -1,0 +1,53 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useShowToast } from "@/components/shared";
+import { recordPurchase, startTrial, TRIAL_DAY_COUNT } from "@/domain/entitlement";
+import { useServices, useStores } from "@/stores";
+
+import { requestUnlock } from "./requestUnlock";
+
+type StoreAction = "buy" | "restore";
+
+interface Unlock {
+  readonly pendingAction: StoreAction | null;
+  readonly isStoreUnavailable: boolean;
+  readonly sendStoreRequest: (action: StoreAction) => Promise<void>;
+  readonly beginTrial: () => void;
+}
+
+/** The three ways to unlock the full version: the trial, a purchase and a restored purchase. */
+export function useUnlock(): Unlock {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { billingStore, clock } = useServices();
+  const showToast = useShowToast();
+  const [pendingAction, setPendingAction] = useState<StoreAction | null>(null);
+  const [isStoreUnavailable, setIsStoreUnavailable] = useState(false);
+  // A second tap can arrive before the busy state has rendered.
+  const isPendingRef = useRef(false);
+
+  function applyPurchase(token: string): void {
+    stores.updateEntitlement((entitlement) => recordPurchase(entitlement, token));
+    setIsStoreUnavailable(false);
+    showToast({ message: t("entitlement.unlocked") });
+  }
+
+  async function sendStoreRequest(action: StoreAction): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setPendingAction(action);
+    setIsStoreUnavailable(false);
+    const status = await requestUnlock(() => billingStore[action](), applyPurchase);
+    isPendingRef.current = false;
+    setPendingAction(null);
+    setIsStoreUnavailable(status === "unavailable");
+  }
+
+  function beginTrial(): void {
+    stores.updateEntitlement((entitlement) => startTrial(entitlement, clock.now()));
+    showToast({ message: t("entitlement.trialStarted", { count: TRIAL_DAY_COUNT }) });
+  }
+
+  return { pendingAction, isStoreUnavailable, sendStoreRequest, beginTrial };
+}
