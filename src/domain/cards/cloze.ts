@@ -71,3 +71,14 @@ function isWordBoundary(text: string, offset: number): boolean {
     (character) => !WORD_CHARACTER.test(character) || UNSPACED_CHARACTER.test(character),
   );
 }
+
+/** Shortens `question` to about `maxLength` characters at word boundaries, keeping its first blank. */
+export function abbreviateQuestion(question: string, maxLength: number): string {
+  if (question.length <= maxLength) return question;
+  const centeredStart = question.indexOf(BLANK) - Math.floor(maxLength / 2);
+  const start = Math.max(0, Math.min(centeredStart, question.length - maxLength));
+  const end = start + maxLength;
+  const excerpt = question.slice(start, end);
+  const withOpening = start > 0 ? excerpt.replace(/^(?:[^\s_]{0,15} )?/, "…") : excerpt;
+  return end < question.length ? withOpening.replace(/(?: [^\s_]{0,15})?$/, "…") : withOpening;
+}

@@ -3,12 +3,15 @@ import type { CardContent } from "../cards/types";
 import { type Grade, gradeCard, rescheduleCard } from "../scheduling";
 import type { Card, Study } from "./types";
 
+export function listBlankFields(content: CardContent): (keyof CardContent)[] {
+  return (["question", "answer"] as const).filter((field) => content[field].trim() === "");
+}
+
 export function editCard(study: Study, cardId: string, content: CardContent): Study {
+  const [blankField] = listBlankFields(content);
+  if (blankField) throw new RangeError(`The ${blankField} of card "${cardId}" is blank.`);
   const question = content.question.trim();
   const answer = content.answer.trim();
-  if (question === "" || answer === "") {
-    throw new RangeError(`The question and answer of card ${cardId} must not be blank.`);
-  }
   return updateCard(study, cardId, (card) =>
     card.question === question && card.answer === answer
       ? card

@@ -2,7 +2,7 @@ import type { CalendarDate } from "../calendar/calendarDate";
 import { generateQuestion } from "../cards/generateQuestion";
 import type { CardContent } from "../cards/types";
 import { createId } from "../createId";
-import type { WordRange } from "../document/types";
+import { type DocumentIndex, findChapterIndex, type WordRange } from "../document";
 import { createSchedule } from "../scheduling";
 import { restoreCard } from "./cards";
 import type { Card, Highlight, HighlightTag, Study } from "./types";
@@ -20,6 +20,12 @@ export interface TaggingContext {
 
 export function getHighlightRange(highlight: Highlight): WordRange {
   return { start: highlight.startWord, end: highlight.endWord };
+}
+
+/** Returns null when `index` is unavailable or the document has a single chapter. */
+export function findChapterTitle(index: DocumentIndex | null, highlight: Highlight): string | null {
+  if (index === null || index.chapters.length === 1) return null;
+  return index.chapters[findChapterIndex(index, highlight.startWord)]?.title ?? null;
 }
 
 export function findHighlight(study: Study, highlightId: string): HighlightWithCard | null {

@@ -1,8 +1,9 @@
-export { editCard, recordGrade, restoreCard } from "./cards";
+export { editCard, listBlankFields, recordGrade, restoreCard } from "./cards";
 export { clearExam, setExamDate, setExamRange } from "./exam";
 export {
   addHighlight,
   deleteHighlight,
+  findChapterTitle,
   findHighlight,
   findHighlightAtRange,
   getHighlightRange,
@@ -11,3 +12,4 @@ export {
   restoreHighlight,
   retagHighlight,
 } from "./highlights";
+export { listRecallSentences, type RecallSentence } from "./recallSentences";
