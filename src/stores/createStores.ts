@@ -10,6 +10,7 @@ import { NewerFormatError } from "@/domain/storage/storedFormat";
 import type { Study } from "@/domain/study/types";
 import type { Services, Unsubscribe } from "@/services/types";
 
+import { type BackupActions, createBackupActions } from "./createBackupActions";
 import { createDocumentActions, type DocumentActions } from "./createDocumentActions";
 import { createDocumentStaging } from "./createDocumentStaging";
 import { createDocumentTextCache } from "./createDocumentTextCache";
@@ -18,7 +19,7 @@ import type { Updater } from "./persistence/createPersistedStore";
 
 export type LoadStatus = "loading" | "ready" | "failed" | "newerVersion";
 
-export interface Stores extends DocumentActions {
+export interface Stores extends DocumentActions, BackupActions {
   readonly services: Services;
   /** For the hooks of this directory. Features use the hooks and the methods below. */
   readonly state: StateStores & {
@@ -107,6 +108,7 @@ export function createStores(services: Services): Stores {
 
   return {
     ...createDocumentActions(services, stateStores, staging),
+    ...createBackupActions(services, stateStores, staging),
     services,
     state: { ...stateStores, loadStatus, now },
     load: () => (currentLoad ??= readStoredState()),

@@ -8,6 +8,11 @@ export {
   usePreferences,
   useToday,
 } from "./appHooks";
+export {
+  type BackupOptions,
+  type BackupSummary,
+  UnreadableDocumentError,
+} from "./createBackupActions";
 export { createStores, type Stores } from "./createStores";
 export {
   useAllStudies,
