@@ -18,10 +18,12 @@ export {
   getChapterRange,
   getPageRange,
   getRangeText,
+  getSectionRange,
   getSentenceRange,
   getWord,
   joinWords,
 } from "./lookups";
+export { findWordIndexOfPageLabel, getPageLabelBounds } from "./pageLabels";
 export { MAX_MATCH_COUNT } from "./search";
 export type * from "./source";
 export type * from "./types";

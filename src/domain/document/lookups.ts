@@ -33,6 +33,17 @@ export function getChapterRange(index: DocumentIndex, chapterIndex: number): Wor
   };
 }
 
+/** Returns the words of a chapter together with its sub-chapters. */
+export function getSectionRange(index: DocumentIndex, chapterIndex: number): WordRange {
+  const level = index.chapters[chapterIndex]?.level ?? 0;
+  let lastIndex = chapterIndex;
+  while ((index.chapters[lastIndex + 1]?.level ?? 0) > level) lastIndex += 1;
+  return {
+    start: getChapterRange(index, chapterIndex).start,
+    end: getChapterRange(index, lastIndex).end,
+  };
+}
+
 export function findSourcePage(index: DocumentIndex, wordIndex: number): SourcePage | undefined {
   const { sourcePages } = index;
   return sourcePages[findLastIndexAtOrBefore(sourcePages, wordIndex, (p) => p.startWordIndex)];

@@ -138,8 +138,9 @@ export const WordRow = memo(function WordRow({
     </View>
   );
   if (surface !== ownSurface) return row;
+  const { setOriginView } = ownSurface;
   return (
-    <View ref={(view) => ownSurface.setOriginView(view)} collapsable={false}>
+    <View ref={setOriginView} collapsable={false}>
       {row}
     </View>
   );

@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, ProgressBar, Text, Touchable } from "@/components/primitives";
+import type { Chapter } from "@/domain/document";
+import { formatMinutes, joinDetails } from "@/i18n/format";
+import { createStylesHook, radii, spacing, useTheme } from "@/theme";
+
+const MAX_INDENT_DEPTH = 3;
+
+interface ChapterRowProps {
+  readonly chapter: Chapter;
+  /** 0 for a top-level chapter. */
+  readonly depth: number;
+  readonly readFraction: number;
+  readonly minuteCount: number;
+  readonly isCurrent: boolean;
+  readonly onPress: () => void;
+  readonly onReadToggle: () => void;
+}
+
+export function ChapterRow({
+  chapter,
+  depth,
+  readFraction,
+  minuteCount,
+  isCurrent,
+  onPress,
+  onReadToggle,
+}: ChapterRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isRead = readFraction === 1;
+  const isStarted = readFraction > 0 && !isRead;
+  const percent = Math.max(1, Math.floor(readFraction * 100));
+  const details = joinDetails([
+    ...(isCurrent ? [t("page.contents.current")] : []),
+    ...(isStarted ? [t("page.contents.percentRead", { percent })] : []),
+    isRead ? t("page.contents.read") : formatMinutes(minuteCount),
+  ]);
+
+  return (
+    <View style={[styles.row, isCurrent && styles.currentRow]}>
+      <Touchable
+        aria-label={`${chapter.title}, ${details}`}
+        onPress={onPress}
+        style={[styles.link, { marginStart: Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg }]}
+      >
+        <Text variant={depth === 0 ? "rowTitle" : "body"} numberOfLines={3}>
+          {chapter.title}
+        </Text>
+        <Text variant="secondary" color={isCurrent ? "primary" : "textSecondary"}>
+          {details}
+        </Text>
+        {isStarted && <ProgressBar fraction={readFraction} style={styles.progress} />}
+      </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-checked={isRead}
+        aria-label={t("page.contents.readToggle", { title: chapter.title })}
+        onPress={onReadToggle}
+        style={styles.toggle}
+      >
+        <Icon
+          name={isRead ? "checkmark-circle" : "ellipse-outline"}
+          size={24}
+          color={isRead ? colors.primary : colors.textSecondary}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: spacing.sm,
+    paddingStart: spacing.md,
+    borderRadius: radii.button,
+  },
+  currentRow: { backgroundColor: colors.primaryTint },
+  link: { flex: 1, paddingVertical: 10 },
+  progress: { marginTop: spacing.xs },
+  toggle: { alignItems: "center", justifyContent: "center" },
+}));
