@@ -1,16 +1,12 @@
 // Prints one JSON line for each file: its title, text and chapter count, or its error code.
 // Usage: npm run -s extract-text -- FILE...
 import { readFile } from "node:fs/promises";
-import { basename, dirname, join } from "node:path";
+import { basename } from "node:path";
 
 import type { SourceBlock } from "@/domain/document/source";
 import { importDocument, ImportError } from "@/importers";
 
-const CMAP_DIRECTORY = join(dirname(require.resolve("pdfjs-dist/package.json")), "cmaps");
-
-async function loadCMap(name: string): Promise<Uint8Array> {
-  return new Uint8Array(await readFile(join(CMAP_DIRECTORY, `${name}.bcmap`)));
-}
+import { loadCMap } from "./loadCMap";
 
 function formatBlock({ marker, text }: SourceBlock): string {
   return marker ? `${marker} ${text}` : text;

@@ -4,7 +4,9 @@ import { ImportError } from "./ImportError";
 import { readAscii } from "./readAscii";
 
 const DECLARATION_SEARCH_LENGTH = 1024;
-const ENCODING_DECLARATION = /<(?:\?xml[^>]*\sencoding|meta[^>]*charset)\s*=\s*["']?([\w-]+)/i;
+/** A declaration that is legible as ASCII is not in UTF-16, whatever it says. */
+const ENCODING_DECLARATION =
+  /^(?=\s*<)[^]*?<(?:\?xml[^>]*\sencoding|meta[^>]*charset)\s*=\s*["']?(?!utf-?16|unicode)([\w-]+)/i;
 
 /** Decodes `bytes` in the encoding called `label`, or in the one that their byte order mark names. */
 export function decodeText(bytes: Uint8Array, label: string): string {

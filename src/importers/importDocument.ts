@@ -4,7 +4,12 @@ import { chooseTitle } from "./chooseTitle";
 import { completeDocument, toImportFailure } from "./completeDocument";
 import { detectContainer } from "./detectContainer";
 import { ImportError } from "./ImportError";
-import { loadTextFileParser } from "./lazyModules";
+import {
+  loadArchiveParser,
+  loadMobiParser,
+  loadPdfParser,
+  loadTextFileParser,
+} from "./lazyModules";
 import { MAX_FILE_BYTES } from "./limits";
 import { createParseContext } from "./parseContext";
 import type { ImportOptions, ParsedFile } from "./types";
@@ -33,11 +38,14 @@ async function parseFile(
 ): Promise<ParsedFile> {
   const context = createParseContext(options);
   await context.yieldPoint();
-  const container = detectContainer(bytes, fileName);
-  switch (container) {
+  switch (detectContainer(bytes, fileName)) {
+    case "pdf":
+      return { format: "pdf", parsed: await loadPdfParser().parsePdf(bytes, options) };
+    case "zip":
+      return loadArchiveParser().parseArchive(bytes, context);
+    case "palmDatabase":
+      return { format: "mobi", parsed: await loadMobiParser().parseMobi(bytes, context) };
     case "text":
       return loadTextFileParser().parseTextFile(bytes, fileName, context);
-    default:
-      throw new ImportError("unsupportedFormat", `There is no parser for ${container}.`);
   }
 }

@@ -12,3 +12,22 @@ export const loadPlainTextParser = (): typeof import("./text/parsePlainText") =>
 
 export const loadLanguageChooser = (): typeof import("./chooseLanguageCode") =>
   require("./chooseLanguageCode");
+
+export const loadArchiveParser = (): typeof import("./zip/parseArchive") =>
+  require("./zip/parseArchive");
+
+export const loadEpubParser = (): typeof import("./epub/parseEpub") => require("./epub/parseEpub");
+
+export const loadDocxParser = (): typeof import("./docx/parseDocx") => require("./docx/parseDocx");
+
+export const loadMobiParser = (): typeof import("./mobi/parseMobi") => require("./mobi/parseMobi");
+
+export const loadFb2Parser = (): typeof import("./fb2/parseFb2") => require("./fb2/parseFb2");
+
+export const loadHtmlParser = (): typeof import("./html/parseHtmlPage") =>
+  require("./html/parseHtmlPage");
+
+export const loadMarkdownParser = (): typeof import("./markdown/parseMarkdown") =>
+  require("./markdown/parseMarkdown");
+
+export const loadPdfParser = (): typeof import("./pdf/parsePdf") => require("./pdf/parsePdf");

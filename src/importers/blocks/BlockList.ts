@@ -1,5 +1,7 @@
+import { MAX_WORD_COUNT } from "@/domain/document/limits";
 import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
 
+import { ImportError } from "../ImportError";
 import { normalizeBlockText } from "./normalizeBlockText";
 
 const MAX_HEADING_LENGTH = 250;
@@ -11,18 +13,27 @@ export class BlockList {
   readonly blocks: SourceBlock[] = [];
   /** The page that started after the last text, and so belongs to the next block. */
   private carriedPageLabel: string | undefined;
+  private wordCount = 0;
 
-  /** Returns whether a block was added. The offsets of `rawPageStarts` are into `rawText`. */
-  add(style: BlockStyle, rawText: string, rawPageStarts: readonly SourcePageStart[] = []): boolean {
+  /** The offsets of `rawPageStarts` are into `rawText`. */
+  add(style: BlockStyle, rawText: string, rawPageStarts: readonly SourcePageStart[] = []): void {
     const text = normalizeBlockText(style.kind, rawText);
     if (text === "" && (style.kind !== "figure" || style.isCaptioned)) {
       this.carriedPageLabel = rawPageStarts.at(-1)?.label ?? this.carriedPageLabel;
-      return false;
+      return;
     }
+    this.countWords(text);
     const block: SourceBlock = { ...this.resolveStyle(style, text), text };
     const sourcePageStarts = this.resolvePageStarts(block, rawText, rawPageStarts);
     this.push(sourcePageStarts.length > 0 ? { ...block, sourcePageStarts } : block);
-    return true;
+  }
+
+  /** Stops an oversized import early. The tokeniser makes the exact count later. */
+  private countWords(text: string): void {
+    this.wordCount += text.split(" ").length;
+    if (this.wordCount > MAX_WORD_COUNT) {
+      throw new ImportError("wordCount", `The document has more than ${MAX_WORD_COUNT} words.`);
+    }
   }
 
   private resolveStyle(style: BlockStyle, text: string): BlockStyle {

@@ -1,18 +1,34 @@
-import { decodeText } from "../decodeText";
+import { decodeText, findDeclaredEncoding } from "../decodeText";
 import { ImportError } from "../ImportError";
+import { isBinaryText } from "../isBinaryText";
+import { loadFb2Parser, loadHtmlParser, loadMarkdownParser } from "../lazyModules";
 import type { ParseContext } from "../parseContext";
 import type { ParsedFile } from "../types";
 import { detectEncoding } from "./detectEncoding";
+import { detectTextSyntax } from "./detectTextSyntax";
 import { parsePlainText } from "./parsePlainText";
 
+/** Parses a file that has no binary signature: plain text, Markdown, FB2 or a saved web page. */
 export async function parseTextFile(
   bytes: Uint8Array,
   fileName: string,
   context: ParseContext,
 ): Promise<ParsedFile> {
-  const text = decodeText(bytes, await detectEncoding(bytes, context));
-  if (text.slice(0, 4096).includes("\0")) {
-    throw new ImportError("unsupportedFormat", `"${fileName}" holds binary data.`);
+  const encoding = findDeclaredEncoding(bytes) ?? (await detectEncoding(bytes, context));
+  await context.yieldPoint();
+  const text = decodeText(bytes, encoding);
+  await context.yieldPoint();
+  if (isBinaryText(text)) {
+    throw new ImportError("unsupportedFormat", `"${fileName}" is not text in "${encoding}".`);
   }
-  return { format: "txt", parsed: await parsePlainText(text, context) };
+  switch (detectTextSyntax(text, fileName)) {
+    case "fb2":
+      return { format: "fb2", parsed: await loadFb2Parser().parseFb2(text, context) };
+    case "html":
+      return { format: "txt", parsed: await loadHtmlParser().parseHtmlPage(text, context) };
+    case "markdown":
+      return { format: "txt", parsed: await loadMarkdownParser().parseMarkdown(text, context) };
+    case "plain":
+      return { format: "txt", parsed: await parsePlainText(text, context) };
+  }
 }

@@ -1,0 +1,99 @@
+import { Parser, type Handler, type ParserOptions } from "htmlparser2";
+
+import { ImportError } from "../ImportError";
+import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from "../limits";
+import type { ParseContext } from "../parseContext";
+import type { MarkupElement } from "./tree";
+
+const CHUNK_LENGTH = 16 * 1024;
+
+const PARSER_OPTIONS: Record<Syntax, ParserOptions> = {
+  // HTML mode knows the named entities, and these options add the XML syntax that XHTML uses.
+  html: { recognizeSelfClosing: true, recognizeCDATA: true },
+  xml: { xmlMode: true },
+};
+
+/** Old books leave these open by the thousand, and they mean nothing for the text. */
+const PRESENTATIONAL_TAGS = new Set(["font", "b", "i", "u", "big", "small", "basefont"]);
+
+type Syntax = "html" | "xml";
+
+interface MarkupOptions {
+  readonly syntax: Syntax;
+  readonly onFractionParsed?: (fraction: number) => void;
+  /** Called when an element closes. Returning true removes it from the tree, to save memory. */
+  readonly consumeElement?: (
+    element: MarkupElement,
+    ancestors: readonly MarkupElement[],
+  ) => boolean;
+}
+
+/** Parses `text` in chunks, yielding between them. Returns a nameless root around its elements. */
+export async function parseMarkup(
+  text: string,
+  options: MarkupOptions,
+  context: ParseContext,
+): Promise<MarkupElement> {
+  const root: MarkupElement = { name: "", attributes: {}, children: [] };
+  const parser = new Parser(createTreeHandler(root, options), PARSER_OPTIONS[options.syntax]);
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    parser.write(text.slice(start, start + CHUNK_LENGTH));
+    options.onFractionParsed?.(Math.min(1, (start + CHUNK_LENGTH) / text.length));
+    await context.yieldPoint();
+  }
+  parser.end();
+  return root;
+}
+
+function createTreeHandler(root: MarkupElement, options: MarkupOptions): Partial<Handler> {
+  const ancestors: MarkupElement[] = [];
+  /** For each open tag, `elementCount` when it opened, or null if it has no element of its own. */
+  const openTags: (number | null)[] = [];
+  let current = root;
+  let elementCount = 0;
+
+  return {
+    onopentag(qualifiedName, attributes) {
+      const name = qualifiedName.slice(qualifiedName.indexOf(":") + 1);
+      const element: MarkupElement = { name, attributes, children: [] };
+      const isLeaf = options.syntax === "html" && isHtmlLeaf(qualifiedName, current);
+      openTags.push(isLeaf ? null : elementCount);
+      elementCount += 1;
+      checkLimits(ancestors.length, elementCount);
+      current.children.push(element);
+      if (isLeaf) return;
+      ancestors.push(current);
+      current = element;
+    },
+    ontext(text) {
+      current.children.push(text);
+    },
+    onclosetag() {
+      const elementCountAtOpen = openTags.pop();
+      if (typeof elementCountAtOpen !== "number") return;
+      const isConsumed = options.consumeElement?.(current, ancestors);
+      current = ancestors.pop() ?? root;
+      if (!isConsumed) return;
+      current.children.pop();
+      elementCount = elementCountAtOpen;
+    },
+  };
+}
+
+/** Tags that are often unclosed become empty elements before their content, and add no depth. */
+function isHtmlLeaf(qualifiedName: string, parent: MarkupElement): boolean {
+  return (
+    PRESENTATIONAL_TAGS.has(qualifiedName) ||
+    qualifiedName === "mbp:pagebreak" ||
+    (qualifiedName === "p" && parent.name === "p")
+  );
+}
+
+function checkLimits(depth: number, elementCount: number): void {
+  if (depth >= MAX_NESTING_DEPTH) {
+    throw new ImportError("nestingDepth", `Elements nest deeper than ${MAX_NESTING_DEPTH}.`);
+  }
+  if (elementCount > MAX_ELEMENT_COUNT) {
+    throw new ImportError("unpackedSize", `A part has more than ${MAX_ELEMENT_COUNT} elements.`);
+  }
+}

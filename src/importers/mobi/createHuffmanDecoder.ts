@@ -1,0 +1,86 @@
+import { ImportError } from "../ImportError";
+import { readAscii } from "../readAscii";
+import { createView } from "./palmDatabase";
+
+const MAX_CODE_LENGTH = 32;
+const MAX_PHRASE_DEPTH = 32;
+/** Text records hold 4,096 bytes, so only a damaged dictionary expands one beyond this. */
+const MAX_OUTPUT_LENGTH = 32 * 1024;
+const CDIC_HEADER_LENGTH = 16;
+const IS_TERMINAL_FLAG = 0x80;
+const IS_LITERAL_FLAG = 0x8000;
+
+/**
+ * Returns a decoder for HUFF/CDIC text records. Each Huffman code selects a phrase of the
+ * dictionary, and a phrase is either literal or compressed in the same way.
+ */
+export function createHuffmanDecoder(
+  huffRecord: Uint8Array,
+  cdicRecords: readonly Uint8Array[],
+): (input: Uint8Array) => Uint8Array {
+  const [firstCdicRecord] = cdicRecords;
+  if (readAscii(huffRecord, 0, 4) !== "HUFF" || !firstCdicRecord) {
+    throw new ImportError("damaged", "The HUFF or CDIC record is missing.");
+  }
+  const huffView = createView(huffRecord);
+  const prefixTableOffset = huffView.getUint32(8);
+  const rangeTableOffset = huffView.getUint32(12);
+  const phrasesPerRecord = 2 ** createView(firstCdicRecord).getUint32(12);
+  const phrases = new Map<number, Uint8Array>();
+
+  function getPhrase(index: number, depth: number): Uint8Array {
+    const cachedPhrase = phrases.get(index);
+    if (cachedPhrase) return cachedPhrase;
+    const record = cdicRecords[Math.floor(index / phrasesPerRecord)];
+    if (!record || depth > MAX_PHRASE_DEPTH) {
+      throw new ImportError("damaged", `Phrase ${index} is missing or contains itself.`);
+    }
+    const view = createView(record);
+    const offset =
+      CDIC_HEADER_LENGTH + view.getUint16(CDIC_HEADER_LENGTH + (index % phrasesPerRecord) * 2);
+    const header = view.getUint16(offset);
+    const bytes = record.subarray(offset + 2, offset + 2 + (header & ~IS_LITERAL_FLAG));
+    const phrase = header & IS_LITERAL_FLAG ? bytes : decode(bytes, depth + 1);
+    phrases.set(index, phrase);
+    return phrase;
+  }
+
+  function decode(input: Uint8Array, depth: number): Uint8Array {
+    const output: number[] = [];
+    for (let bitOffset = 0; bitOffset < input.length * 8;) {
+      const bits = read32Bits(input, bitOffset);
+      // The first byte gives the code's length, or a lower bound to search the range table from.
+      const prefixEntry = huffView.getUint32(prefixTableOffset + (bits >>> 24) * 4);
+      let codeLength = Math.max(1, prefixEntry & 0x1f);
+      let maxCode = prefixEntry >>> 8;
+      if (!(prefixEntry & IS_TERMINAL_FLAG)) {
+        const getMinCode = (): number =>
+          huffView.getUint32(rangeTableOffset + (codeLength - 1) * 8);
+        while (codeLength < MAX_CODE_LENGTH && bits >>> (32 - codeLength) < getMinCode())
+          codeLength += 1;
+        maxCode = huffView.getUint32(rangeTableOffset + (codeLength - 1) * 8 + 4);
+      }
+      bitOffset += codeLength;
+      if (bitOffset > input.length * 8) break;
+      const phrase = getPhrase(maxCode - (bits >>> (32 - codeLength)), depth);
+      for (let index = 0; index < phrase.length; index += 1) output.push(phrase[index] ?? 0);
+      if (output.length > MAX_OUTPUT_LENGTH) {
+        throw new ImportError("damaged", `A record expands beyond ${MAX_OUTPUT_LENGTH} bytes.`);
+      }
+    }
+    return new Uint8Array(output);
+  }
+
+  return (input) => decode(input, 0);
+}
+
+function read32Bits(bytes: Uint8Array, bitOffset: number): number {
+  const offset = bitOffset >> 3;
+  const shift = bitOffset & 7;
+  const word =
+    ((bytes[offset] ?? 0) << 24) |
+    ((bytes[offset + 1] ?? 0) << 16) |
+    ((bytes[offset + 2] ?? 0) << 8) |
+    (bytes[offset + 3] ?? 0);
+  return ((word << shift) | ((bytes[offset + 4] ?? 0) >> (8 - shift))) >>> 0;
+}

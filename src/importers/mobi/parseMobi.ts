@@ -1,0 +1,117 @@
+import { BlockWriter } from "../blocks/BlockWriter";
+import { createParsedDocument } from "../blocks/createParsedDocument";
+import { decodeText } from "../decodeText";
+import { writeHtml } from "../html/writeHtml";
+import { ImportError } from "../ImportError";
+import { loadTextFileParser } from "../lazyModules";
+import { parseMarkup } from "../markup/parseMarkup";
+import { getText } from "../markup/tree";
+import { createPercentReporter, type ParseContext } from "../parseContext";
+import { readAscii } from "../readAscii";
+import type { ParsedDocument } from "../types";
+import { assembleSections, type Section } from "./assembleSections";
+import { openPalmDatabase, type PalmDatabase } from "./palmDatabase";
+import { readBookHeader, type BookHeader } from "./readBookHeader";
+import { findGuideOffset, readContentsIndex, readContentsPage } from "./readContents";
+import { readTextRecords } from "./readTextRecords";
+
+/** The share of the progress that decompression takes; parsing takes the rest. */
+const DECOMPRESSION_SHARE = 0.4;
+const PRINT_REPLICA_SIGNATURE = "%MOP";
+const TAG_START = 0x3c;
+const TAG_END = 0x3e;
+
+export async function parseMobi(bytes: Uint8Array, context: ParseContext): Promise<ParsedDocument> {
+  const database = openPalmDatabase(bytes);
+  const header = chooseHeader(database);
+  const reportFraction = createPercentReporter(context);
+  const reportDecompression = (fraction: number): void =>
+    reportFraction(fraction * DECOMPRESSION_SHARE);
+  const text = await readTextRecords(database, header, reportDecompression, context);
+  if (readAscii(text, 0, 4) === PRINT_REPLICA_SIGNATURE) {
+    throw new ImportError("unsupportedFormat", "Kindle Print Replica books are not supported.");
+  }
+  const { encoding } = header;
+  if (encoding === undefined) {
+    const quietContext = { ...context, reportProgress: () => undefined };
+    const { parsed } = await loadTextFileParser().parseTextFile(text, "", quietContext);
+    return { ...parsed, title: parsed.title || header.title };
+  }
+
+  const { sections, fragmentOffsets } = await assembleSections(text, database, header, context);
+  const indexedContents = await readContentsIndex(database, header, fragmentOffsets, context);
+  const contents =
+    indexedContents.length > 0 ? indexedContents : await readContentsPage(text, encoding, context);
+  const bodyOffset = header.startOffset ?? findGuideOffset(text, /^(text|start)$/i) ?? 0;
+  const anchorOffsets = [bodyOffset, ...contents.map(({ offset }) => offset)].sort((a, b) => a - b);
+
+  const writer = new BlockWriter();
+  for (const section of sections) {
+    const onFractionParsed = (fraction: number): void => {
+      const textFraction = (section.startOffset + fraction * section.bytes.length) / text.length;
+      reportFraction(DECOMPRESSION_SHARE + textFraction * (1 - DECOMPRESSION_SHARE));
+    };
+    const html = decodeWithAnchors(section, anchorOffsets, encoding);
+    await writeHtml(
+      await parseMarkup(html, { syntax: "html", onFractionParsed }, context),
+      writer,
+      context,
+    );
+  }
+
+  const findBlockIndex = (offset: number): number | undefined =>
+    writer.anchorBlockIndexes.get(`#offset-${offset}`);
+  return createParsedDocument({
+    blocks: writer.blocks,
+    // Titles are stored with HTML entities.
+    title: getText(
+      await parseMarkup(header.title.replace(/</g, "&lt;"), { syntax: "html" }, context),
+    ),
+    languageTag: header.languageTag,
+    chapters: contents.flatMap(({ title, level, offset }) => {
+      const startBlockIndex = findBlockIndex(offset);
+      return startBlockIndex === undefined ? [] : { title, level, startBlockIndex };
+    }),
+    bodyStartBlockIndex: findBlockIndex(bodyOffset),
+  });
+}
+
+/** A hybrid file holds the book twice, and its KF8 copy has the richer markup. */
+function chooseHeader(database: PalmDatabase): BookHeader {
+  const header = readBookHeader(database, 0);
+  if (header.isEncrypted) throw new ImportError("drm", "The text records are encrypted.");
+  const { kf8Record = 0 } = header;
+  const isHybrid =
+    kf8Record > 0 &&
+    kf8Record < database.recordCount &&
+    readAscii(database.getRecord(kf8Record - 1), 0, 8) === "BOUNDARY";
+  return isHybrid ? readBookHeader(database, kf8Record) : header;
+}
+
+/** Links give byte offsets, so an element with an id is inserted at each before decoding loses them. */
+function decodeWithAnchors(
+  { startOffset, bytes }: Section,
+  sortedOffsets: readonly number[],
+  encoding: string,
+): string {
+  const parts: string[] = [];
+  let start = 0;
+  for (const offset of sortedOffsets) {
+    if (offset < startOffset || offset >= startOffset + bytes.length) continue;
+    const end = findTagBoundary(bytes, start, offset - startOffset);
+    parts.push(
+      decodeText(bytes.subarray(start, end), encoding),
+      `<span id="offset-${offset}"></span>`,
+    );
+    start = end;
+  }
+  return parts.join("") + decodeText(bytes.subarray(start), encoding);
+}
+
+/** Moves `offset` back to the edge of a tag, so that it splits neither a tag nor a character. */
+function findTagBoundary(bytes: Uint8Array, minOffset: number, offset: number): number {
+  let boundary = offset;
+  while (boundary > minOffset && bytes[boundary] !== TAG_START && bytes[boundary - 1] !== TAG_END)
+    boundary -= 1;
+  return boundary;
+}

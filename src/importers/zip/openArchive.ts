@@ -1,0 +1,96 @@
+import JSZip from "jszip";
+
+import { concatBytes } from "../concatBytes";
+import { decodeText, findDeclaredEncoding } from "../decodeText";
+import { ImportError } from "../ImportError";
+import { checkUnpackedSize } from "../limits";
+import type { ParseContext } from "../parseContext";
+
+/** After this many bytes of an entry, its compression ratio predicts its full size. */
+const MIN_BYTES_FOR_ESTIMATE = 8 * 1024 * 1024;
+const MAC_METADATA_PATH = /(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+
+export interface Archive {
+  readonly paths: readonly string[];
+  /** Resolves to undefined when there is no entry at `path`. */
+  readBytes(path: string): Promise<Uint8Array | undefined>;
+  /** Reads an XML or HTML entry in the encoding that it declares. */
+  readMarkup(path: string): Promise<string | undefined>;
+}
+
+/** Opens a ZIP archive whose entries are unpacked on demand, up to `MAX_UNPACKED_BYTES` in all. */
+export async function openArchive(bytes: Uint8Array, context: ParseContext): Promise<Archive> {
+  const zip = await loadZip(bytes);
+  const entries = Object.values(zip.files).filter(
+    ({ dir, name }) => !dir && !MAC_METADATA_PATH.test(name),
+  );
+  const entriesByKey = new Map(entries.map((entry) => [toPathKey(entry.name), entry]));
+  let unpackedByteCount = 0;
+
+  async function readBytes(path: string): Promise<Uint8Array | undefined> {
+    const entry = zip.file(path) ?? entriesByKey.get(toPathKey(path));
+    if (!entry) return undefined;
+    const entryBytes = await unpackEntry(entry, unpackedByteCount, context);
+    unpackedByteCount += entryBytes.length;
+    return entryBytes;
+  }
+
+  async function readMarkup(path: string): Promise<string | undefined> {
+    const entryBytes = await readBytes(path);
+    return entryBytes && decodeText(entryBytes, findDeclaredEncoding(entryBytes) ?? "utf-8");
+  }
+
+  return { paths: entries.map(({ name }) => name), readBytes, readMarkup };
+}
+
+async function loadZip(bytes: Uint8Array): Promise<JSZip> {
+  try {
+    return await JSZip.loadAsync(bytes);
+  } catch (error) {
+    const reason = /encrypted/i.test(String(error)) ? "password" : "damaged";
+    throw new ImportError(reason, `Cannot open the archive: ${String(error)}`, { cause: error });
+  }
+}
+
+/** Books made on Windows and macOS refer to entries in another case or Unicode form. */
+function toPathKey(path: string): string {
+  return path.replace(/\\/g, "/").normalize("NFC").toLowerCase();
+}
+
+/** Streams the entry, since jszip by itself neither yields nor limits what it unpacks. */
+function unpackEntry(
+  entry: JSZip.JSZipObject,
+  earlierByteCount: number,
+  context: ParseContext,
+): Promise<Uint8Array> {
+  return new Promise<Uint8Array[]>((resolve, reject) => {
+    const stream = entry.internalStream("uint8array");
+    const chunks: Uint8Array[] = [];
+    let byteCount = 0;
+    let percentRead = 0;
+    let isPaused = false;
+
+    async function resumeAfterChecks(): Promise<void> {
+      await context.yieldPoint();
+      const isEstimated = byteCount >= MIN_BYTES_FOR_ESTIMATE && percentRead > 0;
+      checkUnpackedSize(
+        earlierByteCount + (isEstimated ? (byteCount * 100) / percentRead : byteCount),
+      );
+      isPaused = false;
+      stream.resume();
+    }
+
+    stream.on("data", (chunk, { percent }) => {
+      chunks.push(chunk);
+      byteCount += chunk.length;
+      percentRead = percent;
+      if (isPaused) return;
+      isPaused = true;
+      stream.pause();
+      resumeAfterChecks().catch(reject);
+    });
+    stream.on("error", reject);
+    stream.on("end", () => resolve(chunks));
+    stream.resume();
+  }).then(concatBytes);
+}
