@@ -30,4 +30,4 @@ export const loadHtmlParser = (): typeof import("./html/parseHtmlPage") =>
 export const loadMarkdownParser = (): typeof import("./markdown/parseMarkdown") =>
   require("./markdown/parseMarkdown");
 
-export const loadPdfParser = (): typeof import("./pdf/parsePdf") => require("./pdf/parsePdf");
+export const loadPdfParser = (): typeof import("./pdf") => require("./pdf");
