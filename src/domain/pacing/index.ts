@@ -1,6 +1,6 @@
 export { estimateWidthEm } from "./estimateWidthEm";
 export { getRequiredWidthEm, PIVOT_POSITION, splitAtPivot } from "./pivot";
-export { findGapAround, findGapAt, type PlaybackGap } from "./playbackGap";
+export { findGapAround, findGapAt, isPlayedBlock, type PlaybackGap } from "./playbackGap";
 export { getPointerBox, type WordBox } from "./pointer";
 export { splitSentence, type TextArea } from "./splitSentence";
 export {

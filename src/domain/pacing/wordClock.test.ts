@@ -103,5 +103,11 @@ it.each([
 ])("blanks a repeated word of %i ms after %i ms: %s", (durationMs, sinceChangeMs, expected) => {
   const clock = { ...INITIAL_WORD_CLOCK, stepId: 1, sinceChangeMs };
 
-  expect(isInRepeatBlank(clock, { stepId: 1, durationMs })).toBe(expected);
+  expect(isInRepeatBlank(clock, { stepId: 1, durationMs, isRepeat: true })).toBe(expected);
+});
+
+it("does not blank a word that differs from the previous one", () => {
+  const clock = { ...INITIAL_WORD_CLOCK, stepId: 1 };
+
+  expect(isInRepeatBlank(clock, { stepId: 1, durationMs: 240 })).toBe(false);
 });

@@ -5,6 +5,8 @@ export interface CommittedWord {
   /** Changes with every word change and seek, also when the word index repeats. */
   readonly stepId: number;
   readonly durationMs: number;
+  /** True when the previous word has the same text. */
+  readonly isRepeat?: boolean;
 }
 
 export interface WordClock {
@@ -76,6 +78,6 @@ const MAX_BLANK_FRACTION = 0.25;
 /** True during the blank that starts a repeated word, without which the repeat would be unseen. */
 export function isInRepeatBlank(clock: WordClock, word: CommittedWord): boolean {
   "worklet";
-  if (clock.stepId !== word.stepId || clock.isFinished) return false;
+  if (!word.isRepeat || clock.stepId !== word.stepId || clock.isFinished) return false;
   return clock.sinceChangeMs < Math.min(MAX_BLANK_MS, word.durationMs * MAX_BLANK_FRACTION);
 }

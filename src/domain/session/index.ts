@@ -1,2 +1,7 @@
-export { closeSession, type SessionSettings, startSession } from "./sessionRecords";
-export { getSessionTarget, type SessionTarget } from "./sessionTarget";
+export {
+  closeSession,
+  type NewSession,
+  type SessionSettings,
+  startSession,
+} from "./sessionRecords";
+export { getSessionTarget, getTargetProgress, type SessionTarget } from "./sessionTarget";

@@ -5,45 +5,22 @@ export type SessionSettings = Pick<Session, "mode" | "wpm" | "noiseOn">;
 
 export type NewSession = Omit<Session, "endedAt" | "wordsRead" | "recallSentence">;
 
-/** Adds a running session, and closes any that a killed app left open at `lastCheckpoint`. */
-export function startSession(
-  study: Study,
-  session: NewSession,
-  lastCheckpoint: SessionCheckpoint | null,
-): Study {
-  const closedSessions = study.sessions.map((stored) => closeAtCheckpoint(stored, lastCheckpoint));
-  return {
-    ...study,
-    sessions: [
-      ...closedSessions,
-      { ...session, endedAt: null, wordsRead: 0, recallSentence: null },
-    ],
-  };
+export function startSession(study: Study, newSession: NewSession): Study {
+  const session = { ...newSession, endedAt: null, wordsRead: 0, recallSentence: null };
+  return { ...study, sessions: [...study.sessions, session] };
 }
 
 /** Closes the session of `checkpoint`, with the `settings` that it ended in. */
 export function closeSession(
   study: Study,
-  checkpoint: SessionCheckpoint,
+  { sessionId, savedAt, wordsRead }: SessionCheckpoint,
   settings: SessionSettings,
 ): Study {
-  return {
-    ...study,
-    sessions: study.sessions.map((session) =>
-      session.id === checkpoint.sessionId
-        ? { ...closeAtCheckpoint(session, checkpoint), ...settings }
-        : session,
-    ),
-  };
-}
-
-function closeAtCheckpoint(session: Session, checkpoint: SessionCheckpoint | null): Session {
-  if (session.endedAt !== null) return session;
-  if (checkpoint?.sessionId !== session.id) return { ...session, endedAt: session.startedAt };
-  return {
-    ...session,
-    // The phone's clock can be set back during a session.
-    endedAt: Math.max(session.startedAt, checkpoint.savedAt),
-    wordsRead: checkpoint.wordsRead,
-  };
+  const sessions = study.sessions.map((session) =>
+    session.id === sessionId
+      ? // The phone's clock can be set back during a session.
+        { ...session, ...settings, wordsRead, endedAt: Math.max(session.startedAt, savedAt) }
+      : session,
+  );
+  return { ...study, sessions };
 }

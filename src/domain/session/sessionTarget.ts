@@ -48,3 +48,15 @@ function findQuotaEnd({ wordIndex, plan, readRanges }: SessionTargetInput): numb
   }
   return null;
 }
+
+/** A quota counts today's new words from every session; other targets count the distance moved. */
+export function getTargetProgress(
+  { kind, range }: SessionTarget,
+  wordIndex: number,
+  plan: Pick<DailyPlan, "quotaWordCount" | "readTodayWordCount">,
+): { readonly readWordCount: number; readonly totalWordCount: number } {
+  const isQuota = kind === "quota" && plan.quotaWordCount > 0;
+  const totalWordCount = isQuota ? plan.quotaWordCount : range.end - range.start;
+  const readWordCount = isQuota ? plan.readTodayWordCount : wordIndex - range.start;
+  return { readWordCount: Math.max(0, Math.min(readWordCount, totalWordCount)), totalWordCount };
+}

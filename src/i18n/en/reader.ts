@@ -1,1 +1,76 @@
-export default {} as const;
+export default {
+  toolbar: {
+    end: "End",
+    endLabel: "End the session",
+    contents: "Contents",
+    speech: "Read aloud",
+    look: "Look",
+    lookSample: "Aa",
+    menu: "More",
+  },
+  menu: {
+    search: "Search in the text",
+    openOriginal: "Open the original",
+    openOriginalFailed: "Couldn't open the original file. You can keep reading here.",
+  },
+  look: {
+    mode: "Reading mode",
+    font: "Font",
+    fontSample: "Ag",
+    fontSize: "Text size",
+    fontSizeName: "text size",
+    lineSpacing: "Line spacing",
+    lineSpacingName: "line spacing",
+    theme: "Theme",
+  },
+  playback: {
+    play: "Play",
+    pause: "Pause",
+    tapToPause: "Tap anywhere to pause",
+    previousSentence: "Back a sentence",
+    nextSentence: "Forward a sentence",
+    speed: "speed",
+    wpmUnit: "words/min",
+    speechSpeed: "{{speed}}×",
+    speechUnit: "voice speed",
+    highlightSentence: "Highlight this sentence",
+  },
+  gap: {
+    figure: "Paused for a figure",
+    tableRow: "Paused for a table",
+    preformatted: "Paused for some code",
+    goOn: "Go on",
+  },
+  jump: { back: "Back to where I was", dismiss: "Stay here" },
+  progress: {
+    quota: "{{read, number}} of {{total, number}} words today",
+    chapterEnd: "{{read, number}} of {{total, number}} words to the next chapter",
+    textEnd: "{{read, number}} of {{total, number}} words to the end",
+    time: "{{read, number}} of {{total, number}} words in this stretch",
+    timeLeft: "{{duration}} to go",
+    sourcePage: "p. {{label}}",
+  },
+  target: {
+    title: {
+      quota: "That's today's reading",
+      chapterEnd: "That's the chapter",
+      textEnd: "That's the whole text",
+      time: "That's a good stretch",
+    },
+    message: "This is a good place to stop. Your place is saved either way.",
+    end: "End the session",
+    keepGoing: "Keep going",
+  },
+  textEnd: {
+    title: "You've reached the end",
+    message: "Finish with one sentence about what stayed with you.",
+    finish: "Finish the session",
+    restart: "Read from the start",
+    back: "Back to the text",
+  },
+  loadError: {
+    title: "Couldn't open this text",
+    message:
+      "Your highlights, cards and place are safe. If trying again doesn't help, the text's file is missing or damaged, and you can import it again.",
+  },
+} as const;

@@ -78,10 +78,10 @@ export class Player {
     this.store.setState({ isPlaying: false });
   };
 
-  /** Moves to `wordIndex` without counting anything as read. */
-  readonly seek = (wordIndex: number): void => {
+  /** Moves without counting anything as read. Page mode marks the words up to `endWordIndex`. */
+  readonly seek = (wordIndex: number, endWordIndex?: number): void => {
     const clampedIndex = Math.max(0, Math.min(wordIndex, this.text.index.wordCount - 1));
-    this.requestPageOf(clampedIndex, (page) => this.seekInPage(page, clampedIndex));
+    this.requestPageOf(clampedIndex, (page) => this.seekInPage(page, clampedIndex, endWordIndex));
   };
 
   /** Follows the user's scrolling in Page mode, unless speech is driving the position. */
@@ -91,6 +91,10 @@ export class Player {
     if (isPlaying || !isOnPage || (stop !== null && stop.kind !== "gap")) return;
     this.pausedAt = -Infinity;
     this.store.setState({ wordIndex, stop: findStopAround(page, wordIndex) });
+  };
+
+  readonly anchorAtPosition = (): void => {
+    this.store.setState(({ wordIndex }) => ({ anchor: { wordIndex } }));
   };
 
   readonly seekPreviousSentence = (): void => {
@@ -180,11 +184,11 @@ export class Player {
     }
   }
 
-  private seekInPage(page: Page, wordIndex: number): void {
+  private seekInPage(page: Page, wordIndex: number, endWordIndex?: number): void {
     const stop = findStopAround(page, wordIndex);
     const isPlaying = this.store.getState().isPlaying && stop === null;
     this.pausedAt = null;
-    this.moveTo(page, wordIndex, { anchor: { wordIndex }, isPlaying, stop });
+    this.moveTo(page, wordIndex, { anchor: { wordIndex, endWordIndex }, isPlaying, stop });
   }
 
   private moveTo(page: Page, wordIndex: number, changes: Partial<PlayerState>): void {

@@ -1,4 +1,10 @@
-import { findBlock, getSentenceRange, type Page, type Word, type WordRange } from "@/domain/document";
+import {
+  findBlock,
+  getSentenceRange,
+  type Page,
+  type Word,
+  type WordRange,
+} from "@/domain/document";
 import { findGapAround, type PlaybackGap } from "@/domain/pacing";
 
 /** Why playback cannot simply continue with the current word. */
@@ -20,7 +26,7 @@ export interface PlayerState {
   /** Counts word changes and seeks, so that a clock's late report can be recognised. */
   readonly stepId: number;
   /** Where Page mode scrolls to. Replaced by every seek and page change. */
-  readonly anchor: { readonly wordIndex: number };
+  readonly anchor: { readonly wordIndex: number; readonly endWordIndex?: number };
   /** What speech says. Replaced by every seek, start of playback and new sentence. */
   readonly passage: Passage;
   readonly isPlaying: boolean;

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
+
+import type { ReadingFont } from "@/domain/library/types";
+import { useLibrary } from "@/stores";
+import { sizes, spacing } from "@/theme";
+
+const MAX_SHORT_WINDOW_HEIGHT = 600;
+
+/** Each font's width against the Book font, for which `estimateWidthEm` is calibrated. */
+const FONT_WIDTH_SCALES: Record<ReadingFont, number> = { book: 1, system: 1, dyslexic: 1.4 };
+
+interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** True on the smallest phones and in landscape, where the Reader's spacing tightens. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+}
+
+export function useFontWidthScale(): number {
+  return FONT_WIDTH_SCALES[useLibrary((library) => library.preferences.font)];
+}
+
+/** Returns a view's size and its `onLayout`. Until then the size is estimated from the window. */
+export function useMeasuredSize(): readonly [Size, (event: LayoutChangeEvent) => void] {
+  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState<Size>({
+    width: Math.min(width, sizes.maxColumnWidth) - 2 * spacing.xl,
+    height: height / 2,
+  });
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that is covered by another can report an empty layout.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+  return [size, handleLayout];
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useEffect, useMemo, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { getSentenceRange, joinWords } from "@/domain/document";
+import { useTheme } from "@/theme";
+
+import { useMeasuredSize } from "../layoutHooks";
+import type { Player } from "../playback/Player";
+import { getWords } from "../playback/playerState";
+import { useReadingTextStyle, WordRow, type WordRowHandle } from "../text";
+
+interface SpotSentenceProps {
+  readonly player: Player;
+  readonly onWordPress: (wordIndex: number) => void;
+}
+
+/** The paused word in its sentence. A long sentence scrolls to keep that word in view. */
+export function SpotSentence({ player, onWordPress }: SpotSentenceProps): ReactNode {
+  const { colors } = useTheme();
+  const { page, wordIndex } = useStore(player.store);
+  const readingStyle = useReadingTextStyle();
+  const [size, handleLayout] = useMeasuredSize();
+  const scrollRef = useRef<ScrollView>(null);
+  const rowRef = useRef<WordRowHandle>(null);
+
+  const { start, end } = getSentenceRange(page, wordIndex);
+  const words = useMemo(() => getWords(page, { start, end }), [page, start, end]);
+  const textStyle = useMemo(
+    () => ({ ...readingStyle, color: colors.textSecondary }),
+    [readingStyle, colors],
+  );
+
+  useEffect(() => {
+    const box = rowRef.current?.measureWords()[wordIndex - start];
+    if (!box?.height) return;
+    const rowsAbove = Math.floor((size.height / box.height - 1) / 2);
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, box.y - rowsAbove * box.height),
+      animated: false,
+    });
+  }, [wordIndex, start, size, textStyle]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="spot-sentence"
+      onLayout={handleLayout}
+      style={styles.scroll}
+    >
+      <View accessible role="group" aria-label={joinWords(words)}>
+        <WordRow
+          ref={rowRef}
+          words={words}
+          startWordIndex={start}
+          textStyle={textStyle}
+          isCentered
+          markedWordIndex={wordIndex}
+          onWordPress={onWordPress}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ scroll: { flexGrow: 0, flexShrink: 1 } });
