@@ -6,6 +6,7 @@ import {
   findSourcePage,
   getChapterRange,
   getRangeText,
+  getSectionRange,
   getSentenceRange,
   getWord,
 } from "./lookups";
@@ -46,6 +47,12 @@ it.each([
 
 it("ends the last chapter at the end of the document", () => {
   expect(getChapterRange(index, findChapterIndex(index, 600))).toEqual({ start: 600, end: 900 });
+});
+
+it("includes sub-chapters in a section, up to the next chapter of its level", () => {
+  const chapters = [1, 2, 3, 1].map((level, i) => ({ title: "", level, startWordIndex: i * 100 }));
+
+  expect(getSectionRange({ ...index, chapters }, 0)).toEqual({ start: 0, end: 300 });
 });
 
 it("finds no source page before the first label", () => {
