@@ -1,3 +1,19 @@
-import type { Scenarios } from "./types";
+import { createSampleDocument } from "../samples/createSampleDocument";
+import type { ScenarioContext, ScenarioRoute, Scenarios } from "./types";
 
-export const SETTINGS_SCENARIOS: Scenarios = {};
+async function seedSettings({ stores }: ScenarioContext): Promise<readonly ScenarioRoute[]> {
+  await stores.addDocument(createSampleDocument({ title: "Cell Biology", wordCount: 600 }));
+  return [{ name: "Settings" }];
+}
+
+function seedReminder(context: ScenarioContext): Promise<readonly ScenarioRoute[]> {
+  context.stores.updatePreferences({ reminderTime: "18:30" });
+  return seedSettings(context);
+}
+
+export const SETTINGS_SCENARIOS: Scenarios = {
+  "settings-free": { tier: "free", seed: seedSettings },
+  "settings-reminder": { tier: "trial", seed: seedReminder },
+  "settings-purchased": { tier: "purchased", seed: seedSettings },
+  "settings-about": { tier: "free", seed: async () => [{ name: "Settings" }, { name: "About" }] },
+};
