@@ -1,4 +1,4 @@
-import { getSessionTarget } from "./sessionTarget";
+import { getSessionTarget, getTargetProgress } from "./sessionTarget";
 
 const WHOLE_TEXT = { start: 0, end: 20_000 };
 const INPUT = {
@@ -65,4 +65,21 @@ describe("with 1,250 words of the quota left", () => {
       );
     },
   );
+});
+
+describe("getTargetProgress", () => {
+  const range = { start: 100, end: 600 };
+  const plan = { quotaWordCount: 1250, readTodayWordCount: 780 };
+
+  it.each([
+    ["today's words for a quota", "quota", 300, 780, 1250],
+    ["the distance moved for a chapter", "chapterEnd", 300, 200, 500],
+    ["nothing after a step back past the start", "chapterEnd", 90, 0, 500],
+    ["no more than the total", "time", 700, 500, 500],
+  ] as const)("counts %s", (_, kind, wordIndex, readWordCount, totalWordCount) => {
+    expect(getTargetProgress({ kind, range }, wordIndex, plan)).toEqual({
+      readWordCount,
+      totalWordCount,
+    });
+  });
 });

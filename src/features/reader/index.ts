@@ -1,3 +1,5 @@
+export { ContentsSheet } from "./contents/ContentsSheet";
 export { FontPicker } from "./look/FontPicker";
 export { ThemePicker } from "./look/ThemePicker";
+export { ReaderScreen } from "./ReaderScreen";
 export { SpotPassage } from "./spot/SpotPassage";

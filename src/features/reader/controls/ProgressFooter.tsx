@@ -18,10 +18,16 @@ import { FadingView } from "./FadingView";
 interface ProgressFooterProps {
   readonly session: ReadingSession;
   readonly areLabelsVisible: boolean;
+  /** False in Page mode, which names the source page itself. */
+  readonly hasSourcePage: boolean;
 }
 
 /** Shows the saved progress towards the target, so it changes every few seconds and not per word. */
-export function ProgressFooter({ session, areLabelsVisible }: ProgressFooterProps): ReactNode {
+export function ProgressFooter({
+  session,
+  areLabelsVisible,
+  hasSourcePage,
+}: ProgressFooterProps): ReactNode {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
   const { wpm } = usePreferences();
@@ -34,7 +40,7 @@ export function ProgressFooter({ session, areLabelsVisible }: ProgressFooterProp
   const { index } = session.player.text;
   const plan = getDailyPlan({ exam, wordCount: index.wordCount, progress, today });
   const { readWordCount, totalWordCount } = getTargetProgress(target, progress.progressWord, plan);
-  const sourcePage = findSourcePage(index, progress.progressWord);
+  const sourcePage = hasSourcePage && findSourcePage(index, progress.progressWord);
   const duration = formatMinutes((totalWordCount - readWordCount) / wpm);
 
   return (

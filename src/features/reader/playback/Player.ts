@@ -153,7 +153,7 @@ export class Player {
 
   readonly dismissStop = (): void => {
     const { page, wordIndex } = this.store.getState();
-    this.store.setState({ stop: findStopAround(page, wordIndex) });
+    this.store.setState({ anchor: { wordIndex }, stop: findStopAround(page, wordIndex) });
   };
 
   private reachSentenceEnd(page: Page, wordIndex: number): void {

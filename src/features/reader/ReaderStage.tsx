@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/primitives";
+import { getRangeText, getSentenceRange, type WordRange } from "@/domain/document";
+import type { TagTarget } from "@/features/highlights";
+import { useLibrary } from "@/stores";
+
+import { LineView } from "./line/LineView";
+import { TextLoadError } from "./loading/TextLoadError";
+import { PageView } from "./page/PageView";
+import type { ReadingSession } from "./session/ReadingSession";
+import type { ReadingSettings } from "./session/useReadingSettings";
+import { SpotView } from "./spot/SpotView";
+import { GapPanel } from "./stops/GapPanel";
+import { TextEndPanel } from "./stops/TextEndPanel";
+import { useOpenOriginal } from "./useOpenOriginal";
+
+interface ReaderStageProps {
+  readonly session: ReadingSession;
+  readonly settings: ReadingSettings;
+  readonly selectedRange: WordRange | null;
+  /** The height of the open tag sheet; 0 while it is closed. */
+  readonly sheetHeight: number;
+  readonly onTagRequest: (target: TagTarget) => void;
+  readonly onEnd: () => void;
+}
+
+/** The text in the current mode, or the panel of whatever stopped it. */
+export function ReaderStage(props: ReaderStageProps): ReactNode {
+  const { t } = useTranslation();
+  const { session, settings, onTagRequest, onEnd } = props;
+  const { documentId, player } = session;
+  const wpm = useLibrary((library) => library.preferences.wpm);
+  const stop = useStore(player.store, (state) => state.stop);
+
+  function highlightSentence(): void {
+    const { page, wordIndex } = player.store.getState();
+    const range = getSentenceRange(page, wordIndex);
+    onTagRequest({ documentId, range, text: getRangeText(page, range), sentenceText: null });
+  }
+
+  if (stop?.kind === "textEnd") return <TextEndPanel session={session} onEnd={onEnd} />;
+  if (stop?.kind === "loadError") {
+    return (
+      <TextLoadError onRetry={stop.retry}>
+        <Button label={t("reader.textEnd.back")} variant="plain" onPress={player.dismissStop} />
+      </TextLoadError>
+    );
+  }
+  if (settings.mode === "page") return <PageStage {...props} />;
+  if (stop?.kind === "gap") return <GapPanel documentId={documentId} gap={stop.gap} />;
+
+  const PlayedView = settings.mode === "spot" ? SpotView : LineView;
+  return (
+    <PlayedView
+      player={player}
+      wpm={settings.isSpeechOn ? null : wpm}
+      onWordPress={session.jumpTo}
+      onHighlight={highlightSentence}
+    />
+  );
+}
+
+function PageStage({
+  session,
+  selectedRange,
+  sheetHeight,
+  onTagRequest,
+}: ReaderStageProps): ReactNode {
+  const { documentId, player } = session;
+  const openOriginal = useOpenOriginal(documentId);
+  const page = useStore(player.store, (state) => state.page);
+  const anchor = useStore(player.store, (state) => state.anchor);
+  const spokenWordIndex = useStore(player.store, (state) =>
+    state.isPlaying ? state.wordIndex : null,
+  );
+  return (
+    <PageView
+      documentId={documentId}
+      text={player.text}
+      page={page}
+      anchor={anchor}
+      spokenWordIndex={spokenWordIndex}
+      selectedRange={selectedRange}
+      sheetHeight={sheetHeight}
+      onOpenOriginal={openOriginal}
+      onTopWordChange={player.followScroll}
+      onTagRequest={onTagRequest}
+      onPrevious={player.seekPreviousPage}
+      onNext={player.finishPage}
+    />
+  );
+}

@@ -1,0 +1,137 @@
+import { type ReactNode, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Screen } from "@/components/shared";
+import { TagSheet, type TagTarget } from "@/features/highlights";
+import { useStores } from "@/stores";
+
+import { FadingView } from "./controls/FadingView";
+import { PauseOverlay } from "./controls/PauseOverlay";
+import { PlaybackControls } from "./controls/PlaybackControls";
+import { ProgressFooter } from "./controls/ProgressFooter";
+import { ReaderToolbar } from "./controls/ReaderToolbar";
+import { ReturnOffer } from "./controls/ReturnOffer";
+import type { TextPosition } from "./loading/useTextPosition";
+import { SpeechDriver } from "./playback/SpeechDriver";
+import { type ReaderSheetName, ReaderSheets } from "./ReaderSheets";
+import { ReaderStage } from "./ReaderStage";
+import { ReadingSession } from "./session/ReadingSession";
+import { useReadingSettings } from "./session/useReadingSettings";
+import { useSessionLifecycle } from "./session/useSessionLifecycle";
+import { useSessionNoise } from "./session/useSessionNoise";
+import { TargetSheet } from "./stops/TargetSheet";
+
+interface ReadingViewProps {
+  readonly params: ScreenProps<"Reader">["route"]["params"];
+  readonly position: TextPosition;
+}
+
+/** A running session. Mounting it starts the session and unmounting it ends it. */
+export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
+  const stores = useStores();
+  const [session] = useState(() => new ReadingSession(stores, params.documentId, position));
+  const { player } = session;
+  const settings = useReadingSettings(player, params.mode);
+  const { mode, isSpeechOn } = settings;
+  const endSession = useSessionLifecycle(session, settings, params.breathingMin);
+  const { handleInterruption, resumeNoise } = useSessionNoise(player, isSpeechOn);
+  const [openSheet, setOpenSheet] = useState<ReaderSheetName | null>(null);
+  const [tagTarget, setTagTarget] = useState<TagTarget | null>(null);
+  const [tagSheetHeight, setTagSheetHeight] = useState(0);
+  const isPlaying = useStore(player.store, (state) => state.isPlaying);
+  const stopKind = useStore(player.store, (state) => state.stop?.kind);
+
+  const isPage = mode === "page";
+  const hasPlayback = !isPage || isSpeechOn;
+  const isTextShown = stopKind !== "textEnd" && stopKind !== "loadError";
+  const areControlsVisible = !(mode === "spot" && isPlaying);
+
+  function showSheet(name: ReaderSheetName): void {
+    player.pause();
+    setOpenSheet(name);
+  }
+
+  const requestTag = useCallback(
+    (target: TagTarget) => {
+      player.pause();
+      setTagTarget(target);
+    },
+    [player],
+  );
+
+  /** Observes every touch without claiming it. */
+  function handleTouchStart(): boolean {
+    resumeNoise();
+    return false;
+  }
+
+  return (
+    <View onStartShouldSetResponderCapture={handleTouchStart} style={styles.fill}>
+      <Screen isScrollable={false}>
+        <FadingView isVisible={areControlsVisible}>
+          <ReaderToolbar
+            player={player}
+            isSpeechOn={isSpeechOn}
+            isSpeechLocked={settings.isSpeechLocked}
+            onToggleSpeech={settings.toggleSpeech}
+            onOpenSheet={showSheet}
+            onEnd={endSession}
+          />
+        </FadingView>
+        <View style={styles.fill}>
+          <ReturnOffer session={session} isFloating={!isPage && stopKind === undefined} />
+          <ReaderStage
+            session={session}
+            settings={settings}
+            selectedRange={tagTarget && "range" in tagTarget ? tagTarget.range : null}
+            sheetHeight={tagTarget ? tagSheetHeight : 0}
+            onTagRequest={requestTag}
+            onEnd={endSession}
+          />
+          {mode === "line" && isPlaying && (
+            <PauseOverlay isOnlyControl={false} onPause={player.pause} />
+          )}
+        </View>
+        {isTextShown && hasPlayback && (
+          <FadingView isVisible={areControlsVisible}>
+            <PlaybackControls player={player} isSpeechOn={isSpeechOn} isMinimal={isPage} />
+          </FadingView>
+        )}
+        {isTextShown && (
+          <ProgressFooter
+            session={session}
+            areLabelsVisible={areControlsVisible}
+            hasSourcePage={!isPage}
+          />
+        )}
+      </Screen>
+      {!areControlsVisible && <PauseOverlay isOnlyControl onPause={player.pause} />}
+      {isSpeechOn && (
+        <SpeechDriver
+          player={player}
+          onFailure={settings.handleSpeechFailure}
+          onInterruption={handleInterruption}
+        />
+      )}
+      <ReaderSheets
+        session={session}
+        settings={settings}
+        openSheet={openSheet}
+        onOpenSheetChange={setOpenSheet}
+      />
+      <TagSheet
+        target={tagTarget}
+        onClose={() => setTagTarget(null)}
+        onHeightChange={setTagSheetHeight}
+      />
+      <TargetSheet
+        session={session}
+        onKeepGoing={hasPlayback ? player.play : player.dismissStop}
+        onEnd={endSession}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
