@@ -1,3 +1,61 @@
 import { captureState } from "../support/captureState";
+import { importFromShelf } from "../support/import";
+import { tapButton } from "../support/test";
 
-captureState("shelf-empty", "shelf-empty");
+for (const scenario of [
+  "shelf",
+  "shelf-empty",
+  "shelf-starter",
+  "shelf-long",
+  "shelf-locked",
+  "shelf-load-error",
+]) {
+  captureState(scenario, scenario);
+}
+
+captureState("shelf-no-match", "shelf-long", (page) =>
+  page.getByLabel("Filter by title").fill("physics"),
+);
+captureState("shelf-add-menu", "shelf", (page) => tapButton(page, "Add a text"));
+captureState("shelf-row-menu", "shelf", (page) => tapButton(page, "More for Biology of the Cell"));
+
+for (const action of ["Rename", "Delete"]) {
+  captureState(`shelf-${action.toLowerCase()}`, "shelf", async (page) => {
+    await tapButton(page, "More for Biology of the Cell");
+    await tapButton(page, action);
+  });
+}
+
+captureState("shelf-write-failure", "session-setup", async (page) => {
+  await page.evaluate(() => (stillpage.services.storageFaults.isDiskFull = true));
+  await page.getByRole("switch", { name: "Breathe first" }).tap();
+  await page.getByRole("alert").waitFor();
+});
+
+captureState("import-progress", "shelf", async (page) => {
+  // A write that never settles holds the import at its last step.
+  await page.evaluate(
+    () => (stillpage.services.documentFiles.writeText = () => new Promise(() => undefined)),
+  );
+  await importFromShelf(page, "Chapter 7.txt", "Cells divide by mitosis.");
+  await page.getByText("Laying out the pages").waitFor();
+});
+
+captureState("import-failure", "shelf", async (page) => {
+  await importFromShelf(page, "Chapter 7.pdf", "%PDF-1.7 cut short");
+  await page.getByRole("button", { name: "Choose another file" }).waitFor();
+});
+
+captureState("paste", "shelf-empty", (page) => tapButton(page, "Paste text"));
+
+captureState("paste-error", "shelf-empty", async (page) => {
+  await tapButton(page, "Paste text");
+  await tapButton(page, "Add to my shelf");
+});
+
+captureState("paste-long", "shelf-empty", async (page) => {
+  await tapButton(page, "Paste text");
+  await page
+    .getByLabel("Text", { exact: true })
+    .fill("Every cell is wrapped in a thin, flexible boundary. ".repeat(500));
+});

@@ -9,6 +9,8 @@ import { type ReactNode, useMemo } from "react";
 import { SheetHost, SheetProvider } from "@/components/primitives";
 import { DialogProvider, ToastProvider } from "@/components/shared";
 import { EntitlementProvider } from "@/features/entitlement";
+import { CardEditorProvider } from "@/features/highlights";
+import { ImportProvider } from "@/features/import";
 import { useTheme } from "@/theme";
 
 import { RootNavigator } from "./RootNavigator";
@@ -49,11 +51,15 @@ export function AppNavigation({
         <ToastProvider>
           <DialogProvider>
             <EntitlementProvider>
-              <SheetHost>
-                <WriteFailureLayout>
-                  <RootNavigator />
-                </WriteFailureLayout>
-              </SheetHost>
+              <ImportProvider>
+                <CardEditorProvider>
+                  <SheetHost>
+                    <WriteFailureLayout>
+                      <RootNavigator />
+                    </WriteFailureLayout>
+                  </SheetHost>
+                </CardEditorProvider>
+              </ImportProvider>
             </EntitlementProvider>
           </DialogProvider>
         </ToastProvider>

@@ -21,6 +21,6 @@ export function formatMinutes(minuteCount: number): string {
   return i18n.t("common.duration.hoursAndMinutes", { hours, minutes });
 }
 
-export function joinDetails(details: readonly string[]): string {
-  return details.join(" · ");
+export function joinDetails(details: readonly (string | null)[]): string {
+  return details.filter((detail) => detail !== null).join(" · ");
 }

@@ -4,19 +4,24 @@ import Svg, { Circle, G } from "react-native-svg";
 
 import { useTheme } from "@/theme";
 
-const SIZE = 144;
+const VIEW_SIZE = 144;
+
+interface IllustrationProps {
+  readonly size?: number;
+  readonly children: ReactNode;
+}
 
 /** A tint circle under `children`, which are SVG shapes in a 144-point square drawn as 2-point lines. */
-export function Illustration({ children }: { readonly children: ReactNode }): ReactNode {
+export function Illustration({ size = VIEW_SIZE, children }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${SIZE} ${SIZE}`}>
-        <Circle cx={SIZE / 2} cy={SIZE / 2} r={68} fill={colors.primaryTint} />
+      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}>
+        <Circle cx={VIEW_SIZE / 2} cy={VIEW_SIZE / 2} r={68} fill={colors.primaryTint} />
         <G
           fill="none"
           stroke={colors.text}
-          strokeWidth={2}
+          strokeWidth={(2 * VIEW_SIZE) / size}
           strokeLinecap="round"
           strokeLinejoin="round"
         >

@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 
 import { Sheet } from "@/components/primitives";
 import { canUseFeature, type FeatureRequest, getTier } from "@/domain/entitlement";
-import { useEntitlement, useLibrary, useNow } from "@/stores";
+import { useEntitlement, useLibrary, useNow, useStores } from "@/stores";
 
 import { UpgradePrompt } from "./UpgradePrompt";
 
@@ -38,6 +38,7 @@ const FeatureAccessContext = createContext<FeatureAccess | null>(null);
 
 export function EntitlementProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const stores = useStores();
   const entitlement = useEntitlement();
   const documents = useLibrary((library) => library.documents);
   const now = useNow();
@@ -53,11 +54,17 @@ export function EntitlementProvider({ children }: { readonly children: ReactNode
     () => ({
       canUse,
       requireFeature(request, onAllowed, onDeclined) {
-        if (canUse(request)) onAllowed();
+        // Read from the stores, because a caller may hold this function across an await.
+        const context = {
+          entitlement: stores.getEntitlement(),
+          documents: stores.getLibrary().documents,
+          now: stores.services.clock.now(),
+        };
+        if (canUseFeature(request, context)) onAllowed();
         else setPending({ request, onAllowed, onDeclined });
       },
     }),
-    [canUse],
+    [canUse, stores],
   );
 
   if (pending && canUse(pending.request)) {

@@ -1,0 +1,2 @@
+export { ImportProvider, useImportActions } from "./ImportProvider";
+export { PasteScreen } from "./PasteScreen";

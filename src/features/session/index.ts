@@ -1,0 +1,3 @@
+export { RecallScreen } from "./RecallScreen";
+export { SessionSetupScreen } from "./SessionSetupScreen";
+export { useStartSession } from "./useStartSession";

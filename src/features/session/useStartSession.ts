@@ -1,0 +1,73 @@
+import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
+
+import { toCalendarDate } from "@/domain/calendar/calendarDate";
+import type { ReadingMode } from "@/domain/library/types";
+import { useFeatureAccess } from "@/features/entitlement";
+import { useLibrary, useStores } from "@/stores";
+
+/** `startWordIndex` overrides the resume position. A locked document opens the upgrade prompt. */
+type StartAction = (documentId: string, startWordIndex?: number) => void;
+
+interface SessionStarter {
+  /** The remembered mode, or Spot while that one is locked. */
+  readonly mode: ReadingMode;
+  readonly openSessionSetup: StartAction;
+  /** Starts with the last settings; breathing comes only before the day's first session. */
+  readonly continueReading: StartAction;
+  /** Replaces Session setup with the session that it describes. */
+  readonly startFromSetup: StartAction;
+}
+
+export function useStartSession(): SessionStarter {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const { canUse, requireFeature } = useFeatureAccess();
+  const defaultMode = useLibrary((library) => library.preferences.defaultMode);
+  const mode = defaultMode === "line" && !canUse({ feature: "lineMode" }) ? "spot" : defaultMode;
+
+  function getFirstScreen(
+    documentId: string,
+    startWordIndex: number | undefined,
+    canBreathe: boolean,
+  ): ["Breathing" | "Reader", object] {
+    const { isBreathingOn, breathingMinutes } = stores.getLibrary().preferences;
+    const breathingMin = isBreathingOn && canBreathe ? breathingMinutes : 0;
+    return [
+      breathingMin > 0 ? "Breathing" : "Reader",
+      { documentId, mode, startWordIndex, breathingMin },
+    ];
+  }
+
+  function hasReadToday(): boolean {
+    const today = toCalendarDate(stores.services.clock.now());
+    return stores
+      .getLibrary()
+      .documents.some(
+        ({ lastReadAt }) => lastReadAt !== null && toCalendarDate(lastReadAt) === today,
+      );
+  }
+
+  function guardAction(action: StartAction): StartAction {
+    return (documentId, startWordIndex) =>
+      requireFeature({ feature: "readDocument", documentId }, () =>
+        action(documentId, startWordIndex),
+      );
+  }
+
+  return {
+    mode,
+    openSessionSetup: guardAction((documentId, startWordIndex) =>
+      navigation.navigate("SessionSetup", { documentId, startWordIndex }),
+    ),
+    continueReading: guardAction((documentId, startWordIndex) =>
+      navigation.dispatch(
+        CommonActions.navigate(...getFirstScreen(documentId, startWordIndex, !hasReadToday())),
+      ),
+    ),
+    startFromSetup: guardAction((documentId, startWordIndex) =>
+      navigation.dispatch(
+        StackActions.replace(...getFirstScreen(documentId, startWordIndex, true)),
+      ),
+    ),
+  };
+}

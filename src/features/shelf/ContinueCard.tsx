@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, ProgressBar, Surface, Text } from "@/components/primitives";
+import { Cover } from "@/components/shared";
+import type { DocumentMetadata } from "@/domain/library/types";
+import { getDailyPlan } from "@/domain/plan";
+import { getContinueWordIndex } from "@/domain/shelf/getContinueWordIndex";
+import { useStartSession } from "@/features/session";
+import { formatMinutes, joinDetails } from "@/i18n/format";
+import { usePreferences, useProgress, useStudy, useToday } from "@/stores";
+import { spacing, useTheme } from "@/theme";
+
+import { useDocumentSummary } from "./useDocumentSummary";
+
+/** The latest document, with one tap back into it. */
+export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata }): ReactNode {
+  const { id, title, wordCount, lastReadAt } = metadata;
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { wpm } = usePreferences();
+  const today = useToday();
+  const study = useStudy(id);
+  const progress = useProgress(id);
+  const { status, details, timeLeft } = useDocumentSummary(metadata);
+  const { continueReading, openSessionSetup } = useStartSession();
+  const plan = study && progress && getDailyPlan({ exam: study.exam, wordCount, progress, today });
+
+  function getOverline(): string {
+    if (status?.isFinished) return t("shelf.continue.finishedOverline");
+    if (plan?.status === "todayDone") return t("shelf.continue.todayDoneOverline");
+    return t(lastReadAt === null ? "shelf.continue.newOverline" : "shelf.continue.resumeOverline");
+  }
+
+  function getDeadline(): string | null {
+    const count = plan?.daysUntilExam ?? null;
+    if (count === null || count < 0) return status?.isFinished ? null : timeLeft;
+    return count === 0 ? t("shelf.examToday") : t("shelf.examIn", { count });
+  }
+
+  function getButtonLabel(): string {
+    if (status?.isFinished) return t("shelf.continue.readAgain");
+    if (plan?.status === "reading") {
+      return t("shelf.continue.resumeToday", {
+        duration: formatMinutes(plan.remainingTodayWordCount / wpm),
+      });
+    }
+    return t(lastReadAt === null ? "shelf.continue.start" : "shelf.continue.resume");
+  }
+
+  function openDocument(): void {
+    const wordIndex = plan && progress && getContinueWordIndex(wordCount, progress, plan);
+    // The first session goes through setup, where the user meets the three modes.
+    if (lastReadAt === null || status?.isFinished) openSessionSetup(id, wordIndex);
+    else continueReading(id, wordIndex);
+  }
+
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.heading}>
+        {!isLargeText && <Cover documentId={id} title={title} width={68} />}
+        <View style={styles.text}>
+          <Text variant="overline" color="textSecondary">
+            {getOverline()}
+          </Text>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {joinDetails([...details, getDeadline()])}
+          </Text>
+        </View>
+      </View>
+      <ProgressBar fraction={status?.fraction ?? 0} />
+      <Button
+        label={getButtonLabel()}
+        icon={status?.isFinished ? "refresh" : "play"}
+        onPress={openDocument}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  text: { flex: 1, gap: 2 },
+});

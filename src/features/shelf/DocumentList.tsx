@@ -1,0 +1,111 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Divider, IconButton, TextField } from "@/components/primitives";
+import { EmptyState, SectionLabel } from "@/components/shared";
+import type { DocumentMetadata } from "@/domain/library/types";
+import { filterByTitle } from "@/domain/shelf/title";
+import { sortByRecentUse } from "@/domain/shelf/sortByRecentUse";
+import { useFeatureAccess } from "@/features/entitlement";
+import { spacing } from "@/theme";
+
+import { ContinueCard } from "./ContinueCard";
+import { DocumentMenu } from "./DocumentMenu";
+import { DocumentRow } from "./DocumentRow";
+
+const MIN_FILTERABLE_COUNT = 8;
+const POSITION_OPTIONS = { disabled: true };
+
+interface DocumentListProps {
+  readonly documents: readonly DocumentMetadata[];
+  readonly onAdd: () => void;
+}
+
+export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode {
+  const { t } = useTranslation();
+  const { canUse } = useFeatureAccess();
+  const [query, setQuery] = useState("");
+  const [menuDocument, setMenuDocument] = useState<DocumentMetadata | null>(null);
+  const sortedDocuments = useMemo(() => sortByRecentUse(documents), [documents]);
+  const hasFilter = documents.length >= MIN_FILTERABLE_COUNT;
+  const isFiltering = hasFilter && query !== "";
+  const latestReadable = sortedDocuments.find(({ id }) =>
+    canUse({ feature: "readDocument", documentId: id }),
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {/* The card makes way for the matches, which the keyboard would otherwise cover. */}
+      {latestReadable && !isFiltering && <ContinueCard metadata={latestReadable} />}
+      <View style={styles.listTitle}>
+        <SectionLabel>{t("shelf.yourTexts")}</SectionLabel>
+        {hasFilter && (
+          <TextField
+            label={t("shelf.filter")}
+            placeholder={t("shelf.filter")}
+            isLabelHidden
+            icon="search"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={query}
+            onChangeText={setQuery}
+            trailing={
+              isFiltering && (
+                <IconButton
+                  icon="close-circle"
+                  iconSize={20}
+                  color="textSecondary"
+                  label={t("common.clearSearch")}
+                  onPress={() => setQuery("")}
+                />
+              )
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={isFiltering ? filterByTitle(sortedDocuments, query) : sortedDocuments}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DocumentRow metadata={item} onOpenMenu={setMenuDocument} />}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState title={t("shelf.noMatch.title")} message={t("shelf.noMatch.message")} />
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {documents.every(({ isStarter }) => isStarter) && (
+              <Button label={t("shelf.firstText")} icon="add" variant="secondary" onPress={onAdd} />
+            )}
+          </View>
+        }
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      <DocumentMenu metadata={menuDocument} onClose={() => setMenuDocument(null)} />
+    </>
+  );
+}
+
+function RowSeparator(): ReactNode {
+  return (
+    <View style={styles.separator}>
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xl, paddingHorizontal: spacing.screen },
+  listTitle: { gap: spacing.sm },
+  separator: { paddingHorizontal: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+});
