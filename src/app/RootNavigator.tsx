@@ -2,6 +2,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { BreathingScreen } from "@/features/breathing";
+import { HighlightsScreen } from "@/features/highlights";
+import { PasteScreen } from "@/features/import";
+import { RecallScreen, SessionSetupScreen } from "@/features/session";
+import { AboutScreen, SettingsScreen } from "@/features/settings";
 import { useLibrary } from "@/stores";
 
 import type { RootStackParamList } from "./routes";
@@ -21,7 +25,13 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator initialRouteName={"Tabs"} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={FADE_OPTIONS} />
+      <Stack.Screen name="Paste" component={PasteScreen} options={TASK_OPTIONS} />
+      <Stack.Screen name="SessionSetup" component={SessionSetupScreen} options={TASK_OPTIONS} />
       <Stack.Screen name="Breathing" component={BreathingScreen} options={SESSION_OPTIONS} />
+      <Stack.Screen name="Recall" component={RecallScreen} options={SESSION_OPTIONS} />
+      <Stack.Screen name="Highlights" component={HighlightsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

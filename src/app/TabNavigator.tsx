@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
 import { TrialEndSheet } from "@/features/entitlement";
+import { useReminderSync } from "@/features/settings";
 import { ShelfScreen, useStarterDocument } from "@/features/shelf";
 
 import type { TabParamList } from "./routes";
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   useStarterDocument();
+  useReminderSync();
   return (
     <>
       <Tabs.Navigator
