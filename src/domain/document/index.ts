@@ -24,6 +24,6 @@ export {
   joinWords,
 } from "./lookups";
 export { findWordIndexOfPageLabel, getPageLabelBounds } from "./pageLabels";
-export { MAX_MATCH_COUNT } from "./search";
+export { foldText, MAX_MATCH_COUNT } from "./search";
 export type * from "./source";
 export type * from "./types";

@@ -60,7 +60,7 @@ export async function searchChunks(
 }
 
 /** Removes the differences of case and accent from `text`. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
