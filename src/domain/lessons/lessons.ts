@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import lessonsJson from "@assets/content/lessons.json";
 
+import type { Library } from "../library/types";
 import { EVIDENCE_RATINGS } from "./evidence";
 
 const lessonSchema = z.strictObject({
@@ -24,4 +25,9 @@ export const LESSONS: readonly Lesson[] = z.array(lessonSchema).parse(lessonsJso
 
 export function getLessonParagraphs(lesson: Lesson): string[] {
   return lesson.body.split("\n\n");
+}
+
+export function markLessonRead(library: Library, lessonId: string): Library {
+  if (library.readLessonIds.includes(lessonId)) return library;
+  return { ...library, readLessonIds: [...library.readLessonIds, lessonId] };
 }

@@ -13,3 +13,10 @@ export const LOCUS_IDS = [
   "bed",
 ] as const;
 export type LocusId = (typeof LOCUS_IDS)[number];
+
+export interface Placement {
+  readonly item: string;
+  readonly locusId: LocusId;
+  /** The user's description of their mental picture; may be empty. */
+  readonly scene: string;
+}

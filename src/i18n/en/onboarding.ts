@@ -27,7 +27,6 @@ export default {
       start: "Start",
     },
     countIn: "Starting in {{seconds}}",
-    getReady: "Keep your eyes here",
     pause: "Pause",
     resume: "Resume",
     paused: "Paused. Take your time.",

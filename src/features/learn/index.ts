@@ -1,0 +1,3 @@
+export { LearnScreen } from "./LearnScreen";
+export { LessonScreen } from "./lessons/LessonScreen";
+export { TechniqueScreen } from "./techniques/TechniqueScreen";

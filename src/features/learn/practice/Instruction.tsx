@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/primitives";
+import { joinDetails } from "@/i18n/format";
+import { spacing } from "@/theme";
+
+import { usePractice } from "./PracticeContext";
+
+interface InstructionProps {
+  readonly title: string;
+  readonly help: string;
+  /** Such as "2 of 6". */
+  readonly position?: string;
+  readonly picture?: ReactNode;
+}
+
+/** What to do now. A screen reader announces it each time it changes. */
+export function Instruction({ title, help, position, picture }: InstructionProps): ReactNode {
+  const { technique, isSample } = usePractice();
+  const details = [isSample ? technique.sample.title : undefined, position].filter(
+    (detail) => detail !== undefined,
+  );
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        {details.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(details)}
+          </Text>
+        )}
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {help}
+        </Text>
+      </View>
+      {picture}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+
+import { Button, IconCircle } from "@/components/primitives";
+import { Message } from "@/components/shared";
+import { MATERIAL_RULES } from "@/domain/practice/material";
+
+import { usePractice } from "./PracticeContext";
+import { PracticeFrame } from "./PracticeFrame";
+
+interface ResultFrameProps {
+  /** Such as "5 of 6 recalled". */
+  readonly score: string;
+  readonly isComplete: boolean;
+  readonly onRetry: () => void;
+  readonly children: ReactNode;
+}
+
+export function ResultFrame({ score, isComplete, onRetry, children }: ResultFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { technique, isSample, onEditMaterial } = usePractice();
+  const { kind } = MATERIAL_RULES[technique.id];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(score);
+  }, [score]);
+
+  const retry = { label: t("learn.practice.result.retry"), onPress: onRetry };
+  const finish = { label: t("common.done"), onPress: () => navigation.goBack() };
+  const footer = (
+    <>
+      <Button {...(isComplete ? finish : retry)} />
+      <Button {...(isComplete ? retry : finish)} variant="plain" size="compact" />
+    </>
+  );
+
+  return (
+    <PracticeFrame stage="result" fraction={1} footer={footer}>
+      <Message
+        picture={<IconCircle icon={isComplete ? "sparkles-outline" : "leaf-outline"} />}
+        title={score}
+        message={t(isComplete ? "learn.practice.result.complete" : "learn.practice.result.partial")}
+      />
+      {children}
+      <Button
+        label={t(`learn.practice.input.${kind}.${isSample ? "open" : "edit"}`)}
+        icon="create-outline"
+        variant="secondary"
+        onPress={onEditMaterial}
+      />
+    </PracticeFrame>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Icon, OptionTile, ProgressBar, Text } from "@/components/primitives";
+import { Screen, ScreenHeader } from "@/components/shared";
+import { TEST_QUESTIONS, type TestAnswer, type TestQuestion } from "@/domain/readingTest/questions";
+import { sizes, spacing, useTheme } from "@/theme";
+
+interface QuestionStageProps {
+  readonly question: TestQuestion;
+  /** From 1. */
+  readonly number: number;
+  readonly onAnswer: (answer: TestAnswer) => void;
+}
+
+export function QuestionStage({ question, number, onAnswer }: QuestionStageProps): ReactNode {
+  const { t } = useTranslation("translation", { keyPrefix: "onboarding.test" });
+  const { colors } = useTheme();
+  const [answer, setAnswer] = useState<TestAnswer>();
+  const total = TEST_QUESTIONS.length;
+
+  function renderOption(option: TestAnswer): ReactNode {
+    const label = option ?? t("noAnswer");
+    const isSelected = option === answer;
+    return (
+      <OptionTile
+        key={label}
+        label={label}
+        isSelected={isSelected}
+        onPress={() => setAnswer(option)}
+        style={styles.option}
+      >
+        <Icon
+          name={isSelected ? "radio-button-on" : "radio-button-off"}
+          color={isSelected ? colors.primary : colors.textSecondary}
+        />
+        <Text
+          variant="rowTitle"
+          color={option === null ? "textSecondary" : "text"}
+          style={styles.optionLabel}
+        >
+          {label}
+        </Text>
+      </OptionTile>
+    );
+  }
+
+  const footer = (
+    <Button
+      label={t(number === total ? "finish" : "next")}
+      isDisabled={answer === undefined}
+      onPress={() => onAnswer(answer ?? null)}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t("questionNumber", { number, total })} leading="close" />}
+      footer={footer}
+    >
+      <ProgressBar fraction={number / total} />
+      <Text role="heading" variant="heading" style={styles.question}>
+        {question.question}
+      </Text>
+      <View role="radiogroup" aria-label={question.question} style={styles.options}>
+        {[...question.options, null].map(renderOption)}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { marginVertical: spacing.xs },
+  options: { gap: spacing.sm },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+  },
+  optionLabel: { flex: 1 },
+});
