@@ -11,7 +11,7 @@ export default {
   menu: {
     search: "Search in the text",
     openOriginal: "Open the original",
-    openOriginalFailed: "Couldn't open the original file. You can keep reading here.",
+    openOriginalFailed: "Couldn’t open the original file. You can keep reading here.",
   },
   look: {
     mode: "Reading mode",
@@ -52,25 +52,25 @@ export default {
   },
   target: {
     title: {
-      quota: "That's today's reading",
-      chapterEnd: "That's the chapter",
-      textEnd: "That's the whole text",
-      time: "That's a good stretch",
+      quota: "That’s today’s reading",
+      chapterEnd: "That’s the chapter",
+      textEnd: "That’s the whole text",
+      time: "That’s a good stretch",
     },
     message: "This is a good place to stop. Your place is saved either way.",
     end: "End the session",
     keepGoing: "Keep going",
   },
   textEnd: {
-    title: "You've reached the end",
+    title: "You’ve reached the end",
     message: "Finish with one sentence about what stayed with you.",
     finish: "Finish the session",
     restart: "Read from the start",
     back: "Back to the text",
   },
   loadError: {
-    title: "Couldn't open this text",
+    title: "Couldn’t open this text",
     message:
-      "Your highlights, cards and place are safe. If trying again doesn't help, the text's file is missing or damaged, and you can import it again.",
+      "Your highlights, cards and place are safe. If trying again doesn’t help, the text’s file is missing or damaged, and you can import it again.",
   },
 } as const;

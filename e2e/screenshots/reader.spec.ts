@@ -1,0 +1,50 @@
+import type { Page } from "@playwright/test";
+
+import { captureState } from "../support/captureState";
+import { selectLookOptions } from "../support/reader";
+import { tapButton, tapRadio } from "../support/test";
+
+async function playToStop(page: Page, stopTitle: string) {
+  await tapButton(page, /^(Play|Go on)$/);
+  await page.getByRole("heading", { name: stopTitle }).last().waitFor();
+}
+
+captureState("spot-paused", "reader-spot");
+captureState("spot-playing", "reader-book", (page) => tapButton(page, "Play"));
+captureState("spot-quota", "reader-book");
+captureState("spot-long-word", "reader-long-word");
+captureState("spot-dyslexia-font", "reader-spot", (page) => selectLookOptions(page, "Dyslexia"));
+captureState("spot-after-jump", "reader-spot", (page) => page.getByTestId("word-19").tap());
+captureState("spot-tagging", "reader-spot", (page) => tapButton(page, "Highlight this sentence"));
+
+captureState("line-paused", "reader-line");
+captureState("line-playing", "reader-long-sentence", (page) => tapButton(page, "Play"));
+captureState("line-long-sentence", "reader-long-sentence");
+captureState("line-right-to-left", "reader-right-to-left");
+captureState("line-dyslexia-font", "reader-long-sentence", (page) =>
+  selectLookOptions(page, "Dyslexia"),
+);
+
+captureState("reader-page", "reader-book-page");
+captureState("reader-page-speaking", "reader-book-page", (page) =>
+  page.getByRole("switch", { name: "Read aloud" }).tap(),
+);
+captureState("reader-look", "reader-book-page", async (page) => {
+  await tapButton(page, "Look");
+  await tapRadio(page, "Dyslexia");
+});
+captureState("reader-look-locked", "reader-free", (page) => tapButton(page, "Look"));
+captureState("reader-menu", "reader-book", (page) => tapButton(page, "More"));
+
+captureState("reader-figure", "reader-figures", (page) => playToStop(page, "Paused for a figure"));
+captureState("reader-table", "reader-figures", async (page) => {
+  await playToStop(page, "Paused for a figure");
+  await playToStop(page, "Paused for a table");
+});
+captureState("reader-target", "reader-near-quota", (page) =>
+  playToStop(page, "That’s today’s reading"),
+);
+captureState("reader-text-end", "reader-one-word", (page) =>
+  playToStop(page, "You’ve reached the end"),
+);
+captureState("reader-missing-text", "reader-missing-text");
