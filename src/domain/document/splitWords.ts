@@ -14,6 +14,10 @@ const HIRAGANA = "\\u3041-\\u309f";
 const KATAKANA = "\\u30a1-\\u30fa\\u30fc-\\u30ff\\uff66-\\uff9f";
 /** Thai, Lao, Myanmar and Khmer. */
 const SOUTHEAST_ASIAN = "\\u0e01-\\u0edf\\u1000-\\u109f\\u1780-\\u17ff";
+/** Combining marks, as ranges because Babel cannot lower `\p{M}` in a constructed pattern. */
+const MARKS =
+  "\\u0300-\\u036f\\u0e31\\u0e34-\\u0e3a\\u0e47-\\u0e4e\\u0eb1\\u0eb4-\\u0ebc\\u0ec8-\\u0ece" +
+  "\\u102b-\\u103e\\u1056-\\u1059\\u17b4-\\u17d3\\u17dd\\u3099\\u309a\\ufe00-\\ufe0f";
 const OPENERS = "「『（〈《【〔［｛“‘";
 /** Dashes, an ellipsis, a zero-width space, Tibetan marks and full-width punctuation. */
 const BREAK_AFTER = "—―…\\u200b\\u0f0b\\u0f0d、。，．！？：；・」』）〉》】〕］｝";
@@ -22,7 +26,7 @@ const SMALL_KANA = "ぁぃぅぇぉっゃゅょー";
 
 const SYLLABLE =
   `[เ-ไເ-ໄ]?[${SOUTHEAST_ASIAN}]` +
-  `(?:[\\u1039\\u17d2][${SOUTHEAST_ASIAN}]|[\\p{M}ะาำๅๆະາຳ]){0,6}`;
+  `(?:[\\u1039\\u17d2][${SOUTHEAST_ASIAN}]|[${MARKS}ะาำๅๆະາຳ]){0,6}`;
 const UNSPACED = `${HAN}${HIRAGANA}${KATAKANA}${SOUTHEAST_ASIAN}`;
 const UNIT_BODIES = [
   // A Japanese stem keeps its inflection or particle; Chinese is read in pairs of characters.
@@ -36,7 +40,7 @@ const UNIT_BODIES = [
 ];
 const UNIT = new RegExp(
   `[${OPENERS}]{0,3}(?:${UNIT_BODIES.join("|")})` +
-    `(?:[\\p{M}${SMALL_KANA}${BREAK_AFTER}”’]|--){0,8}`,
+    `(?:[${MARKS}${SMALL_KANA}${BREAK_AFTER}”’]|--){0,8}`,
   "gu",
 );
 
