@@ -82,3 +82,7 @@ export function abbreviateQuestion(question: string, maxLength: number): string 
   const withOpening = start > 0 ? excerpt.replace(/^(?:[^\s_]{0,15} )?/, "…") : excerpt;
   return end < question.length ? withOpening.replace(/(?: [^\s_]{0,15})?$/, "…") : withOpening;
 }
+
+export function replaceBlanks(question: string, replacement: string): string {
+  return question.split(BLANK).join(replacement);
+}

@@ -57,12 +57,19 @@ const LABEL_OR_QUANTIFIER =
   /\b(?:order|resolution|no\.|number|article|section|room|flight|route|bill|law|page|pages|pp?\.|figure|table|model|than|nearly|almost|some|least|over) $/i;
 const UNIT =
   /^[ -](?:percent|per cent|hundred|thousand|million|billion|k?m|k?g|[cm]m|ml|mph|k?Hz|ft|square|mile|foot|year|man|strong)\b/;
+/** A three-digit year without a preposition of time: "on Christmas Day 800", "the plague of 541". */
+const UNMARKED_YEAR = /(?<=\b(?:of|Day) )\d{3}(?=[.,;]?$|[,;] | [a-z]+ed\b)/;
 const MAX_YEAR = 2100;
 
 /** Returns the most precise date in `text`, preferring one outside parentheses, or null. */
 export function findDate(text: string): string | null {
   // Parentheses tend to hold life dates and citations rather than the date of the event.
-  return findMostPreciseDate(text.replace(/\([^()]*\)/g, "()")) ?? findMostPreciseDate(text);
+  return (
+    findMostPreciseDate(text.replace(/\([^()]*\)/g, "()")) ??
+    findMostPreciseDate(text) ??
+    UNMARKED_YEAR.exec(text)?.[0] ??
+    null
+  );
 }
 
 function findMostPreciseDate(text: string): string | null {

@@ -1,53 +1,42 @@
 import { isFunctionWord } from "../englishWords";
-import {
-  isClassifyingPhrase,
-  isTerm,
-  readLeadingTerm,
-  readTrailingTerm,
-  splitWords,
-} from "./nounPhrase";
+import { readLeadingTerm, splitWords } from "./nounPhrase";
 import type { Definition } from "./types";
+import { ADVERBS } from "./verbs";
 
-const ADVERBS =
-  "(?:(?:\\w+ly|also|often|sometimes|now|then|thus|therefore|together|better|more|most|best|all) )*";
 const NAMING_PARTICIPLE =
-  "(?:called|termed|named|dubbed|labell?ed|(?:known|referred to)(?: \\w+ly| today)? as)(?:,? simply,?)?";
+  "(?:called|termed|named|dubbed|labell?ed|said to be|(?:known|referred to)(?: \\w+ly| today)? as)" +
+  "(?:,? simply)?,?";
+const PASSIVE_AUXILIARY =
+  "is|are|was|were|became|becomes?|" +
+  `(?:has|have|had|can|may|came to|come to) ${ADVERBS}be(?:en|come)?`;
 const PASSIVE_NAMING = new RegExp(
-  `\\b(is|are|was|were|became|becomes?|(?:has|have|had|can|may|came to|come to) ${ADVERBS}be(?:en|come)?) ` +
-    `(?:what (?:is|are) )?${ADVERBS}(?:${NAMING_PARTICIPLE}|what (?:\\w+ ){1,2}calls?) `,
+  `\\b(${PASSIVE_AUXILIARY}) (?:what (?:is|are) )?${ADVERBS}` +
+    `(?:${NAMING_PARTICIPLE}|what (?:\\w+ ){1,2}calls?) `,
   "g",
 );
-const CONTEXT_OBJECT = "(?:this|these|that|those|such|it|them)";
+const RELATIVE_PRONOUN_OR_OPEN_PARENTHESIS = /(?:\b(?:which|that|who|what)|\([^()]*)$/;
+
+const DEMONSTRATIVE = "(?:this|these|that|those|such|it|them)";
 const GENERIC_NOUN =
-  "(?:process|phenomenon|effect|idea|concept|tendency|pattern|situation|practice|state|approach|view|ability|relationship|condition|period|behaviou?r)(?:e?s)?";
+  "(?:process|phenomenon|effect|idea|concept|tendency|pattern|situation|practice|state|approach" +
+  "|view|ability|relationship|condition|period|behaviou?r)(?:e?s)?";
+const EXPERTS = "(?:\\b(?:[Ww]e|[Ss]cholars|[Rr]esearchers|[Ee]xperts)|ists|ians) (?:\\w+ )?";
+const CALL = "(?:call(?:s|ed)?|term(?:s|ed))";
+const TERM_START = '(?=(?:an?|the) |[“"])';
 
 /** Each pattern ends where the term begins. */
 const NAMING_PHRASES: readonly RegExp[] = [
-  /\b(?:use[sd]?|coin(?:s|ed)?|introduce[sd]?|by|gave (?:it|them)) the (?:term|word|phrase|name|expression) /g,
-  new RegExp(`\\brefer(?:s|red)? to (?:${CONTEXT_OBJECT}\\b[^,.;]{0,60}?) as `, "g"),
-  /(?:\b[Ww]e|ists|ers|ians) (?:\w+ )?refer to [^,.;]{1,80}? as /g,
-  new RegExp(
-    `\\b(?:call(?:s|ed)?|term(?:s|ed)?) ${CONTEXT_OBJECT} (?:(?:[\\w-]+ ){1,4}?(?=(?:an?|the) |[“"])|${GENERIC_NOUN} (?=\\w))?`,
-    "g",
-  ),
-  /\b(?:what|which|that) (?:[\w.]+ ){1,3}(?:call(?:s|ed)?|term(?:s|ed)?|refer(?:s|red)? to as) /g,
-  new RegExp(`\\b${NAMING_PARTICIPLE} `, "g"),
-  /\bdefine[sd]? (?=[^,.;]{1,50} as )/g,
-];
+  "\\b(?:use[sd]?|coin(?:s|ed)?|introduce[sd]?|by) the (?:term|word|phrase|name|expression) ",
+  `\\brefer(?:s|red)? to ${DEMONSTRATIVE}\\b[^,.;]{0,60}? as `,
+  `${EXPERTS}refer to [^,.;]{1,80}? as `,
+  `\\b${CALL} ${DEMONSTRATIVE} (?:(?:[\\w-]+ ){1,4}?${TERM_START}|${GENERIC_NOUN} (?=\\w))?`,
+  `\\b(?:what|which|that) (?:[\\w.]+ ){1,3}(?:${CALL}|refer(?:s|red)? to as) `,
+  `${EXPERTS}call [^.;]{1,100} ${TERM_START}`,
+  `\\b${NAMING_PARTICIPLE} `,
+  "\\bdefine[sd]? (?=[^,.;]{1,50} as )",
+].map((source) => new RegExp(source, "g"));
 
-/** Finds a glossary entry: "term: meaning", or the same with a dash or an equals sign. */
-export function findGlossaryEntry(text: string): Definition | null {
-  const [, label, meaning] = /^((?:[^(]|\([^()]*\)){1,80}?)(?:: | [-–—=] )(.+)$/.exec(text) ?? [];
-  if (label === undefined || meaning === undefined) return null;
-  const term = label.replace(/ \([^()]*\)$/, "");
-  const isHeading = /^(?:definition|note|example|remember|tip|figure|table)(?: [\d.]+)?$/i.test(
-    term,
-  );
-  const isClause = /\b(?:is|are|was|were|has|have|refers?|means (?!of))\b|,/.test(term);
-  // A headword in lower case is a term whatever its grammar, as in "all-or-none" or "in vitro".
-  const isHeadword = /^[a-z]/.test(term) && splitWords(term).length <= 5;
-  return !isHeading && !isClause && (isHeadword || isTerm(term)) ? { term, meaning } : null;
-}
+const MIN_DESCRIPTION_WORD_COUNT = 3;
 
 /** Finds a term that the main verb names, as in "A group of colluding firms is called a cartel." */
 export function findPassiveNaming(text: string): Definition | null {
@@ -55,12 +44,9 @@ export function findPassiveNaming(text: string): Definition | null {
     const textBefore = text.slice(0, match.index).trim();
     const rest = text.slice(match.index + match[0].length);
     const term = readLeadingTerm(rest);
-    if (term === null || /(?:\b(?:which|that|who)|\([^()]*)$/.test(textBefore)) continue;
-    const verb = match[1] ?? "";
-    const copula = /^(?:became|had|came)/.test(verb)
-      ? "was"
-      : /^(?:is|are|was|were)$/.exec(verb)?.[0];
-    return { term, copula, meaning: joinMeaning(textBefore, rest.slice(term.length)) };
+    if (term === null || RELATIVE_PRONOUN_OR_OPEN_PARENTHESIS.test(textBefore)) continue;
+    const meaning = joinMeaning(textBefore, rest.slice(term.length)) ?? text;
+    return { term, meaning, verb: splitWords(match[0])[0] };
   }
   return null;
 }
@@ -76,48 +62,20 @@ export function findNamingPhrase(text: string): Definition | null {
   return null;
 }
 
-/** Finds a term after the copula, as in "Another kind of bond is the ionic bond, in which…". */
-export function findComplementTerm(text: string): Definition | null {
-  for (const match of text.matchAll(/ (is|are|was|were) (?:its |their |that of )?/g)) {
-    const subject = text.slice(0, match.index);
-    const rest = text.slice(match.index + match[0].length);
-    const term = readLeadingTerm(rest);
-    if (term === null) continue;
-    const textAfter = rest.slice(term.length);
-    const isExplained =
-      /^(?: \([^()]*\))?(?:, (?:\w+ )?(?:which|where\w*|an?|the|or)\b|:| ?—)/.test(textAfter);
-    const hasArticle = /^(?:an?|the) /.test(term) || match[0].length > ` ${match[1]} `.length;
-    const isDescribed = /^(?:The|An?) /.test(subject) || isClassifyingPhrase(subject);
-    if (isExplained || (hasArticle && isDescribed && /^(?: \([^()]*\))?\.?$/.test(textAfter))) {
-      return { term, copula: match[1], meaning: joinMeaning(subject, textAfter) };
-    }
-  }
-  return null;
-}
-
-/** Finds a term that an aside explains, as in "This leads to inflation, a rise in prices." */
-export function findExplainedTerm(text: string): Definition | null {
-  const explanation =
-    /(?: \([^()]*\))?(?:, | ?— ?)(?:which (?:is|are|means|refers to) |(?:or|that is,|meaning|defined as) |(?=an? |the ))/g;
-  for (const match of text.matchAll(explanation)) {
-    const clause = text.slice(0, match.index).split(", ").at(-1) ?? "";
-    const isIntroduction =
-      /^(?:In|On|At|By|For|With|As|When|If|After|Before|During|Although|While|Because|Since) /.test(
-        clause,
-      );
-    const term = isIntroduction ? null : readTrailingTerm(clause);
-    if (term !== null) return { term, meaning: text.slice(match.index + match[0].length) };
-  }
-  return null;
-}
-
-/** Joins the description before a name with the explanation after it, without dangling pronouns. */
-function joinMeaning(textBefore: string, textAfter: string): string {
+/**
+ * Joins the description before a name with the explanation after it. Returns null when they do not
+ * read as a phrase without the name.
+ */
+export function joinMeaning(textBefore: string, textAfter: string): string | null {
   const description = textBefore
     .replace(/(?:^|[,;.—] ?)(?:(?:and|so|then) )?(?:it|this|that|they|these)$/i, "")
     .replace(/[,—]$/, "");
-  const explanation = textAfter.replace(/^ \([^()]*\)/, "").replace(/^,? (?:and|but) .*/, "");
-  if (splitWords(description).some((word) => !isFunctionWord(word)))
-    return description + explanation;
-  return explanation.replace(/^[\s,:;.—–]+(?:which (?:is|are) )?/, "");
+  const explanation = textAfter.replace(/^ \([^()]*\)/, "").replace(/^,? (?:and|but|or) .*/, "");
+  if (/^ \w/.test(explanation)) return null;
+
+  const descriptionWords = splitWords(description);
+  const bareExplanation = explanation.replace(/^[\s,:;.—–]+(?:which (?:is|are) )?/, "");
+  if (descriptionWords.every(isFunctionWord)) return bareExplanation || null;
+  const isTooShort = bareExplanation === "" && descriptionWords.length < MIN_DESCRIPTION_WORD_COUNT;
+  return isTooShort ? null : description + explanation;
 }

@@ -17,7 +17,7 @@ const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
 
 /** Nouns that classify a term instead of being one, as in "a second type of delusion". */
 const CLASSIFYING_PHRASE =
-  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?$/i;
+  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/i;
 
 export function splitWords(text: string): string[] {
   return text.split(" ").filter((word) => word !== "");
@@ -57,7 +57,8 @@ function isNounLike(word: string): boolean {
 /** Returns the noun phrase that `text` begins with, as a prefix of `text`, or null. */
 export function readLeadingTerm(text: string): string | null {
   const quotation = /^(?:an? |the )?[“"‘][^”"]{1,60}?[”"’](?![a-z])/.exec(text)?.[0];
-  if (quotation !== undefined) return quotation;
+  // In "the “powerhouses” of the cell" the quotation marks a nickname.
+  if (quotation !== undefined) return text.startsWith(" of ", quotation.length) ? null : quotation;
 
   const clause =
     /^(?:[^,;:.!?()[\]—–]|[.–](?=[^\s\d[])|(?<=\b(?:[A-Z]|St))\.|\([A-Z]\w*\)(?= [a-z]+(?:[.,]|$)))*/.exec(

@@ -8,6 +8,10 @@ import {
   isPluralNoun,
 } from "../englishWords";
 
+/** Pattern source for any number of adverbs, each followed by a space. */
+export const ADVERBS =
+  "(?:(?:\\w+ly|also|often|sometimes|now|then|thus|therefore|together|better|more|most|best|all) )*";
+
 /** Verbs that often follow a term in expository text, in their base form. */
 const COMMON_VERBS = createWordSet(`
   act affect aim allow appear apply argue arise assert assume attempt become begin believe bind break
@@ -16,7 +20,7 @@ const COMMON_VERBS = createWordSet(`
   emphasize enable encompass entail examine exist explain explore express extend find focus follow
   form generate give grow happen help hold identify imply include increase indicate involve keep
   lack lead lie live look maintain make mean measure move occur offer operate perform permit predict
-  prevent produce propose protect provide receive reduce refer reflect regulate relate release rely
+  prevent process produce propose protect provide receive reduce refer reflect regulate relate release rely
   remain represent require respond result say secrete seek send separate serve show signify specify
   stand state store study suggest support surround take tell tend transmit transport travel try use
   view work`);
@@ -60,12 +64,13 @@ export function isFiniteVerb(words: readonly string[], index: number): boolean {
   if (nextWord === "of") return /^consist(?:s|ed)?$/.test(word);
 
   const hasObject = ARTICLES.has(nextWord) || OBJECT_STARTS.has(nextWord);
+  if (isPastForm(word) && nextWord === "by") return false;
   if (isPastForm(word)) return hasObject || IRREGULAR_PAST_FORMS.has(word) || isCommonVerb(word);
   if (/^[a-z]+s$/.test(word) && !COMMON_VERBS.has(word)) {
     return !isFunctionWord(word) && (isCommonVerb(word) || (hasObject && isPluralNoun(word)));
   }
   const hasPluralSubject = words.slice(0, index).some(isPluralNoun);
-  if (COMMON_VERBS.has(word)) return hasPluralSubject;
+  if (isVerbBase(word)) return hasPluralSubject;
   return isPluralNoun(previousWord) && hasObject && !isFunctionWord(word) && !word.endsWith("ing");
 }
 
@@ -80,5 +85,9 @@ function isCommonVerb(inflectedWord: string): boolean {
     inflectedWord.replace(/ie[sd]$/, "y"),
     inflectedWord.replace(/(.)\1ed$/, "$1"),
   ];
-  return baseForms.some((baseForm) => COMMON_VERBS.has(baseForm));
+  return baseForms.some(isVerbBase);
+}
+
+function isVerbBase(word: string): boolean {
+  return COMMON_VERBS.has(word) || /^[a-z]{3,}(?:ize|yze|yse|ify|ulate|itate|erate)$/.test(word);
 }

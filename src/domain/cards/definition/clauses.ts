@@ -1,0 +1,87 @@
+import {
+  CONJUNCTIONS,
+  createWordSet,
+  FUNCTION_ADVERBS,
+  isFunctionWord,
+  PREPOSITIONS,
+  SUBORDINATORS,
+} from "../englishWords";
+import { splitWords } from "./nounPhrase";
+import { isAdverb, isFiniteVerb, isParticiple } from "./verbs";
+
+export interface Clause {
+  readonly subject: string;
+  /** What stands between the subject and its verb, in commas or dashes. */
+  readonly aside: string;
+  readonly predicate: string;
+}
+
+const OPENING_WORDS = createWordSet(
+  "first second third fourth next last overall here put recall remember note definition",
+);
+const REPORTING_CLAUSE = /^(?:\S+ ){0,4}?(?:recall|remember|note|say|said|know|learned|saw) that /i;
+const MAX_CLAUSE_START_COUNT = 6;
+const MAX_SUBJECT_WORD_COUNT = 14;
+
+/** Returns `text`, or its suffixes after each comma when it opens with an introductory phrase. */
+export function listMainClauseCandidates(text: string): string[] {
+  const starts = [...text.matchAll(/[,:][”"]? /g)].map((match) => match.index + match[0].length);
+  const laterStarts = hasIntroduction(text) ? starts.slice(0, MAX_CLAUSE_START_COUNT) : [];
+  return [0, ...laterStarts].map((start) => stripConnective(text.slice(start)));
+}
+
+function hasIntroduction(text: string): boolean {
+  const words = splitWords(text.slice(0, text.search(/[,:]|$/)).toLowerCase());
+  const [firstWord = "", secondWord = ""] = words;
+  if ([PREPOSITIONS, SUBORDINATORS, CONJUNCTIONS].some((set) => set.has(firstWord))) return true;
+  if (isAdverb(firstWord) || isAdverb(words.at(-1) ?? "")) return true;
+  if (OPENING_WORDS.has(firstWord)) return true;
+  // "Developed by Freud", "Building on this", "Similar to a tax", "That is".
+  return isParticiple(firstWord) || isFunctionWord(secondWord) || isParticiple(secondWord);
+}
+
+function stripConnective(text: string): string {
+  const [firstWord = ""] = text.split(" ", 1);
+  const isConnective = [CONJUNCTIONS, FUNCTION_ADVERBS].some((set) =>
+    set.has(firstWord.toLowerCase()),
+  );
+  return (isConnective ? text.slice(firstWord.length + 1) : text).replace(REPORTING_CLAUSE, "");
+}
+
+/** Returns the possible divisions of `text` into subject, aside and predicate. */
+export function listClauses(text: string): Clause[] {
+  // Tabs hold each parenthesis together as one word, so that no verb is found inside it.
+  const words = splitWords(text.replace(/\([^()]*\)/g, (aside) => aside.replace(/ /g, "\t")));
+  const restoreSpaces = (part: readonly string[]): string => part.join(" ").replace(/\t/g, " ");
+  const bareWords = words.slice(0, MAX_SUBJECT_WORD_COUNT).map((word) => word.replace(/[,:]$/, ""));
+  const asideIndex = words.findIndex((word) => /,[”"]?$|—|^–$/.test(word.replace(/\(.*\)/, "")));
+  const verbIndex = bareWords.findIndex((_, index) => isFiniteVerb(bareWords, index));
+
+  if (verbIndex > 0 && (asideIndex === -1 || verbIndex <= asideIndex)) {
+    const subjectEnd = words.slice(0, verbIndex).findLastIndex((word) => !isAdverb(word)) + 1;
+    const subject = restoreSpaces(words.slice(0, subjectEnd));
+    return [{ subject, aside: "", predicate: restoreSpaces(words.slice(subjectEnd)) }];
+  }
+  return listClausesWithAside(text);
+}
+
+function listClausesWithAside(text: string): Clause[] {
+  const [opening, subject] =
+    /^((?:[^,—–(]|\([^()]*\)|–(?! ))+?)(?:,[”"]? | ?— ?| – )/.exec(text) ?? [];
+  if (opening === undefined || subject === undefined) return [];
+  const rest = text.slice(opening.length);
+  return [...rest.matchAll(/,[”"]? | ?— ?| – /g)]
+    .slice(0, MAX_CLAUSE_START_COUNT)
+    .map((match) => ({
+      subject,
+      aside: rest.slice(0, match.index),
+      predicate: rest.slice(match.index + match[0].length),
+    }))
+    .filter(({ predicate }) => startsWithVerb(subject, predicate));
+}
+
+function startsWithVerb(subject: string, predicate: string): boolean {
+  const subjectWords = splitWords(subject);
+  const predicateWords = splitWords(predicate).filter((word) => !isAdverb(word));
+  return isFiniteVerb([...subjectWords, ...predicateWords.slice(0, 2)], subjectWords.length);
+}

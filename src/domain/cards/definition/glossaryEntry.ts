@@ -1,0 +1,18 @@
+import { isTerm, splitWords } from "./nounPhrase";
+import type { Definition } from "./types";
+
+const ENTRY = /^((?:[^(]|\([^()]*\)){1,80}?)(?:: |:(?=[A-Z])| [-–—=] )(.+)$/;
+const CAPTION_LABEL = /^(?:definition|note|example|remember|tip|figure|table)(?: [\d.]+)?$/i;
+const CLAUSE_MARKER = /\b(?:is|are|was|were|has|have|refers?|means (?!of))\b|,/;
+const MAX_HEADWORD_WORD_COUNT = 5;
+
+/** Finds "term: meaning", or the same with a dash or an equals sign. */
+export function findGlossaryEntry(text: string): Definition | null {
+  const [, label, meaning] = ENTRY.exec(text) ?? [];
+  if (label === undefined || meaning === undefined) return null;
+  const term = label.replace(/ \([^()]*\)$/, "");
+  if (CAPTION_LABEL.test(term) || CLAUSE_MARKER.test(term)) return null;
+  // A headword in lower case is a term whatever its grammar, as in "for loop" or "in vitro".
+  const isHeadword = /^[a-z]/.test(term) && splitWords(term).length <= MAX_HEADWORD_WORD_COUNT;
+  return isHeadword || isTerm(term) ? { term, meaning } : null;
+}
