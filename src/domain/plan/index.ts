@@ -1,2 +1,10 @@
 export { createExam, getPlanDayKind, isValidExamDate, type PlanDayKind } from "./exam";
 export { type DailyPlan, getDailyPlan } from "./getDailyPlan";
+export {
+  type CalendarPage,
+  countMonthsBetween,
+  countPlanPages,
+  getMonthPage,
+  getPlanPage,
+} from "./calendarPages";
+export { type ChapterSpan, getChapterSpan, getSpanRange, moveSpanBoundary } from "./chapterSpan";

@@ -13,3 +13,4 @@ export {
   retagHighlight,
 } from "./highlights";
 export { listRecallSentences, type RecallSentence } from "./recallSentences";
+export { sortDocumentsByUrgency } from "./sortDocuments";

@@ -1,0 +1,94 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Divider, Surface } from "@/components/primitives";
+import { getHighlightRange } from "@/domain/study";
+import type { Card, Highlight } from "@/domain/study/types";
+import { ExcerptText, TagBadge, useOpenCardEditor } from "@/features/highlights";
+import { radii, shadows, spacing } from "@/theme";
+
+/** Longer questions are set in the reading size, and shorter answers as a heading. */
+const MAX_HEADING_LENGTH = 90;
+const MAX_TERM_ANSWER_LENGTH = 30;
+
+interface ReviewCardProps {
+  readonly card: Card;
+  readonly highlight: Highlight;
+  readonly spokenQuestion: string | undefined;
+  readonly isRevealed: boolean;
+  /** Reports the answer's offset below the question, so that it can be scrolled into view. */
+  readonly onAnswerLayout: (y: number) => void;
+}
+
+export function ReviewCard({
+  card,
+  highlight,
+  spokenQuestion,
+  isRevealed,
+  onAnswerLayout,
+}: ReviewCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openCardEditor = useOpenCardEditor();
+  const { documentId } = highlight;
+  const isTermAnswer = card.answer.length <= MAX_TERM_ANSWER_LENGTH;
+  return (
+    <Surface style={styles.card}>
+      <TagBadge tag={highlight.tag} />
+      <View style={styles.content}>
+        <ExcerptText
+          role="heading"
+          aria-label={spokenQuestion}
+          variant={card.question.length <= MAX_HEADING_LENGTH ? "heading" : "reading"}
+        >
+          {card.question}
+        </ExcerptText>
+        {isRevealed && (
+          <View
+            onLayout={({ nativeEvent }) => onAnswerLayout(nativeEvent.layout.y)}
+            style={styles.answer}
+          >
+            <Divider />
+            <ExcerptText
+              variant={isTermAnswer ? "heading" : "reading"}
+              color={isTermAnswer ? "primary" : "text"}
+            >
+              {card.answer}
+            </ExcerptText>
+          </View>
+        )}
+      </View>
+      <View style={styles.links}>
+        <Button
+          label={t("highlights.seeInText")}
+          variant="plain"
+          size="link"
+          onPress={() =>
+            navigation.navigate("Reread", { documentId, range: getHighlightRange(highlight) })
+          }
+        />
+        <Button
+          label={t("common.edit")}
+          variant="plain"
+          size="link"
+          onPress={() => openCardEditor(documentId, card)}
+        />
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+    borderRadius: radii.sheet,
+    boxShadow: shadows.card,
+  },
+  content: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.lg },
+  answer: { gap: spacing.screen, paddingTop: spacing.screen },
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+});

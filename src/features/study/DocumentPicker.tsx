@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ChipGroup, IconButton, Sheet } from "@/components/primitives";
+import type { DocumentMetadata } from "@/domain/library/types";
+import { countDueCards } from "@/domain/scheduling";
+import { useAllStudies, useToday } from "@/stores";
+import { spacing } from "@/theme";
+
+import { DocumentList } from "./DocumentList";
+
+/** With more documents than this, a row of chips is too long to search by scrolling. */
+const MAX_CHIP_COUNT = 6;
+/** Keeps the due count inside the chip. */
+const MAX_TITLE_LENGTH_WITH_COUNT = 20;
+
+interface DocumentPickerProps {
+  readonly documents: readonly DocumentMetadata[];
+  readonly selectedId: string;
+  readonly onSelect: (documentId: string) => void;
+}
+
+export function DocumentPicker({
+  documents,
+  selectedId,
+  onSelect,
+}: DocumentPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const studies = useAllStudies();
+  const today = useToday();
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  function getDueCount(documentId: string): number {
+    const study = studies[documentId];
+    return study ? countDueCards(study, today) : 0;
+  }
+
+  function getChipLabel({ id, title }: DocumentMetadata): string {
+    const count = id === selectedId ? 0 : getDueCount(id);
+    if (count === 0) return title;
+    const isLong = title.length > MAX_TITLE_LENGTH_WITH_COUNT;
+    const shortTitle = isLong
+      ? `${title.slice(0, MAX_TITLE_LENGTH_WITH_COUNT - 1).trim()}…`
+      : title;
+    return t("study.documents.withDue", { title: shortTitle, count });
+  }
+
+  const chipDocuments = documents.filter(
+    ({ id }, index) => index < MAX_CHIP_COUNT || id === selectedId,
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.chips}>
+        <ChipGroup
+          label={t("study.documents.label")}
+          options={chipDocuments.map((metadata) => ({
+            value: metadata.id,
+            label: getChipLabel(metadata),
+          }))}
+          value={selectedId}
+          onChange={onSelect}
+        />
+      </View>
+      {documents.length > MAX_CHIP_COUNT && (
+        <IconButton
+          icon="list-outline"
+          label={t("study.documents.showAll")}
+          onPress={() => setIsListOpen(true)}
+          style={styles.listButton}
+        />
+      )}
+      <Sheet
+        isOpen={isListOpen}
+        onClose={() => setIsListOpen(false)}
+        label={t("study.documents.showAll")}
+        isFullHeight
+      >
+        <DocumentList
+          documents={documents}
+          getDueCount={getDueCount}
+          onSelect={(documentId) => {
+            setIsListOpen(false);
+            onSelect(documentId);
+          }}
+          onClose={() => setIsListOpen(false)}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  chips: { flex: 1 },
+  listButton: { marginLeft: spacing.xs, marginRight: 10 },
+});

@@ -1,0 +1,2 @@
+export { StudyScreen } from "./StudyScreen";
+export { useDueCardCount } from "./useDueCardCount";

@@ -1,0 +1,12 @@
+import { countDueCards } from "@/domain/scheduling";
+import { useAllStudies, useToday } from "@/stores";
+
+/** The cards due today in all documents. */
+export function useDueCardCount(): number {
+  const studies = useAllStudies();
+  const today = useToday();
+  return Object.values(studies).reduce(
+    (total, study) => total + (study ? countDueCards(study, today) : 0),
+    0,
+  );
+}
