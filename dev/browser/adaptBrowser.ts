@@ -5,6 +5,14 @@ const HOLD_DURATION_MS = 300;
 /** Supplies the React Native methods that react-native-web lacks. */
 function addMissingMethods(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // The bottom sheet asks its text inputs for a node handle, and falls back to this method.
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode(this: HTMLElement) {
+        return this;
+      },
+    });
+  }
   Object.assign(AccessibilityInfo, {
     sendAccessibilityEvent(element: HTMLElement) {
       // A phone keeps the keyboard's focus apart from the screen reader's; a browser has only one.
@@ -33,10 +41,23 @@ function preventScrollAfterHold(): void {
   );
 }
 
+/** The browser scrolls a clipped view to reveal a focused child, such as one in an opening sheet. */
+function preventClippedViewScroll(): void {
+  document.addEventListener(
+    "scroll",
+    ({ target }) => {
+      if (target instanceof HTMLElement && getComputedStyle(target).overflow === "hidden")
+        target.scrollTo(0, 0);
+    },
+    { capture: true },
+  );
+}
+
 /** Makes the browser preview behave like a phone where the two differ. */
 export function adaptBrowser(): void {
   addMissingMethods();
   preventScrollAfterHold();
+  preventClippedViewScroll();
   // Without it the preview ignores the safe-area insets of an emulated phone.
   const viewport = document.querySelector<HTMLMetaElement>("meta[name=viewport]");
   if (viewport) viewport.content += ", viewport-fit=cover";

@@ -19,9 +19,23 @@ const VARIANTS = {
   "large-text": { ...PHONE, parameters: { fontScale: "2" } },
 };
 
-const ANIMATION_SETTLE_MS = 450;
+const STABLE_FRAME_COUNT = 15;
 
 type ReachState = (page: Page) => Promise<unknown>;
+
+/** Waits until no control has appeared or moved for `STABLE_FRAME_COUNT` frames. */
+function waitUntilStill(page: Page) {
+  return page.evaluate(async (requiredFrameCount) => {
+    let previousLayout = "";
+    for (let stillFrameCount = 0; stillFrameCount < requiredFrameCount; stillFrameCount += 1) {
+      await new Promise(requestAnimationFrame);
+      const controls = [...document.querySelectorAll("button, [role=radio]")];
+      const layout = controls.map((control) => control.getBoundingClientRect().top).join();
+      if (layout !== previousLayout) stillFrameCount = 0;
+      previousLayout = layout;
+    }
+  }, STABLE_FRAME_COUNT);
+}
 
 async function openState(
   page: Page,
@@ -35,7 +49,7 @@ async function openState(
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await openScenario(page, scenario, parameters);
   await reachState?.(page);
-  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await waitUntilStill(page);
 }
 
 /**

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/primitives";
+import { useDueCardCount } from "@/features/study";
 import { createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 
 import type { TabParamList } from "./routes";
@@ -21,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const dueCardCount = 0;
+  const dueCardCount = useDueCardCount();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

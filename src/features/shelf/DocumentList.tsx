@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Divider, IconButton, TextField } from "@/components/primitives";
-import { EmptyState, SectionLabel } from "@/components/shared";
+import { Banner, EmptyState, SectionLabel } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { filterByTitle } from "@/domain/shelf/title";
 import { sortByRecentUse } from "@/domain/shelf/sortByRecentUse";
@@ -31,14 +31,19 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
   const sortedDocuments = useMemo(() => sortByRecentUse(documents), [documents]);
   const hasFilter = documents.length >= MIN_FILTERABLE_COUNT;
   const isFiltering = hasFilter && query !== "";
-  const latestReadable = sortedDocuments.find(({ id }) =>
-    canUse({ feature: "readDocument", documentId: id }),
-  );
+  const isReadable = ({ id }: DocumentMetadata): boolean =>
+    canUse({ feature: "readDocument", documentId: id });
+  const latestReadable = sortedDocuments.find(isReadable);
+  const ownDocuments = documents.filter(({ isStarter }) => !isStarter);
+  const hasNoFreeDocument = ownDocuments.length > 0 && !ownDocuments.some(isReadable);
 
   const header = (
     <View style={styles.header}>
       {/* The card makes way for the matches, which the keyboard would otherwise cover. */}
       {latestReadable && !isFiltering && <ContinueCard metadata={latestReadable} />}
+      {hasNoFreeDocument && (
+        <Banner icon="lock-open-outline" tone="primary" message={t("shelf.chooseFreeText")} />
+      )}
       <View style={styles.listTitle}>
         <SectionLabel>{t("shelf.yourTexts")}</SectionLabel>
         {hasFilter && (
@@ -81,7 +86,7 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            {documents.every(({ isStarter }) => isStarter) && (
+            {ownDocuments.length === 0 && (
               <Button label={t("shelf.firstText")} icon="add" variant="secondary" onPress={onAdd} />
             )}
           </View>

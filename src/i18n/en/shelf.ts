@@ -28,6 +28,7 @@ export default {
     resumeToday: "Continue · {{duration}} left today",
     readAgain: "Read it again",
   },
+  chooseFreeText: "One of your texts can stay readable for free. Tap the one you want.",
   firstText: "Add a text of your own",
   menu: {
     label: "More for {{title}}",
