@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
 import { TrialEndSheet } from "@/features/entitlement";
+import { LearnScreen } from "@/features/learn";
 import { useReminderSync } from "@/features/settings";
 import { ShelfScreen, useStarterDocument } from "@/features/shelf";
+import { StudyScreen } from "@/features/study";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -20,6 +22,8 @@ export function TabNavigator(): ReactNode {
         screenOptions={{ headerShown: false }}
       >
         <Tabs.Screen name="Shelf" component={ShelfScreen} />
+        <Tabs.Screen name="Study" component={StudyScreen} />
+        <Tabs.Screen name="Learn" component={LearnScreen} />
       </Tabs.Navigator>
       <TrialEndSheet />
     </>
