@@ -2,7 +2,8 @@ import { francAll } from "franc-min";
 
 import type { SourceBlock } from "@/domain/document/source";
 
-const SAMPLE_BLOCK_COUNT = 16;
+const CANDIDATE_BLOCK_COUNT = 64;
+const MIN_SAMPLED_BLOCK_COUNT = 8;
 const SAMPLE_LENGTH = 2048;
 /** Below this length, franc confuses languages that share a script. */
 const MIN_SAMPLE_LENGTH = 100;
@@ -49,15 +50,18 @@ function parseLanguageTag(tag: string): string | null {
   return /^[a-z]{2}$/.test(language) ? language : null;
 }
 
-/** Samples the whole document evenly, since front matter is often in another language. */
+/** Takes the longest blocks from all over the document: front matter may be in another language. */
 function takeSample(blocks: readonly SourceBlock[]): string {
-  const sampleCount = Math.min(SAMPLE_BLOCK_COUNT, blocks.length);
-  return Array.from({ length: sampleCount }, (_, sampleIndex) => {
-    const start = Math.floor((sampleIndex * blocks.length) / sampleCount);
-    const candidates = blocks.slice(start, start + Math.min(8, blocks.length / sampleCount));
-    const longestText = candidates
-      .filter((block) => block.kind !== "preformatted")
-      .reduce((longest, { text }) => (text.length > longest.length ? text : longest), "");
-    return longestText.slice(0, SAMPLE_LENGTH / sampleCount);
-  }).join(" ");
+  const candidateCount = Math.min(CANDIDATE_BLOCK_COUNT, blocks.length);
+  const texts = Array.from(
+    { length: candidateCount },
+    (_, index) => blocks[Math.floor((index * blocks.length) / candidateCount)],
+  )
+    .map((block) => (block?.kind === "preformatted" ? "" : (block?.text ?? "")))
+    .sort((first, second) => second.length - first.length);
+  const lengthPerBlock = SAMPLE_LENGTH / Math.min(MIN_SAMPLED_BLOCK_COUNT, texts.length);
+  return texts
+    .map((text) => text.slice(0, lengthPerBlock))
+    .join(" ")
+    .slice(0, SAMPLE_LENGTH);
 }

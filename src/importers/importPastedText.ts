@@ -2,7 +2,7 @@ import type { SourceDocument } from "@/domain/document/source";
 
 import { completeDocument, toImportFailure } from "./completeDocument";
 import { ImportError } from "./ImportError";
-import { loadPlainTextParser } from "./lazyModules";
+import { loadPastedTextParser } from "./lazyModules";
 import { MAX_FILE_BYTES } from "./limits";
 import { normalizeText } from "./normalizeText";
 import { createParseContext } from "./parseContext";
@@ -10,7 +10,7 @@ import type { ImportOptions, ParsedDocument } from "./types";
 
 const MAX_DERIVED_TITLE_LENGTH = 48;
 
-/** Imports `text` by the rules for plain text. A blank `title` becomes the text's first words. */
+/** Imports `text` as plain text or Markdown. A blank `title` becomes the text's first words. */
 export async function importPastedText(
   title: string,
   text: string,
@@ -20,7 +20,7 @@ export async function importPastedText(
     throw new ImportError("fileSize", `text.length ${text.length} exceeds ${MAX_FILE_BYTES}.`);
   }
   try {
-    const parsed = await loadPlainTextParser().parsePlainText(text, createParseContext(options));
+    const parsed = await loadPastedTextParser().parsePastedText(text, createParseContext(options));
     return completeDocument(parsed, "paste", normalizeText(title) || deriveTitle(parsed));
   } catch (error) {
     throw toImportFailure(error);

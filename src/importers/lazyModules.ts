@@ -7,8 +7,8 @@
 export const loadTextFileParser = (): typeof import("./text/parseTextFile") =>
   require("./text/parseTextFile");
 
-export const loadPlainTextParser = (): typeof import("./text/parsePlainText") =>
-  require("./text/parsePlainText");
+export const loadPastedTextParser = (): typeof import("./text/parsePastedText") =>
+  require("./text/parsePastedText");
 
 export const loadLanguageChooser = (): typeof import("./chooseLanguageCode") =>
   require("./chooseLanguageCode");

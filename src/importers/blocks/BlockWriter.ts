@@ -41,8 +41,8 @@ export class BlockWriter {
 
   /** Opens a block. Without `style` it continues the enclosing style, as a `p` in a quotation does. */
   openBlock(style: BlockStyle = this.style): void {
-    const keepsStyle =
-      this.isInSingleBlock() || (this.kind === "note" && style.kind !== "tableRow");
+    const isNoteContent = this.kind === "note" && !["tableRow", "heading"].includes(style.kind);
+    const keepsStyle = this.isInSingleBlock() || isNoteContent;
     this.breakBlock();
     this.outerStyles.push(this.style);
     if (!keepsStyle) this.style = style;
@@ -132,7 +132,10 @@ export class BlockWriter {
   }
 
   private takePageStarts(): SourcePageStart[] {
-    return this.pageStarts.splice(0).map(({ label }) => ({ label, offset: 0 }));
+    return this.pageStarts
+      .splice(0)
+      .slice(-1)
+      .map(({ label }) => ({ label, offset: 0 }));
   }
 
   private isInSingleBlock(): boolean {

@@ -1,6 +1,5 @@
 import type { BlockStyle } from "../blocks/BlockList";
 import { BlockWriter } from "../blocks/BlockWriter";
-import { cleanAltText } from "../blocks/cleanAltText";
 import { formatMath } from "../markup/formatMath";
 import { isLayoutRow } from "../markup/tables";
 import {
@@ -8,18 +7,14 @@ import {
   findDescendant,
   findDescendants,
   getAttribute,
-  getText,
   isElement,
   type MarkupElement,
 } from "../markup/tree";
-import { decodeSymbol } from "./decodeSymbol";
 import type { Numbering } from "./Numbering";
 import type { ParagraphStyle, ParagraphStyles } from "./ParagraphStyles";
-import { getValue, isOn } from "./properties";
+import { chooseAlternative, RunReader } from "./RunReader";
 
 const MAX_BOLD_HEADING_LENGTH = 80;
-/** Requirement of a choice that holds an emoji as a code, where the fallback has it as text. */
-const SYMBOL_EXTENSION = "w16se";
 
 /** The parts of the file that the content refers to. */
 export interface DocxResources {
@@ -38,13 +33,9 @@ export class ContentReader {
   contentsRange: { start: number; end: number } | undefined;
 
   private readonly resources: DocxResources;
-  /** For each open field, whether its instruction has ended and its visible result begun. */
-  private readonly openFields: boolean[] = [];
-  private readonly textBoxes: MarkupElement[] = [];
+  private readonly runReader = new RunReader(this.writer, (key) => this.readNote(key));
   private isParagraphOpen = false;
   private isCodeBlockOpen = false;
-  private isInContentsEntry = false;
-  private hasRegularText = false;
 
   constructor(resources: DocxResources) {
     this.resources = resources;
@@ -56,7 +47,7 @@ export class ContentReader {
       case "p":
         return this.readParagraph(element);
       case "r":
-        return this.readRun(element);
+        return this.runReader.readRun(element);
       case "tr":
         return this.readRow(element);
       case "tbl":
@@ -68,7 +59,6 @@ export class ContentReader {
         return this.readChildren(chooseAlternative(element));
       case "del":
       case "moveFrom":
-      case "rt":
       case "pPr":
       case "sdtPr":
         return undefined;
@@ -95,26 +85,26 @@ export class ContentReader {
     const style = this.resources.styles.resolve(properties);
     const isCode = style.blockStyle?.kind === "preformatted" && writer.kind !== "tableRow";
     const isMerged = isMergedWithNext(properties);
-    if (isMerged && !findChild(paragraph, "r") && !findChild(paragraph, "ins")) return;
+    if (isMerged && !hasAcceptedText(paragraph)) return;
 
     if (isCode && this.isCodeBlockOpen) writer.breakLine();
     else if (!this.isParagraphOpen) this.openParagraph(style);
-    this.isInContentsEntry = style.isContentsEntry;
+    this.runReader.startParagraph(style.isContentsEntry);
     this.readChildren(paragraph);
-    this.isParagraphOpen = isMerged;
-    this.isCodeBlockOpen = isCode;
-    if (isMerged || isCode) return;
+    const textBoxes = this.runReader.takeTextBoxes();
+    this.isParagraphOpen = isMerged && textBoxes.length === 0;
+    this.isCodeBlockOpen = isCode && textBoxes.length === 0;
+    if (this.isParagraphOpen || this.isCodeBlockOpen) return;
 
     const blockIndex = writer.blocks.length;
     writer.closeBlock();
     this.recordParagraph(blockIndex, style);
-    for (const textBox of this.textBoxes.splice(0)) this.readChildren(textBox);
+    for (const textBox of textBoxes) this.readChildren(textBox);
   }
 
   private openParagraph({ blockStyle, numberingId, numberingLevel }: ParagraphStyle): void {
     const { writer } = this;
     this.finishBlock();
-    this.hasRegularText = false;
     const label = this.resources.numbering.takeLabel(numberingId, numberingLevel);
     if (label === undefined) return writer.openBlock(blockStyle);
 
@@ -132,7 +122,7 @@ export class ContentReader {
     if (style.isContentsEntry) {
       this.contentsRange ??= { start: blockIndex, end: blockIndex };
       if (this.contentsRange.end === blockIndex) this.contentsRange.end = blockIndex + 1;
-    } else if (block.kind === "paragraph" && !this.hasRegularText) {
+    } else if (block.kind === "paragraph" && this.runReader.isAllBold) {
       const isTitleLike =
         block.text.length <= MAX_BOLD_HEADING_LENGTH && !/[.,;!]$/.test(block.text);
       if (isTitleLike) this.boldBlockIndexes.add(blockIndex);
@@ -157,69 +147,6 @@ export class ContentReader {
     writer.closeBlock();
   }
 
-  private readRun(run: MarkupElement): void {
-    const properties = findChild(run, "rPr");
-    // Word marks the page numbers of a table of contents as hidden on the web.
-    const isHidden =
-      isOn(properties, "vanish") || (this.isInContentsEntry && isOn(properties, "webHidden"));
-    for (const child of run.children) {
-      if (!isElement(child)) continue;
-      if (child.name === "fldChar") this.readFieldMark(child);
-      else if (!isHidden && !this.openFields.includes(false))
-        this.readRunContent(child, properties);
-    }
-  }
-
-  private readFieldMark(mark: MarkupElement): void {
-    const type = getAttribute(mark, "fldCharType");
-    if (type !== "begin") this.openFields.pop();
-    if (type !== "end") this.openFields.push(type === "separate");
-  }
-
-  private readRunContent(content: MarkupElement, properties: MarkupElement | undefined): void {
-    const { writer } = this;
-    switch (content.name) {
-      case "t":
-        return this.readText(getText(content), properties);
-      case "tab":
-      case "ptab":
-        return writer.appendText("\t");
-      case "br":
-      case "cr":
-        return /^(page|column)$/.test(getAttribute(content, "type") ?? "")
-          ? writer.appendText(" ")
-          : writer.breakLine();
-      case "noBreakHyphen":
-        return writer.appendText("-");
-      case "sym":
-        return writer.appendText(
-          decodeSymbol(getAttribute(content, "font"), getAttribute(content, "char")),
-        );
-      case "footnoteReference":
-      case "endnoteReference":
-        return this.readNote(`${content.name}:${getAttribute(content, "id")}`);
-      case "drawing":
-      case "pict":
-      case "object":
-        return this.readGraphic(content);
-      case "AlternateContent":
-        for (const child of chooseAlternative(content)?.children.filter(isElement) ?? []) {
-          this.readRunContent(child, properties);
-        }
-        return undefined;
-      case "ruby":
-        return this.readChildren(content);
-      default:
-        return undefined;
-    }
-  }
-
-  private readText(text: string, properties: MarkupElement | undefined): void {
-    this.hasRegularText ||= !isOn(properties, "b") && text.trim() !== "";
-    if (getValue(properties, "vertAlign") === "superscript") this.writer.appendSuperscript(text);
-    else this.writer.appendText(text);
-  }
-
   private readNote(key: string): void {
     const note = this.resources.notes.get(key);
     if (!note) return;
@@ -230,17 +157,12 @@ export class ContentReader {
     noteReader.finishBlock();
     this.writer.addNote(noteReader.writer.blocks.map(({ text }) => text).join(" "));
   }
+}
 
-  private readGraphic(graphic: MarkupElement): void {
-    this.textBoxes.push(...findDescendants(graphic, "txbxContent"));
-    const isPicture = ["blip", "imagedata", "chart", "relIds"].some((name) =>
-      findDescendant(graphic, name),
-    );
-    if (!isPicture || findDescendant(graphic, "txbxContent")) return;
-    const { descr, title, alt } =
-      (findDescendant(graphic, "docPr") ?? findDescendant(graphic, "shape"))?.attributes ?? {};
-    this.writer.addFigure(cleanAltText(descr || title || alt));
-  }
+function hasAcceptedText(paragraph: MarkupElement): boolean {
+  return paragraph.children.some(
+    (child) => isElement(child) && child.name !== "moveFrom" && findDescendant(child, "t"),
+  );
 }
 
 /** A drop capital is its own paragraph, and a deleted paragraph mark joins two paragraphs. */
@@ -251,11 +173,4 @@ function isMergedWithNext(properties: MarkupElement | undefined): boolean {
     dropCap !== "none" ||
     Boolean(findChild(markProperties, "del") ?? findChild(markProperties, "moveFrom"))
   );
-}
-
-/** Text boxes and shapes are stored twice, for new and for old versions of Word. */
-function chooseAlternative(alternateContent: MarkupElement): MarkupElement | undefined {
-  const choice = findChild(alternateContent, "Choice");
-  const isReadable = choice !== undefined && choice.attributes.Requires !== SYMBOL_EXTENSION;
-  return isReadable ? choice : findChild(alternateContent, "Fallback");
 }

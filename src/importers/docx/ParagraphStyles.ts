@@ -49,7 +49,7 @@ export class ParagraphStyles {
     const style = {
       ...inheritedStyle,
       blockStyle: findBlockStyle(name) ?? inheritedStyle.blockStyle,
-      isContentsEntry: /^(toc|contents) ?\d$/.test(name),
+      isContentsEntry: /^(toc|contents) ?\d$|^table of figures$/.test(name),
     };
     this.stylesById.set(id, style);
     return style;

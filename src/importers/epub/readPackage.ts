@@ -1,4 +1,5 @@
 import { ImportError } from "../ImportError";
+import { decodeEntities } from "../markup/decodeEntities";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
   findChildren,
@@ -51,7 +52,7 @@ export async function readPackage(archive: Archive): Promise<EpubPackage> {
 
   return {
     rootPath,
-    title: getText(findMainTitle(metadata) ?? ""),
+    title: decodeEntities(getText(findMainTitle(metadata) ?? "")),
     languageTag: getText(findDescendant(metadata, "language") ?? ""),
     spine: findChildren(spine, "itemref").flatMap(({ attributes }) => {
       const item = itemsById.get(attributes.idref);

@@ -1,6 +1,7 @@
 import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { ImportError } from "../ImportError";
+import { decodeEntities } from "../markup/decodeEntities";
 import { parseMarkup } from "../markup/parseMarkup";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
@@ -18,10 +19,7 @@ import { Fb2Visitor } from "./Fb2Visitor";
 
 const DESCRIPTION_SEARCH_LENGTH = 64 * 1024;
 const TITLE_INFO = /<((?:\w+:)?title-info)\b[^]*?<\/\1>/;
-const BODY_END = /<\/(?:\w+:)?body\s*>/g;
-const NOTE_BODY_NAME = /^(foot|end)?notes$|^comments$/i;
-/** XML has only five named entities, but FictionBook files in the wild use this one from HTML. */
-const NO_BREAK_SPACE_ENTITY = /&nbsp;/g;
+const NOTE_BODY_NAME = /^((foot|end)?notes|comments|примечания|комментарии|сноски)$/i;
 
 export async function parseFb2(xml: string, context: ParseContext): Promise<ParsedDocument> {
   const onFractionParsed = createPercentReporter(context);
@@ -46,20 +44,24 @@ export async function parseFb2(xml: string, context: ParseContext): Promise<Pars
   );
   return createParsedDocument({
     blocks: writer.blocks,
-    title: getText(findDescendant(titleInfo, "book-title") ?? ""),
+    title: decodeEntities(getText(findDescendant(titleInfo, "book-title") ?? "")),
     languageTag: getText(findDescendant(titleInfo, "lang") ?? ""),
   });
 }
 
 /** Drops the Base64 images that follow the bodies, which are most of an illustrated file. */
 function cutAfterBodies(xml: string): string {
-  const lastBodyEnd = Array.from(xml.matchAll(BODY_END)).at(-1);
-  if (!lastBodyEnd) throw new ImportError("damaged", "The FictionBook file ends inside its body.");
-  return xml.slice(0, lastBodyEnd.index).replace(NO_BREAK_SPACE_ENTITY, " ");
+  const nameOffset = xml.lastIndexOf("body>");
+  const tagOffset = xml.lastIndexOf("<", nameOffset);
+  if (nameOffset < 0 || xml.charAt(tagOffset + 1) !== "/") {
+    throw new ImportError("damaged", "The FictionBook file ends inside a body.");
+  }
+  return xml.slice(0, tagOffset);
 }
 
 /** A section of a notes body is one note, or a group of them, such as those of one chapter. */
 function listNotes(section: MarkupElement): MarkupElement[] {
   const subsections = findChildren(section, "section");
-  return subsections.length > 0 ? subsections.flatMap(listNotes) : [section];
+  const isGroup = subsections.length > 0 && !findChild(section, "p");
+  return isGroup ? subsections.flatMap(listNotes) : [section];
 }

@@ -4,8 +4,9 @@ import { cleanAltText } from "../blocks/cleanAltText";
 import { formatNumber, type NumberFormat } from "../blocks/formatNumber";
 import { formatMath } from "../markup/formatMath";
 import { isLayoutRow } from "../markup/tables";
-import { findDescendants, getText, isElement, type MarkupElement } from "../markup/tree";
+import { getText, isElement, type MarkupElement } from "../markup/tree";
 import { SKIP, type TreeVisitor, type Visit } from "../markup/walkTree";
+import { moveCaptionLast, separateSpans, stripPageMarker } from "./rewrites";
 import {
   findPageLabel,
   getBlockStyle,
@@ -46,7 +47,7 @@ export class HtmlVisitor implements TreeVisitor {
   private readonly options: HtmlOptions;
   private readonly openLists: OpenList[] = [];
   /** The cells of the current data row that start a new column. */
-  private laterCells: readonly MarkupElement[] = [];
+  private laterCells = new Set<MarkupElement>();
 
   constructor(writer: BlockWriter, options: HtmlOptions) {
     this.writer = writer;
@@ -62,10 +63,12 @@ export class HtmlVisitor implements TreeVisitor {
     const pageLabel = findPageLabel(element, roles);
     if (pageLabel) this.writer.addPageStart(pageLabel);
     this.addAnchors(element, roles);
-    if (pageLabel !== null) return { children: listEmptyAnchors(element) };
+    if (pageLabel !== null) return { children: stripPageMarker(element) };
     if (isUnread(element, roles)) return SKIP;
-    // At the start of a block, the same link is the number of the note itself.
-    if (this.writer.hasText && isNoteLink(element, roles)) return SKIP;
+    if (isNoteLink(element, roles)) {
+      // At the start of a block, such a link is the number of the note itself.
+      return this.writer.hasText ? SKIP : { children: [getText(element), " "] };
+    }
 
     switch (element.name) {
       case "br":
@@ -80,8 +83,9 @@ export class HtmlVisitor implements TreeVisitor {
       case "sup":
         return this.visitSuperscript(element);
       case "q":
-        this.writer.appendText("“");
-        return { children: [...element.children, "”"] };
+        return /^\s*["“„«‘']/.test(getText(element, 1))
+          ? element
+          : { children: ["“", ...element.children, "”"] };
       case "ol":
       case "ul":
         return this.visitList(element, roles);
@@ -111,7 +115,7 @@ export class HtmlVisitor implements TreeVisitor {
 
   private visitOtherElement(element: MarkupElement, roles: string): Visit {
     const { writer } = this;
-    if (this.laterCells.includes(element)) writer.breakCell();
+    if (this.laterCells.has(element)) writer.breakCell();
     if (!isBlockElement(element)) {
       if (writer.kind === "verse" && isVerseLine(roles)) writer.endLine();
       if (roles === "" || !writer.hasText || !isInlineNote(element, roles)) return element;
@@ -195,7 +199,7 @@ export class HtmlVisitor implements TreeVisitor {
     if (isNested || isLayoutRow(cells)) {
       return this.visitBlock(element, undefined);
     }
-    this.laterCells = cells.slice(1);
+    this.laterCells = new Set(cells.slice(1));
     return this.visitBlock(element, { kind: "tableRow" });
   }
 }
@@ -206,33 +210,4 @@ function parseInteger(text: string | undefined): number | undefined {
 
 function isInlineNote(element: MarkupElement, roles: string): boolean {
   return element.name === "span" && isNote(roles) && /\S\s+\S/.test(getText(element, 100));
-}
-
-/** A page marker's text is dropped, but a table of contents may point at a link inside it. */
-function listEmptyAnchors(element: MarkupElement): MarkupElement[] {
-  return findDescendants(element, "a").map(({ name, attributes: { id = "" } }) => ({
-    name,
-    attributes: { id },
-    children: [],
-  }));
-}
-
-function moveCaptionLast(figure: MarkupElement): MarkupElement {
-  if (findDescendants(figure, "img").length === 0) return figure;
-  const captions = figure.children.filter((node) => isElement(node) && node.name === "figcaption");
-  const content = figure.children.filter((node) => !captions.includes(node));
-  return { ...figure, children: [...content, ...captions] };
-}
-
-/** Style sheets put a heading's number and title on separate lines, with no space in the markup. */
-function separateSpans(heading: MarkupElement): MarkupElement {
-  const children = heading.children.flatMap((node, index) => {
-    const previous = heading.children[index - 1];
-    const isJoined =
-      previous !== undefined &&
-      (isElement(previous) || isElement(node)) &&
-      /^[\p{Ll}\d.:]\p{Lu}/u.test(getText(previous).slice(-1) + getText(node, 1));
-    return isJoined ? [" ", node] : [node];
-  });
-  return { ...heading, children };
 }

@@ -13,7 +13,7 @@ const BLOCK_TAGS = new Set([
 
 // prettier-ignore
 const UNREAD_TAGS = new Set([
-  "audio", "button", "case", "defs", "desc", "guide", "iframe", "metadata", "noscript", "rp", "rt",
+  "audio", "button", "case", "defs", "desc", "guide", "iframe", "metadata", "rp", "rt",
   "script", "select", "style", "template", "textarea", "title", "video", "xml",
 ]);
 
@@ -65,7 +65,8 @@ export function findPageLabel(element: MarkupElement, roles: string): string | n
   );
   const isMarker = isDeclared
     ? text.length <= MAX_PAGE_MARKER_LENGTH
-    : !/^h\d$/.test(element.name) && (text === "" || isPageNumber);
+    : !/^h\d$/.test(element.name) &&
+      (isPageNumber || (text === "" && !isBlockElement(element) && element.name !== "br"));
   if (!isMarker || findDescendant(element, "img")) return null;
   const { title, "aria-label": ariaLabel } = element.attributes;
   return cleanPageLabel(title || ariaLabel || text);

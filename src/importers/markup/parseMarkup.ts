@@ -3,6 +3,7 @@ import { Parser, type Handler, type ParserOptions } from "htmlparser2";
 import { ImportError } from "../ImportError";
 import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from "../limits";
 import type { ParseContext } from "../parseContext";
+import { decodeEntities } from "./decodeEntities";
 import type { MarkupElement } from "./tree";
 
 const CHUNK_LENGTH = 16 * 1024;
@@ -36,9 +37,13 @@ export async function parseMarkup(
 ): Promise<MarkupElement> {
   const root: MarkupElement = { name: "", attributes: {}, children: [] };
   const parser = new Parser(createTreeHandler(root, options), PARSER_OPTIONS[options.syntax]);
-  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
-    parser.write(text.slice(start, start + CHUNK_LENGTH));
-    options.onFractionParsed?.(Math.min(1, (start + CHUNK_LENGTH) / text.length));
+  for (let start = 0; start < text.length;) {
+    const slice = text.slice(start, start + CHUNK_LENGTH);
+    // Ending a chunk at a tag keeps each entity in one piece.
+    const chunk = slice.slice(0, slice.lastIndexOf(">") + 1) || slice;
+    parser.write(chunk);
+    start += chunk.length;
+    options.onFractionParsed?.(start / text.length);
     await context.yieldPoint();
   }
   parser.end();
@@ -66,7 +71,8 @@ function createTreeHandler(root: MarkupElement, options: MarkupOptions): Partial
       current = element;
     },
     ontext(text) {
-      current.children.push(text);
+      // XML defines five named entities, but books use those of HTML in it too.
+      current.children.push(options.syntax === "xml" ? decodeEntities(text) : text);
     },
     onclosetag() {
       const elementCountAtOpen = openTags.pop();

@@ -35,7 +35,7 @@ export async function assembleSections(
   const { entries: skeletons } = await readIndex(database, header.skeletonRecord, context);
   const { entries: fragments } = await readIndex(database, header.fragmentRecord, context);
   const fragmentOffsets = fragments.map(({ name }) => Number(name));
-  if (skeletons.length === 0) {
+  if (skeletons.length === 0 || fragments.length === 0) {
     const bytes = text.subarray(0, findFirstFlowEnd(database, header));
     return { sections: [{ startOffset: 0, bytes }], fragmentOffsets };
   }

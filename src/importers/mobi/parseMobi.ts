@@ -4,8 +4,8 @@ import { decodeText } from "../decodeText";
 import { writeHtml } from "../html/writeHtml";
 import { ImportError } from "../ImportError";
 import { loadTextFileParser } from "../lazyModules";
+import { decodeEntities } from "../markup/decodeEntities";
 import { parseMarkup } from "../markup/parseMarkup";
-import { getText } from "../markup/tree";
 import { createPercentReporter, type ParseContext } from "../parseContext";
 import { readAscii } from "../readAscii";
 import type { ParsedDocument } from "../types";
@@ -51,7 +51,7 @@ export async function parseMobi(bytes: Uint8Array, context: ParseContext): Promi
       const textFraction = (section.startOffset + fraction * section.bytes.length) / text.length;
       reportFraction(DECOMPRESSION_SHARE + textFraction * (1 - DECOMPRESSION_SHARE));
     };
-    const html = decodeWithAnchors(section, anchorOffsets, encoding);
+    const html = await decodeWithAnchors(section, anchorOffsets, encoding, context);
     await writeHtml(
       await parseMarkup(html, { syntax: "html", onFractionParsed }, context),
       writer,
@@ -63,10 +63,7 @@ export async function parseMobi(bytes: Uint8Array, context: ParseContext): Promi
     writer.anchorBlockIndexes.get(`#offset-${offset}`);
   return createParsedDocument({
     blocks: writer.blocks,
-    // Titles are stored with HTML entities.
-    title: getText(
-      await parseMarkup(header.title.replace(/</g, "&lt;"), { syntax: "html" }, context),
-    ),
+    title: decodeEntities(header.title),
     languageTag: header.languageTag,
     chapters: contents.flatMap(({ title, level, offset }) => {
       const startBlockIndex = findBlockIndex(offset);
@@ -89,11 +86,12 @@ function chooseHeader(database: PalmDatabase): BookHeader {
 }
 
 /** Links give byte offsets, so an element with an id is inserted at each before decoding loses them. */
-function decodeWithAnchors(
+async function decodeWithAnchors(
   { startOffset, bytes }: Section,
   sortedOffsets: readonly number[],
   encoding: string,
-): string {
+  context: ParseContext,
+): Promise<string> {
   const parts: string[] = [];
   let start = 0;
   for (const offset of sortedOffsets) {
@@ -104,6 +102,7 @@ function decodeWithAnchors(
       `<span id="offset-${offset}"></span>`,
     );
     start = end;
+    await context.yieldPoint();
   }
   return parts.join("") + decodeText(bytes.subarray(start), encoding);
 }

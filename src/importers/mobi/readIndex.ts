@@ -1,10 +1,12 @@
+import { AbortError } from "@/domain/createYieldPoint";
+
 import { ImportError } from "../ImportError";
 import type { ParseContext } from "../parseContext";
 import { readAscii } from "../readAscii";
 import { createView, type PalmDatabase } from "./palmDatabase";
 
 /** Offsets of 32-bit fields in an INDX record. `count` counts records in the first, else entries. */
-const INDEX_FIELDS = { headerLength: 4, entryTableOffset: 20, count: 24 };
+const INDEX_FIELDS = { headerLength: 4, entryTableOffset: 20, count: 24, stringRecordCount: 52 };
 const STRING_RECORD_SIZE = 0x10000;
 const ENTRIES_PER_BATCH = 256;
 
@@ -31,19 +33,30 @@ interface TagTable {
   readonly definitions: readonly TagDefinition[];
 }
 
-/** Reads the index that starts at `firstRecord`. It is empty when there is none. */
+const EMPTY_INDEX: Index = { entries: [], getString: () => new Uint8Array() };
+
+/** Reads the index at `firstRecord`. A damaged one counts as empty, since the text needs none. */
 export async function readIndex(
   database: PalmDatabase,
   firstRecord: number | undefined,
   context: ParseContext,
 ): Promise<Index> {
-  const isPresent =
-    firstRecord !== undefined &&
-    firstRecord < database.recordCount &&
-    readAscii(database.getRecord(firstRecord), 0, 4) === "INDX";
-  if (!isPresent) return { entries: [], getString: () => new Uint8Array() };
+  if (firstRecord === undefined) return EMPTY_INDEX;
+  try {
+    return await readIndexRecords(database, firstRecord, context);
+  } catch (error) {
+    if (error instanceof AbortError) throw error;
+    return EMPTY_INDEX;
+  }
+}
 
+async function readIndexRecords(
+  database: PalmDatabase,
+  firstRecord: number,
+  context: ParseContext,
+): Promise<Index> {
   const headerRecord = database.getRecord(firstRecord);
+  if (readAscii(headerRecord, 0, 4) !== "INDX") return EMPTY_INDEX;
   const headerView = createView(headerRecord);
   const tagTable = readTagTable(
     headerRecord.subarray(headerView.getUint32(INDEX_FIELDS.headerLength)),
@@ -60,15 +73,22 @@ export async function readIndex(
     }
   }
 
-  function getString(offset: number): Uint8Array {
-    const firstStringRecord = (firstRecord ?? 0) + entryRecordCount + 1;
-    const record = database.getRecord(firstStringRecord + Math.floor(offset / STRING_RECORD_SIZE));
-    const reader = new IntegerReader(record, offset % STRING_RECORD_SIZE);
-    const length = reader.readInteger();
-    return record.subarray(reader.offset, reader.offset + length);
-  }
+  const stringRecords = Array.from(
+    {
+      length: Math.min(headerView.getUint32(INDEX_FIELDS.stringRecordCount), database.recordCount),
+    },
+    (_, index) => database.getRecord(firstRecord + entryRecordCount + 1 + index),
+  );
+  return { entries, getString: (offset) => readString(stringRecords, offset) };
+}
 
-  return { entries, getString };
+function readString(stringRecords: readonly Uint8Array[], offset: number): Uint8Array {
+  const record = stringRecords[Math.floor(offset / STRING_RECORD_SIZE)] ?? new Uint8Array();
+  const bytes = record.subarray(offset % STRING_RECORD_SIZE);
+  if (!bytes.subarray(0, 3).some((byte) => byte & 0x80)) return new Uint8Array();
+  const reader = new IntegerReader(bytes, 0);
+  const length = reader.readInteger();
+  return bytes.subarray(reader.offset, reader.offset + length);
 }
 
 /** Reads a TAGX section: 12 bytes of header, then 4 bytes for each tag or end of a control byte. */

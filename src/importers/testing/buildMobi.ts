@@ -105,14 +105,14 @@ export function createKf8Options(chapters: { title: string; html: string }[]): B
     version: 8,
     text: flows.join(""),
     indexes: {
-      244: [...createIndexRecords(contents), toBytes(labels)],
+      244: createIndexRecords(contents, [toBytes(labels)]),
       248: createIndexRecords(fragments),
       252: createIndexRecords(skeletons),
     },
   };
 }
 
-function createIndexRecords(entries: IndexEntry[]): Uint8Array[] {
+function createIndexRecords(entries: IndexEntry[], stringRecords: Uint8Array[] = []): Uint8Array[] {
   const tags = Object.entries(entries[0]!.valuesByTag);
   const definitions = tags.flatMap(([tag, values], index) => [
     Number(tag),
@@ -134,14 +134,21 @@ function createIndexRecords(entries: IndexEntry[]): Uint8Array[] {
     entryBytes.push(name.length, ...toBytes(name), (1 << tags.length) - 1, ...values);
     return toUint16(entryOffset);
   });
+  const header = createStruct(56, {
+    0: "INDX",
+    4: toUint32(56),
+    24: toUint32(1),
+    52: toUint32(stringRecords.length),
+  });
   const entryHeader = createStruct(28, {
     0: "INDX",
     20: toUint32(28 + entryBytes.length),
     24: toUint32(entries.length),
   });
   return [
-    toBytes(createStruct(28, { 0: "INDX", 4: toUint32(28), 24: toUint32(1) }), tagTable),
+    toBytes(header, tagTable),
     toBytes(entryHeader, entryBytes, "IDXT", entryOffsets),
+    ...stringRecords,
   ];
 }
 

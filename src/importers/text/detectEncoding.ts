@@ -1,8 +1,10 @@
-import { detect } from "chardet";
+import { analyse } from "chardet";
 
 import type { ParseContext } from "../parseContext";
 
 const SAMPLE_BYTES = 16 * 1024;
+/** chardet's score for valid UTF-8 with few multi-byte characters, which English text outscores. */
+const VALID_UTF8_CONFIDENCE = 80;
 const SEARCH_STEP_BYTES = 128 * 1024;
 
 /** Returns chardet's name for the encoding of `bytes`. */
@@ -10,7 +12,11 @@ export async function detectEncoding(bytes: Uint8Array, context: ParseContext): 
   // chardet is slow and learns nothing from ASCII, so it gets a sample with the first other byte.
   const nonAsciiOffset = await findNonAsciiOffset(bytes, context);
   const start = Math.max(0, Math.min(nonAsciiOffset, bytes.length - SAMPLE_BYTES));
-  return detect(bytes.subarray(start, start + SAMPLE_BYTES)) ?? "utf-8";
+  const matches = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
+  const utf8Match = matches.find(
+    ({ name, confidence }) => name === "UTF-8" && confidence >= VALID_UTF8_CONFIDENCE,
+  );
+  return (utf8Match ?? matches[0])?.name ?? "UTF-8";
 }
 
 async function findNonAsciiOffset(bytes: Uint8Array, context: ParseContext): Promise<number> {

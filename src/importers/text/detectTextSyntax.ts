@@ -9,7 +9,7 @@ const MARKDOWN_HEADING = /^#{1,6} \S/m;
 const MARKDOWN_INLINE = /\*\*\S[^*\n]*\*\*|\]\(\S+\)|^```/m;
 /** RTF, PostScript, other XML, saved web archives, LaTeX and notebooks: text, but mostly markup. */
 const UNSUPPORTED_SYNTAX =
-  /^(\{\\rtf|%!PS|<\?xml|<svg[\s>]|From: <Saved by|MIME-Version:|\{\s*"(cells|metadata)")|^(%.*\s+)*\\documentclass/;
+  /^(\{\\rtf|%!PS|<\?xml|<svg[\s>]|From: <Saved by|MIME-Version:|\{\s*"(cells|metadata)")|^(%[^]*\n)?\\documentclass/;
 
 type TextSyntax = "fb2" | "html" | "markdown" | "plain";
 

@@ -4,6 +4,7 @@ import { parseListItem } from "./listItems";
 const MAX_HEADING_WIDTH = 80;
 const MAX_UNMARKED_HEADING_WIDTH = 50;
 const MIN_BODY_WIDTH = 80;
+const MIN_SENTENCE_WIDTH = 48;
 
 const PART_WORDS = "part|book|volume|act|partie|livre|teil|buch|parte|libro|часть|книга|том";
 const CHAPTER_WORDS =
@@ -11,11 +12,13 @@ const CHAPTER_WORDS =
   "capítulo|capitolo|hoofdstuk|rozdział|kapitola|глава|розділ|песнь|лекция";
 const NUMBER_WORDS =
   "(?:the )?(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|" +
-  "(?:twen|thir|for|fif)ty(?:-[a-z]+)?|first|second|third|[a-z]+th|last|premier|[а-яё]+(?:ая|ья))";
+  "(?:twen|thir|for|fif)ty(?:-[a-z]+)?|first|second|third|[a-z]+th|last|premier|[а-яё]+(?:ая|[ьи]я))";
 const NUMBERED_LABEL = new RegExp(
-  `^(?:${PART_WORDS}|${CHAPTER_WORDS}) +(?:\\d+|[ivxlc]+|[a-h]|${NUMBER_WORDS})(?:[.:]|$|(?= ))`,
+  `^(?:${PART_WORDS}|${CHAPTER_WORDS}) +(?:\\d+|[ivxlc]+|[a-h]|${NUMBER_WORDS})(?:[.:]|$|(?=[ [(]))`,
   "i",
 );
+const STANDARD_TITLE =
+  /^(preface|foreword|introduction|prologue|epilogue|conclusions?|summary|references|bibliography|glossary|предисловие|введение|пролог|эпилог|заключение)$/i;
 const PART_LABEL = new RegExp(`^(?:${PART_WORDS}) |^第.{1,7}[卷部篇]`, "i");
 const CJK_LABEL =
   /^(?:第[\d０-９〇零一二两三四五六七八九十百千]{1,7}[章回节節卷部篇話]|제 ?\d+ ?장)(?:\s|$|[^。，]*$)/;
@@ -65,10 +68,12 @@ export function findHeading(lines: readonly Line[], index: number): Heading | nu
 
 function readChapterHeading(line: Line, lines: readonly Line[], index: number): Heading | null {
   const level = getLabelLevel(line.text);
-  const isInContentsList = [lines[index - 1], lines[index + 1]].some(
-    (neighbor) =>
-      neighbor && isChapterLabel(neighbor.text) && getLabelLevel(neighbor.text) === level,
-  );
+  const isListedWith = (first: Line | undefined, second: Line | undefined): boolean =>
+    [first, second].every(
+      (entry) => entry && isChapterLabel(entry.text) && getLabelLevel(entry.text) === level,
+    ) && (second?.precedingBlankCount ?? 0) <= 1;
+  const isInContentsList =
+    isListedWith(lines[index - 1], line) || isListedWith(line, lines[index + 1]);
   if (isInContentsList) return null;
 
   const titleLine = lines[index + 1];
@@ -94,16 +99,29 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
   const nextLine = lines[index + 1];
   if (!nextLine || getInitialCase(text) === "lower" || !isTitleLike(text)) return false;
 
-  const isAfterProse = !previousLine || isBodyText(previousLine);
+  const isAlone = nextLine.precedingBlankCount > 0 && (precedingBlankCount > 0 || !previousLine);
+  if (isAlone && STANDARD_TITLE.test(text) && !isChapterLabel(nextLine.text)) return true;
+
+  const isAfterProse =
+    !previousLine ||
+    isBodyText(previousLine) ||
+    (precedingBlankCount > 0 && parseListItem(previousLine.text) !== null);
   const isSetOffAbove =
     precedingBlankCount >= 2 ||
     (precedingBlankCount === 1 && nextLine.precedingBlankCount === 0) ||
     (isAfterProse && (!previousLine || precedingBlankCount >= nextLine.precedingBlankCount));
   if (!isSetOffAbove) return false;
 
-  const isAlone = nextLine.precedingBlankCount > 0 && (precedingBlankCount > 0 || !previousLine);
   if (BARE_NUMBER.test(text)) return isAlone || isBodyText(nextLine);
   if (parseListItem(text)) return isAlone && isBodyText(nextLine) && !parseListItem(nextLine.text);
+  // The first line of a couplet is also short and unpunctuated.
+  if (
+    nextLine.precedingBlankCount === 0 &&
+    nextLine.width < MIN_BODY_WIDTH &&
+    text.length * 2 > nextLine.text.length &&
+    !parseListItem(nextLine.text)
+  )
+    return false;
   return isBodyText(nextLine) || parseListItem(nextLine.text) !== null;
 }
 
@@ -113,9 +131,15 @@ function isTitleLike(text: string): boolean {
   const isUpperCase = text === text.toUpperCase() && text !== text.toLowerCase();
   if (ROMAN_NUMBERED_TITLE.test(text) && isUpperCase) return true;
   const hasLongForm = isUpperCase || SECTION_NUMBER.test(text);
-  return !endsSentence(text) && (hasLongForm || text.length <= MAX_UNMARKED_HEADING_WIDTH);
+  return (
+    !endsSentence(text) &&
+    !text.includes("。") &&
+    (hasLongForm || text.length <= MAX_UNMARKED_HEADING_WIDTH)
+  );
 }
 
 function isBodyText(line: Line): boolean {
-  return line.width - line.indentWidth >= MIN_BODY_WIDTH;
+  const isSentence =
+    line.indentWidth === 0 && getInitialCase(line.text) !== "lower" && endsSentence(line.text);
+  return line.width - line.indentWidth >= (isSentence ? MIN_SENTENCE_WIDTH : MIN_BODY_WIDTH);
 }

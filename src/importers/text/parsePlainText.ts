@@ -2,12 +2,7 @@ import { BlockList, type BlockStyle } from "../blocks/BlockList";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { createPercentReporter, forEachInBatches, type ParseContext } from "../parseContext";
 import type { ParsedDocument } from "../types";
-import {
-  findGutenbergTitle,
-  isGutenbergText,
-  parseIllustration,
-  removeItalicMarkup,
-} from "./gutenberg";
+import { detectConventions, parseIllustration } from "./conventions";
 import { findHeading, isRuleLine } from "./headings";
 import { endsSentence, splitLines, type Line } from "./lines";
 import { parseListItem } from "./listItems";
@@ -25,7 +20,7 @@ interface LineBlock {
 }
 
 export async function parsePlainText(text: string, context: ParseContext): Promise<ParsedDocument> {
-  const isGutenberg = isGutenbergText(text);
+  const { title, removeMarkup } = detectConventions(text);
   const lines = await unwrapLines(await splitLines(text, context), context);
   const reportFraction = createPercentReporter(context);
   const blockList = new BlockList();
@@ -33,11 +28,10 @@ export async function parsePlainText(text: string, context: ParseContext): Promi
   await forEachInBatches(lines, context, (line, index) => {
     if (index < nextIndex) return;
     const { style, text: blockText, lineCount } = readBlock(line, lines, index);
-    if (style) blockList.add(style, isGutenberg ? removeItalicMarkup(blockText) : blockText);
+    if (style) blockList.add(style, removeMarkup(blockText));
     nextIndex = index + lineCount;
     reportFraction(nextIndex / lines.length);
   });
-  const title = isGutenberg ? findGutenbergTitle(text) : undefined;
   return createParsedDocument({ blocks: blockList.blocks, title });
 }
 

@@ -24,6 +24,7 @@ export async function unwrapLines(lines: readonly Line[], context: ParseContext)
   await forEachInBatches(lines, context, (line, index) => {
     if (index === 0 || line.precedingBlankCount > 0) isInStanza = isStanza(lines, index, wrapWidth);
     const previousLine = lines[index - 1];
+    if (isInStanza && previousLine) isInStanza = !continuesInLowerCase(previousLine, line);
     const paragraph = unwrappedLines.at(-1);
     const isContinuation =
       paragraph &&
@@ -66,13 +67,17 @@ function breaksMidSentence(line: Line, nextLine: Line): boolean {
   return isProse && !parseListItem(nextLine.text);
 }
 
+function continuesInLowerCase(line: Line, nextLine: Line): boolean {
+  return getInitialCase(nextLine.text) === "lower" && breaksMidSentence(line, nextLine);
+}
+
 function isWrappedBreak(line: Line, nextLine: Line, wrapWidth: number): boolean {
   if (nextLine.precedingBlankCount > 0 || isRuleLine(line.text) || isRuleLine(nextLine.text)) {
     return false;
   }
   if (line.text.includes("\t") && nextLine.text.includes("\t")) return false;
   if (parseListItem(nextLine.text)) return false;
-  if (getInitialCase(nextLine.text) === "lower" && breaksMidSentence(line, nextLine)) return true;
+  if (continuesInLowerCase(line, nextLine)) return true;
   const startsParagraph =
     nextLine.indentWidth > line.indentWidth
       ? !parseListItem(line.text)
@@ -90,17 +95,17 @@ function isFullLine(line: Line, nextLine: Line, wrapWidth: number): boolean {
   return filledWidth >= wrapWidth * FULL_LINE_RATIO;
 }
 
-/** Whether the lines from `start` to the next blank line are capitalised and ragged, like verse. */
+/** Whether the lines from `start` to the next blank line are capitalised, and ragged or indented. */
 function isStanza(lines: readonly Line[], start: number, wrapWidth: number): boolean {
-  let hasShortLine = false;
+  let isSetAsVerse = false;
   for (let index = start; index < start + MAX_STANZA_LOOKAHEAD; index += 1) {
     const line = lines[index];
     const nextLine = lines[index + 1];
     if (!line || getInitialCase(line.text) !== "upper") return false;
-    if (!nextLine || nextLine.precedingBlankCount > 0) return hasShortLine;
-    hasShortLine ||= !isFullLine(line, nextLine, wrapWidth);
+    if (!nextLine || nextLine.precedingBlankCount > 0) return isSetAsVerse;
+    isSetAsVerse ||= nextLine.indentWidth > 0 || !isFullLine(line, nextLine, wrapWidth);
   }
-  return false;
+  return isSetAsVerse;
 }
 
 function getJoiner(text: string, nextText: string): string {

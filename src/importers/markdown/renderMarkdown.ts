@@ -1,0 +1,45 @@
+import { Marked } from "marked";
+
+const NOTE_DEFINITION = /^\[\^([^\]\s]{1,40})\]:[ \t]*/;
+const NOTE_REFERENCE = /^\[\^[^\]\s]{1,40}\]/;
+
+/** Anything else in angle brackets, such as "List<String>", is the author's text. */
+const UNKNOWN_TAG_START =
+  /<(?!!--|\/?(?:a|abbr|b|big|blockquote|br|caption|center|code|d[dlt]|del|details|div|em|figcaption|figure|font|h[1-6r]|i|img|ins|kbd|li|mark|[ou]l|p|picture|pre|r[pt]|ruby|s|small|source|span|strong|su[bp]|summary|table|tbody|t[dhrt]|thead|u)[\s/>])/gi;
+const EMBEDDED_CODE = /^\s*<(script|style|svg|iframe|video)[\s>]/i;
+
+const marked = new Marked({
+  renderer: {
+    html: ({ text, block }) =>
+      block && EMBEDDED_CODE.test(text) ? text : text.replace(UNKNOWN_TAG_START, "&lt;"),
+  },
+  // marked has no footnotes of its own, and would take a one-word note for a link definition.
+  extensions: [
+    {
+      name: "noteDefinition",
+      level: "block",
+      tokenizer(source) {
+        const prefix = NOTE_DEFINITION.exec(source)?.[0];
+        if (prefix === undefined) return undefined;
+        const [raw = prefix] = source.split(/\n(?=\s*\n|\[\^)/, 1);
+        return { type: "noteDefinition", raw, tokens: this.lexer.inline(raw.slice(prefix.length)) };
+      },
+      renderer({ tokens = [] }) {
+        return `<p role="doc-footnote">${this.parser.parseInline(tokens)}</p>`;
+      },
+    },
+    {
+      name: "noteReference",
+      level: "inline",
+      tokenizer(source) {
+        const raw = NOTE_REFERENCE.exec(source)?.[0];
+        return raw === undefined ? undefined : { type: "noteReference", raw };
+      },
+      renderer: () => "",
+    },
+  ],
+});
+
+export function renderMarkdown(markdown: string): string {
+  return marked.parse(markdown, { async: false });
+}
