@@ -1,9 +1,11 @@
 import { createGroupJoiner } from "./createGroupJoiner";
 import { extractFootnotes } from "./extractFootnotes";
 import { addUncaptionedFigures, createDecorationTest } from "./figures";
-import { getLastLine } from "./geometry";
+import { getLastLine } from "./lineGroups";
 import { groupLines } from "./groupLines";
 import { joinChapterLabels } from "./headings";
+import { levelScannedText } from "./levelScannedText";
+import { foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
 import { orderLines } from "./orderLines";
 import { removeLineNumbers } from "./removeLineNumbers";
 import type { BodyStyle, Line, LineGroup, PageLayout } from "./types";
@@ -36,17 +38,17 @@ export async function collectGroups(
   for (const page of pages) {
     await yieldIfDue();
     if (isPartialSlide(page, pages[page.pageIndex + 1])) continue;
-    const lines = orderLines(removeLineNumbers(page.lines));
+    const lines = orderLines(removeLineNumbers(levelScannedText(page, body).lines));
     const { bodyLines, footnotes, continuationLines } = extractFootnotes(
       lines,
       body,
       lastNote ? getLastLine(lastNote) : null,
     );
-    const groups = addUncaptionedFigures(
-      joinChapterLabels(groupLines(bodyLines, body)),
-      page,
-      isDecoration,
+    const textGroups = foldDiagramLabels(
+      mergeFormulaParts(groupLines(bodyLines, body), body),
+      body,
     );
+    const groups = addUncaptionedFigures(joinChapterLabels(textGroups), page, isDecoration);
     if (lastNote) lastNote.lines.push(...continuationLines);
     groups.concat(lastNote ? [] : groupLines(continuationLines, body)).forEach(joiner.addGroup);
     for (const { group, anchor } of footnotes) {

@@ -1,5 +1,6 @@
 import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
 
+import { normalizeCharacters, normalizeText } from "../normalizeText";
 import type { LineJoiner } from "./createLineJoiner";
 import { getWidth, sharesColumn } from "./geometry";
 import { DOT_LEADER, findListMarker, hasDotLeader } from "./linePatterns";
@@ -11,19 +12,12 @@ const MAX_CODE_INDENT = 40;
 /** A step of this many times the font size between lines of code is a blank line. */
 const MIN_BLANK_LINE_STEP = 1.9;
 
-/** Removes the soft hyphens that some producers leave inside words, and composes accents. */
-function finishText(text: string): string {
-  return /[\u00ad\u0300-\u1dff\u2126-\u212b\u3099\u309a\uf900-\ufaff]/.test(text)
-    ? text.replaceAll("\u00ad", "").normalize("NFC")
-    : text;
-}
-
 function joinLines(texts: readonly string[], joiner: LineJoiner): string[] {
   return texts.map((text, index) => {
     const next = texts[index + 1];
-    if (next === undefined) return finishText(text);
+    if (next === undefined) return normalizeText(text);
     const { trimCount, separator } = joiner.getJoint(text, next);
-    return finishText(text.slice(0, text.length - trimCount)) + separator;
+    return normalizeText(text.slice(0, text.length - trimCount)) + separator;
   });
 }
 
@@ -44,14 +38,22 @@ function formatCode(lines: readonly Line[]): string[] {
     const next = lines[index + 1];
     const isBeforeBlank =
       next && next.baseline - line.baseline > line.fontSize * MIN_BLANK_LINE_STEP;
-    return finishText(paddedCells.join("")) + (next ? (isBeforeBlank ? "\n\n" : "\n") : "");
+    return (
+      normalizeCharacters(paddedCells.join("")) + (next ? (isBeforeBlank ? "\n\n" : "\n") : "")
+    );
   });
 }
 
 function formatTableRow(lines: readonly Line[], joiner: LineJoiner): string {
+  if (lines.some(({ text }) => hasDotLeader(text))) {
+    const entry = joinLines(
+      lines.map(({ text }) => text),
+      joiner,
+    ).join("");
+    return entry.replace(DOT_LEADER, "\t").trim();
+  }
   const columns: [Cell, ...Cell[]][] = [];
   for (const line of lines) {
-    if (hasDotLeader(line.text)) return finishText(line.text.replace(DOT_LEADER, "\t").trim());
     for (const cell of line.cells) {
       const column =
         line === lines[0] ? undefined : columns.find(([first]) => sharesColumn(first, cell));

@@ -1,14 +1,20 @@
-import { countWords, endsSentence, startsLowercase } from "./characters";
+import { countWords, endsSentence } from "./characters";
 import { continuesSentence } from "./continuesParagraph";
-import { getLastLine, getWidth, isSameSize } from "./geometry";
+import { getSizeRatio, getWidth, isSameSize, MIN_INDENT } from "./geometry";
+import { getLastLine, isOverlong } from "./lineGroups";
 import { isCaption } from "./linePatterns";
 import type { Line, LineGroup } from "./types";
 
-/** A paragraph resumes at most this many pages later, after pages of figures. */
+/** A paragraph resumes at most this many pages and groups later, after figures and tables. */
 const MAX_PAGE_DISTANCE = 3;
+const MAX_SKIPPED_GROUP_COUNT = 150;
+const MAX_OPEN_PARAGRAPH_COUNT = 4;
 
-/** A narrower line, in multiples of its font size, is a label rather than wrapped prose. */
+// Widths are in multiples of the font size. A narrower line is a label rather than wrapped prose.
 const MIN_PROSE_WIDTH = 10;
+const MIN_SINGLE_LINE_WIDTH = 17;
+
+const MAX_MID_SENTENCE_SIZE_RATIO = 1.14;
 
 /** A paragraph that may go on, and the groups that have come after it. */
 interface OpenParagraph {
@@ -20,77 +26,83 @@ function isProse({ kind, lines }: LineGroup): boolean {
   return (kind === "paragraph" || kind === "listItem") && !isCaption(lines[0].text);
 }
 
+function isWide(line: Line, minWidth: number): boolean {
+  return getWidth(line) >= line.fontSize * minWidth;
+}
+
+function isWrappedProse(group: LineGroup): boolean {
+  return isProse(group) && group.lines.length > 1 && isWide(group.lines[0], MIN_PROSE_WIDTH);
+}
+
+function isIndented({ lines: [first, second] }: LineGroup): boolean {
+  return second !== undefined && first.left - second.left > first.fontSize * MIN_INDENT;
+}
+
+function canStayOpen(group: LineGroup): boolean {
+  const line = getLastLine(group);
+  const isUnfinished = group.isLastLineFull || !endsSentence(line.text);
+  return isProse(group) && isUnfinished && isWide(line, MIN_PROSE_WIDTH) && !isOverlong(group);
+}
+
 function startsNewColumn(previous: Line, line: Line): boolean {
   const isBeside =
     line.left > previous.right && line.baseline <= previous.baseline + previous.fontSize;
   return line.pageIndex > previous.pageIndex || isBeside;
 }
 
-function isIndented({ lines: [first, second] }: LineGroup): boolean {
-  return second !== undefined && first.left - second.left > first.fontSize * 0.6;
+/** True for what may float between two parts of a paragraph that is set in `fontSize`. */
+function isFloat(group: LineGroup, fontSize: number): boolean {
+  if (group.kind === "heading" || group.kind === "preformatted") return false;
+  return !isProse(group) || !isSameSize(group.lines[0].fontSize, fontSize);
 }
 
-function canStayOpen(group: LineGroup): boolean {
-  const line = getLastLine(group);
-  return (
-    isProse(group) &&
-    getWidth(line) >= line.fontSize * MIN_PROSE_WIDTH &&
-    (group.isLastLineFull || !endsSentence(line.text))
-  );
-}
-
-/** True for what floats between two parts of a paragraph set in `fontSize`. */
-function isFloat({ kind, lines }: LineGroup, fontSize: number): boolean {
-  if (kind === "heading") return false;
-  return (
-    kind === "figure" ||
-    kind === "tableRow" ||
-    isCaption(lines[0].text) ||
-    (kind !== "preformatted" && !isSameSize(lines[0].fontSize, fontSize))
-  );
-}
-
-function resumesParagraph({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
+/** True when `next` follows a break of column or page, or a figure or table with a caption. */
+function followsInterruption({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
   const previous = getLastLine(group);
   const [line] = next.lines;
-  if (next.kind !== "paragraph" || !isProse(next)) return false;
-  const sizeRatio = line.fontSize / previous.fontSize;
-  const isMidSentence = continuesSentence(previous, line);
-  if (
-    isMidSentence
-      ? sizeRatio < 0.88 || sizeRatio > 1.14
-      : !isSameSize(line.fontSize, previous.fontSize)
-  )
-    return false;
-  if (
-    skippedGroups.length > 0 &&
-    next.lines.length === 1 &&
-    countWords(line.text) < 4 &&
-    !endsSentence(line.text)
-  )
-    return false;
-
+  const isLabel = next.lines.length === 1 && countWords(line.text) < 4 && !endsSentence(line.text);
+  if (skippedGroups.length > 0 && (isLabel || !group.isLastLineFull)) return false;
   const skipsCaption = skippedGroups.some(({ lines }) => isCaption(lines[0].text));
+  if (skipsCaption && continuesSentence(previous, line)) return true;
   const skipsOnlyFloats = skippedGroups.every((skipped) => isFloat(skipped, previous.fontSize));
-  if (!skipsCaption && !(skipsOnlyFloats && startsNewColumn(previous, line))) return false;
-  if (isMidSentence) return group.isLastLineFull || skippedGroups.length === 0;
-  if (
-    !group.isLastLineFull ||
-    !skipsOnlyFloats ||
-    isIndented(next) ||
-    line.isBold !== previous.isBold
-  )
-    return false;
-  if (!endsSentence(previous.text) || startsLowercase(line.text))
-    return line.cells.length !== 2 || startsLowercase(line.text) === false;
-  // After a full stop, only the missing indent shows that the paragraph goes on.
-  return skippedGroups.length === 0 && isIndented(group) && next.lines.length > 1;
+  return skipsOnlyFloats && (skipsCaption || startsNewColumn(previous, line));
 }
 
-function continuesListing(previous: LineGroup | undefined, next: LineGroup): previous is LineGroup {
+function resumesParagraph(open: OpenParagraph, next: LineGroup): boolean {
+  if (next.kind !== "paragraph" || !isProse(next) || !followsInterruption(open, next)) return false;
+  const { group, skippedGroups } = open;
+  const previous = getLastLine(group);
+  const [line] = next.lines;
+  if (continuesSentence(previous, line)) {
+    return getSizeRatio(line.fontSize, previous.fontSize) <= MAX_MID_SENTENCE_SIZE_RATIO;
+  }
+  const isWrapped =
+    group.isLastLineFull && (group.lines.length > 1 || isWide(previous, MIN_SINGLE_LINE_WIDTH));
+  const isSameStyle =
+    isSameSize(line.fontSize, previous.fontSize) && line.isBold === previous.isBold;
+  if (!isWrapped || !isSameStyle || isIndented(next)) return false;
+  if (!endsSentence(previous.text))
+    return (
+      isWrappedProse(next) || endsSentence(getLastLine(next).text) || skippedGroups.length === 0
+    );
+  // After a full stop, only the missing indent shows that the paragraph goes on.
+  return skippedGroups.length === 0 && isIndented(group) && isWrappedProse(next);
+}
+
+function isStillOpen({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
+  const { pageIndex, fontSize } = getLastLine(group);
+  if (isWrappedProse(next) && isSameSize(next.lines[0].fontSize, fontSize)) return false;
   return (
-    previous?.kind === "preformatted" &&
-    next.kind === "preformatted" &&
+    next.lines[0].pageIndex - pageIndex < MAX_PAGE_DISTANCE &&
+    skippedGroups.length < MAX_SKIPPED_GROUP_COUNT
+  );
+}
+
+function continuesListing(previous: LineGroup, next: LineGroup): boolean {
+  const areListings = previous.kind === "preformatted" && next.kind === "preformatted";
+  return (
+    areListings &&
+    !isOverlong(previous) &&
     next.lines[0].pageIndex > getLastLine(previous).pageIndex
   );
 }
@@ -106,36 +118,38 @@ export function createGroupJoiner(): GroupJoiner {
   const groups: LineGroup[] = [];
   let openParagraphs: OpenParagraph[] = [];
 
-  function isStillOpen({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
-    const { pageIndex, fontSize } = getLastLine(group);
-    const isOtherProse =
-      isProse(next) &&
-      next.lines.length > 1 &&
-      isSameSize(next.lines[0].fontSize, fontSize) &&
-      canStayOpen({ ...next, lines: [next.lines[0]], isLastLineFull: true });
-    return (
-      !isOtherProse &&
-      next.lines[0].pageIndex - pageIndex < MAX_PAGE_DISTANCE &&
-      skippedGroups.length < 150
-    );
+  function findResumedGroup(next: LineGroup): LineGroup | undefined {
+    const previous = groups[groups.length - 1];
+    if (previous && continuesListing(previous, next)) return previous;
+    const candidates = openParagraphs
+      .filter((open) => resumesParagraph(open, next))
+      .map(({ group }) => group);
+    return candidates.findLast(isWrappedProse) ?? candidates[0];
   }
 
   function addGroup(next: LineGroup): void {
-    const previous = groups[groups.length - 1];
-    const resumed = continuesListing(previous, next)
-      ? previous
-      : openParagraphs.find((open) => resumesParagraph(open, next))?.group;
+    const resumed = findResumedGroup(next);
     if (resumed) {
       resumed.lines.push(...next.lines);
       resumed.isLastLineFull = next.isLastLineFull;
-      openParagraphs = [];
+      // A side note that goes on in the next column leaves the body's paragraph open.
+      openParagraphs = openParagraphs.filter(
+        (open) =>
+          open.group !== resumed &&
+          isStillOpen(open, resumed) &&
+          getLastLine(open.group).fontSize > next.lines[0].fontSize,
+      );
     } else {
       groups.push(next);
-      openParagraphs = openParagraphs.filter((open) => isStillOpen(open, next)).slice(0, 3);
+      openParagraphs = openParagraphs.filter((open) => isStillOpen(open, next));
       for (const open of openParagraphs) open.skippedGroups.push(next);
     }
-    const current = resumed ?? next;
-    if (canStayOpen(current)) openParagraphs.push({ group: current, skippedGroups: [] });
+    const group = resumed ?? next;
+    if (!canStayOpen(group)) return;
+    openParagraphs = [
+      ...openParagraphs.slice(0, MAX_OPEN_PARAGRAPH_COUNT - 1),
+      { group, skippedGroups: [] },
+    ];
   }
 
   return { groups, addGroup };

@@ -1,37 +1,29 @@
-import { RTL_LETTER, toSuperscript, UNSPACED_CHARACTER } from "./characters";
+import { RTL_LETTER, toSuperscript } from "./characters";
+import { isSameSize } from "./geometry";
+import { joinSpanTexts } from "./joinSpanTexts";
 import type { Cell, Line, Span } from "./types";
 
 // Distances are in multiples of the font size.
-const MIN_WORD_GAP = 0.15;
+
 const MIN_CELL_GAP = 0.9;
-const MIN_ACCENT_OVERLAP = 0.15;
+
 const MAX_STACKED_OFFSET = 0.6;
 const MAX_OVERPRINT_OFFSET = 0.12;
 const MIN_SUPERSCRIPT_RISE = 0.18;
 const MAX_SUPERSCRIPT_SIZE = 0.86;
 
-/** The combining mark for each accent that TeX prints as a separate glyph over a letter. */
-const COMBINING_MARKS: Readonly<Record<string, string>> = {
-  "`": "\u0300",
-  "´": "\u0301",
-  ˆ: "\u0302",
-  "˜": "\u0303",
-  "¯": "\u0304",
-  "˘": "\u0306",
-  "˙": "\u0307",
-  "¨": "\u0308",
-  "˚": "\u030a",
-  "˝": "\u030b",
-  ˇ: "\u030c",
-  "¸": "\u0327",
-  "˛": "\u0328",
-};
+/** Letters and signs that old symbol fonts draw as a bullet. */
+const SYMBOL_FONT_BULLET = /^[!"§¨Øüùlnqv]$/;
 
 /** Sorts by position, unless the only steps back are to stacked accents and indices. */
 function sortSpans(spans: readonly Span[], isRtlPage: boolean): readonly Span[] {
   const isInOrder = spans.every((span, index) => {
-    const stepBack = (spans[index - 1]?.left ?? -Infinity) - span.left;
-    return stepBack <= (isRtlPage ? 0 : span.fontSize * MAX_STACKED_OFFSET);
+    const previousLeft = spans[index - 1]?.left ?? -Infinity;
+    const isStacked =
+      !isRtlPage &&
+      span.right > previousLeft + 1 &&
+      previousLeft - span.left <= span.fontSize * MAX_STACKED_OFFSET;
+    return span.left >= previousLeft || isStacked;
   });
   return isInOrder ? spans : [...spans].sort((first, second) => first.left - second.left);
 }
@@ -67,26 +59,6 @@ function isSuperscriptNumber(span: Span, main: Span): boolean {
   );
 }
 
-/** Joins two overlapping texts, combining an accent at the joint with the letter under it. */
-function joinOverlapping(before: string, after: string): string {
-  const trimmed = before.trimEnd();
-  const leadingMark = COMBINING_MARKS[trimmed.slice(-1)];
-  if (leadingMark) {
-    const letter = after.charAt(0).replace("ı", "i");
-    return trimmed.slice(0, -1) + letter + leadingMark + after.slice(1);
-  }
-  const trailingMark = COMBINING_MARKS[after.charAt(0)];
-  return trailingMark ? trimmed + trailingMark + after.slice(1) : before + after;
-}
-
-function joinTexts(before: string, after: string, gap: number): string {
-  if (gap < -MIN_ACCENT_OVERLAP) return joinOverlapping(before, after);
-  const isUnspaced =
-    UNSPACED_CHARACTER.test(after.charAt(0)) && UNSPACED_CHARACTER.test(before.trimEnd().slice(-1));
-  if (isUnspaced) return before.trimEnd() + after;
-  return gap >= MIN_WORD_GAP ? `${before} ${after}` : before + after;
-}
-
 function tidyText(text: string): string {
   return (text.includes("  ") ? text.replace(/ {2,}/g, " ") : text).trim();
 }
@@ -102,7 +74,7 @@ function createCells(spans: readonly Span[], main: Span): Cell[] {
       ? (Math.max(span.left, cell.left) - Math.min(span.right, cell.right)) / main.fontSize
       : Infinity;
     if (cell && gap < MIN_CELL_GAP) {
-      cell.text = joinTexts(cell.text, text, gap);
+      cell.text = joinSpanTexts(cell.text, text, gap);
       cell.left = Math.min(cell.left, span.left);
       cell.right = Math.max(cell.right, span.right);
     } else {
@@ -111,14 +83,23 @@ function createCells(spans: readonly Span[], main: Span): Cell[] {
     previous = span;
   }
   for (const cell of cells) cell.text = tidyText(cell.text);
+  const [firstCell] = cells;
+  if (firstCell && cells.length === 2 && SYMBOL_FONT_BULLET.test(firstCell.text))
+    firstCell.text = "•";
   return cells;
 }
 
-/** Returns the span that sets the line's size: the longest, unless it is an index or inline code. */
+/** Returns the span that sets the line's size: the largest with letters, and then the longest. */
 function findMainSpan(spans: readonly Span[]): Span {
-  const getWeight = ({ text, fontSize, isMonospace }: Span): number =>
-    text.length * fontSize ** 3 * (isMonospace ? 0.01 : 1);
-  return spans.reduce((main, span) => (getWeight(span) > getWeight(main) ? span : main));
+  const getRank = ({ text, isMonospace }: Span): number =>
+    /\p{L}/u.test(text) ? (isMonospace ? 1 : 2) : 0;
+  return spans.reduce((main, span) => {
+    const rankDifference = getRank(span) - getRank(main);
+    if (rankDifference !== 0) return rankDifference > 0 ? span : main;
+    if (!isSameSize(span.fontSize, main.fontSize))
+      return span.fontSize > main.fontSize ? span : main;
+    return span.text.length > main.text.length ? span : main;
+  });
 }
 
 /** Creates a line from `cells`, with the typography of `style`. */
@@ -149,6 +130,8 @@ export function createLine(spans: readonly Span[], pageIndex: number, isRtlPage:
     baseline: main.baseline,
     fontSize: main.fontSize,
     isBold: main.isBold && spans.every((span) => span.isBold || isIncidental(span)),
-    isMonospace: main.isMonospace && spans.every((span) => span.isMonospace || isIncidental(span)),
+    isMonospace:
+      spans.some((span) => span.isMonospace) &&
+      spans.every((span) => span.isMonospace || (span !== main && isIncidental(span))),
   });
 }

@@ -8,6 +8,9 @@ const HYPHENS = "-\u2010\u2011";
 /** Marks that only ever split a word: the soft hyphen and what OCR makes of a hyphen. */
 const SOFT_HYPHENS = "\u00ad¬⸗";
 
+/** What OCR makes of the double hyphen of blackletter type. */
+const MISREAD_HYPHEN = /\p{Ll}{2}=-?$/u;
+
 /** After a suspended hyphen, as in "pre- and postwar". */
 const CONJUNCTIONS = new Set(["and", "or", "und", "oder", "bzw", "sowie", "och", "og", "и", "или"]);
 
@@ -86,6 +89,7 @@ function findWordBreak(before: string, after: string): WordBreak | null {
 }
 
 function isSplitAddress(before: string, after: string): boolean {
+  if (before.endsWith("@")) return true;
   if (!"/._=:".includes(before.slice(-1))) return false;
   const lastWord = before.slice(before.lastIndexOf(" ") + 1);
   return /https?:|www\./.test(lastWord) && /^[a-z0-9/][^ ]*[/.][^ ]/.test(after);
@@ -169,6 +173,11 @@ export function createLineJoiner(): LineJoiner {
   }
 
   function getJoint(before: string, after: string): Joint {
+    const misreadHyphen =
+      before.slice(-3).includes("=") &&
+      startsLowercase(after) &&
+      MISREAD_HYPHEN.exec(before.slice(-4));
+    if (misreadHyphen) return { trimCount: misreadHyphen[0].length - 2, separator: "" };
     const wordBreak = findWordBreak(before, after);
     if (!wordBreak) return getUnhyphenatedJoint(before, after);
     const { head, tail } = wordBreak;

@@ -92,7 +92,7 @@ export function extractFootnotes(
   const noteLines = new Set<Line>();
   for (const line of lines) {
     const marker = findMarker(line, references, body);
-    if (marker === null) continue;
+    if (marker === null || [...markersByLine.values()].includes(marker)) continue;
     if (!noteLines.has(line)) findNoteArea(line, lines).forEach((member) => noteLines.add(member));
     if (noteLines.has(line)) markersByLine.set(line, marker);
   }

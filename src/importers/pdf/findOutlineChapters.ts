@@ -62,7 +62,7 @@ export async function findOutlineChapters(
       return group !== undefined && matchesTitle(group, comparableTitle);
     });
     const titleGroup = groups[titleIndex ?? -1];
-    if (titleGroup) titleGroup.kind = "heading";
+    if (titleGroup) Object.assign(titleGroup, { kind: "heading", outlineLevel: level });
     const startBlockIndex =
       titleIndex ??
       indexesBelow[0] ??

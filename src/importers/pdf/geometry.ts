@@ -1,6 +1,9 @@
-import type { Extent, Line, LineGroup } from "./types";
+import type { Extent } from "./types";
 
-/** Font sizes within this ratio count as equal; OCR layers vary by about a tenth. */
+/** A smaller shift of a line's start, in multiples of the font size, is not an indent. */
+export const MIN_INDENT = 0.6;
+
+/** Font sizes within this ratio count as equal. */
 const SAME_SIZE_RATIO = 1.07;
 
 export function getWidth({ left, right }: Extent): number {
@@ -17,10 +20,11 @@ export function sharesColumn(first: Extent, second: Extent): boolean {
   return overlap >= Math.min(getWidth(first), getWidth(second)) / 2;
 }
 
-export function isSameSize(firstSize: number, secondSize: number): boolean {
-  return firstSize <= secondSize * SAME_SIZE_RATIO && secondSize <= firstSize * SAME_SIZE_RATIO;
+/** Returns the larger size divided by the smaller. */
+export function getSizeRatio(firstSize: number, secondSize: number): number {
+  return firstSize > secondSize ? firstSize / secondSize : secondSize / firstSize;
 }
 
-export function getLastLine({ lines }: LineGroup): Line {
-  return lines[lines.length - 1] ?? lines[0];
+export function isSameSize(firstSize: number, secondSize: number): boolean {
+  return getSizeRatio(firstSize, secondSize) <= SAME_SIZE_RATIO;
 }

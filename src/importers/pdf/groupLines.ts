@@ -1,84 +1,80 @@
-import { countWords, endsSentence, startsLowercase } from "./characters";
-import { continuesParagraph, findColumnRight, isLineFull } from "./continuesParagraph";
-import { getLastLine, isSameSize } from "./geometry";
+import { endsSentence } from "./characters";
+import { continuesParagraph } from "./continuesParagraph";
+import { getWidth } from "./geometry";
+import { getLastLine, isOverlong } from "./lineGroups";
+import { isHeading } from "./isHeading";
+import { isLineFull } from "./isLineFull";
 import { isTableRow } from "./isTableRow";
-import { findListMarker, hasDotLeader, isCaption, isFigureCaption } from "./linePatterns";
+import { findListMarker, hasDotLeader, isFigureCaption } from "./linePatterns";
 import type { BodyStyle, GroupKind, Line, LineGroup } from "./types";
-
-const MIN_HEADING_SIZE_RATIO = 1.14;
-const MAX_HEADING_LINE_COUNT = 3;
-const MAX_HEADING_WORD_COUNT = 20;
 
 /** A listing goes on after a blank line or two, which is this many times its font size. */
 const MAX_CODE_STEP = 3.2;
 
-function getOpeningKind(line: Line, isRow: boolean, body: BodyStyle): GroupKind {
-  if (line.isMonospace && !body.isMonospace && !hasDotLeader(line.text)) return "preformatted";
-  if (isRow) return "tableRow";
+/** Returns the kind of group that `lines[index]` would start. */
+function classifyLine(
+  lines: readonly Line[],
+  index: number,
+  line: Line,
+  body: BodyStyle,
+): GroupKind {
+  if (hasDotLeader(line.text)) return "tableRow";
+  if (line.isMonospace && !body.isMonospace) return "preformatted";
+  if (isTableRow(lines, index)) return "tableRow";
   if (isFigureCaption(line.text)) return "figure";
   return findListMarker(line.text) ? "listItem" : "paragraph";
 }
 
+function isWithinPitch(previous: Line, line: Line, body: BodyStyle): boolean {
+  return line.baseline - previous.baseline <= body.getLinePitch(previous.fontSize) * 1.1;
+}
+
 /** True when `line` is a further line of a cell in the row, or the next cell after such a line. */
-function continuesTableRow(group: LineGroup, line: Line, isRow: boolean, body: BodyStyle): boolean {
+function continuesTableRow(
+  group: LineGroup,
+  line: Line,
+  kind: GroupKind,
+  body: BodyStyle,
+): boolean {
   const [firstLine] = group.lines;
-  const secondCell = firstLine.cells[1];
-  if (!secondCell || line.left < (firstLine.cells[0]?.right ?? 0) || hasDotLeader(firstLine.text))
-    return false;
-  const step = line.baseline - getLastLine(group).baseline;
-  if (
-    step > body.getLinePitch(line.fontSize) * 1.1 ||
-    line.baseline < firstLine.baseline - line.fontSize
-  )
-    return false;
-  return !isRow || step <= 0;
+  const [firstCell, secondCell] = firstLine.cells;
+  const previous = getLastLine(group);
+  if (!firstCell || !secondCell || hasDotLeader(previous.text)) return false;
+  const isInRow =
+    line.left >= firstCell.right && line.baseline > firstLine.baseline - line.fontSize;
+  if (!isInRow || !isWithinPitch(previous, line, body)) return false;
+  return kind !== "tableRow" || line.baseline <= previous.baseline;
+}
+
+/** True when `line` ends an entry of a table of contents that `group` began. */
+function endsContentsEntry(group: LineGroup, line: Line, body: BodyStyle): boolean {
+  const previous = getLastLine(group);
+  const isWrapped =
+    group.lines.length <= 2 &&
+    getWidth(previous) > getWidth(line) * 0.75 &&
+    !/\d$/.test(previous.text);
+  return hasDotLeader(line.text) && isWrapped && isWithinPitch(previous, line, body);
+}
+
+/** True when the fixed-pitch `line` is a long identifier or address inside the prose of `group`. */
+function isInlineCode(group: LineGroup, line: Line, body: BodyStyle): boolean {
+  const previous = getLastLine(group);
+  const isNextLine = line.baseline > previous.baseline && isWithinPitch(previous, line, body);
+  const isInSentence =
+    !endsSentence(previous.text) || (endsSentence(line.text) && !previous.text.endsWith(":"));
+  return group.isLastLineFull && isNextLine && isInSentence && line.left <= previous.left + 1;
 }
 
 function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: BodyStyle): boolean {
-  const previous = getLastLine(group);
-  if (group.kind === "tableRow") return continuesTableRow(group, line, kind === "tableRow", body);
+  if (isOverlong(group)) return false;
+  if (group.kind === "tableRow") return continuesTableRow(group, line, kind, body);
   if (group.kind === "preformatted") {
-    const step = (line.baseline - previous.baseline) / line.fontSize;
+    const step = (line.baseline - getLastLine(group).baseline) / line.fontSize;
     return kind === "preformatted" && step > 0 && step < MAX_CODE_STEP;
   }
-  if (kind === "tableRow") return false;
-  // A long identifier or address can fill a line of prose.
-  const isInlineCode =
-    group.isLastLineFull &&
-    line.left <= previous.left + 1 &&
-    !previous.text.endsWith(":") &&
-    line.baseline - previous.baseline < body.getLinePitch(previous.fontSize) * 1.1;
-  if (kind === "preformatted")
-    return (
-      isInlineCode &&
-      line.baseline > previous.baseline &&
-      (!endsSentence(previous.text) || endsSentence(line.text))
-    );
+  if (kind === "tableRow") return endsContentsEntry(group, line, body);
+  if (kind === "preformatted") return isInlineCode(group, line, body);
   return continuesParagraph(group, line, body);
-}
-
-function isHeading({ lines }: LineGroup, body: BodyStyle): boolean {
-  const [{ fontSize }] = lines;
-  if (lines.length > MAX_HEADING_LINE_COUNT) return false;
-  const isLarge = lines.every((line) => line.fontSize >= body.fontSize * MIN_HEADING_SIZE_RATIO);
-  const isBold =
-    !body.isBold &&
-    lines.every((line) => line.isBold) &&
-    (fontSize > body.fontSize || isSameSize(fontSize, body.fontSize));
-  if (!isLarge && !isBold) return false;
-  const text = lines.map((line) => line.text).join(" ");
-  if (countWords(text) > MAX_HEADING_WORD_COUNT || isCaption(text)) return false;
-  if (findListMarker(text)?.ordinal === null) return false;
-  const hasWord =
-    /\p{L}{3}|[\u3040-\u9fff]/u.test(text) ||
-    (fontSize >= body.fontSize * 1.5 && /^(?:\d+|[IVX]+)\.?$/.test(text));
-  return (
-    hasWord &&
-    !/[,;]$/.test(text) &&
-    (isLarge
-      ? !(text.endsWith(".") && countWords(text) > 8)
-      : !text.endsWith(".") && !startsLowercase(text))
-  );
 }
 
 /** Groups the body lines of one page, which are in reading order, into classified blocks. */
@@ -86,14 +82,15 @@ export function groupLines(lines: readonly Line[], body: BodyStyle): LineGroup[]
   const groups: LineGroup[] = [];
   let group: LineGroup | undefined;
   lines.forEach((line, index) => {
-    const kind = getOpeningKind(line, isTableRow(lines, index), body);
+    const kind = classifyLine(lines, index, line, body);
     if (group && continuesGroup(group, line, kind, body)) {
       group.lines.push(line);
+      if (kind === "tableRow") group.kind = kind;
     } else {
       group = { kind, lines: [line], isLastLineFull: false };
       groups.push(group);
     }
-    group.isLastLineFull = isLineFull(line, findColumnRight(lines, index), lines[index + 1]);
+    group.isLastLineFull = isLineFull(lines, index);
   });
   for (const candidate of groups) {
     const isProse = candidate.kind === "paragraph" || candidate.kind === "listItem";

@@ -1,6 +1,6 @@
 import type { SourceBlock, SourceChapter } from "@/domain/document/source";
 
-import { getLastLine } from "./geometry";
+import { getLastLine } from "./lineGroups";
 import { addToTally } from "./tally";
 import type { LineGroup } from "./types";
 
@@ -38,6 +38,7 @@ export function createHeadingRanker(groups: readonly LineGroup[]): (heading: Lin
   }
   const rankedSizes = [...tally].filter(([, count]) => count > 1).map(([size]) => size);
   return (heading) => {
+    if (heading.outlineLevel) return heading.outlineLevel;
     const largerCount = rankedSizes.filter((size) => size > getRoundedSize(heading)).length;
     return Math.min(MAX_HEADING_LEVEL, largerCount + 1);
   };
@@ -46,13 +47,14 @@ export function createHeadingRanker(groups: readonly LineGroup[]): (heading: Lin
 /** Makes chapters of the top two levels of headings, for a file without an outline. */
 export function findHeadingChapters(blocks: readonly SourceBlock[]): SourceChapter[] {
   const chapters: SourceChapter[] = [];
-  blocks.forEach(({ kind, text, level = 1 }, startBlockIndex) => {
+  blocks.forEach(({ kind, text, level = 1, sourcePageStarts }, startBlockIndex) => {
     if (kind !== "heading" || level > MAX_CHAPTER_LEVEL) return;
-    const previous = chapters[chapters.length - 1];
-    const isSubtitle = previous?.startBlockIndex === startBlockIndex - 1 && previous.level >= level;
+    const previous = blocks[startBlockIndex - 1];
+    const isSubtitle =
+      previous?.kind === "heading" && previous.level === level && !sourcePageStarts;
     // A slide's title is repeated on its continuation slides.
-    if (!isSubtitle && previous?.title !== text)
-      chapters.push({ title: text, level, startBlockIndex });
+    const isRepeated = chapters[chapters.length - 1]?.title === text;
+    if (!isSubtitle && !isRepeated) chapters.push({ title: text, level, startBlockIndex });
   });
   return chapters.length > 1 ? chapters : [];
 }

@@ -1,6 +1,6 @@
 import { countWords } from "./characters";
 import { getCenter, getWidth } from "./geometry";
-import { findListMarker, hasDotLeader } from "./linePatterns";
+import { findListMarker } from "./linePatterns";
 import type { Cell, Line } from "./types";
 
 // Distances are in multiples of the font size.
@@ -20,17 +20,20 @@ function hasTabularCells(line: Line): boolean {
   const [first, second] = line.cells;
   if (!first || !second) return false;
   if (line.cells.length > 2) return true;
-  const isLabel =
-    first.text.endsWith(":") || findListMarker(line.text)?.length === first.text.length + 1;
+  const isListMarker = findListMarker(line.text)?.length === first.text.length + 1;
+  const isSectionNumber =
+    /^(?:\d+|[A-Z])(?:\.\d+)*\.?$/.test(first.text) &&
+    second.left - first.right < line.fontSize * MIN_OBVIOUS_GAP;
+  const isLabel = first.text.endsWith(":") || isListMarker || isSectionNumber;
   return !isLabel && countWords(second.text) < MIN_PROSE_WORD_COUNT;
 }
 
-/** Loosely justified prose has a gap after every word, all of the same width. */
+/** Loosely justified prose and OCR layers have gaps between words that pass for narrow gutters. */
 function isLooselyJustified(line: Line): boolean {
   const gaps = getGaps(line);
   const isMostlyWords =
     line.cells.filter(({ text }) => /\d/.test(text)).length < line.cells.length / 2;
-  return isMostlyWords && Math.max(...gaps) < MIN_OBVIOUS_GAP;
+  return isMostlyWords && gaps.filter((gap) => gap >= MIN_OBVIOUS_GAP).length < gaps.length / 2;
 }
 
 function countAlignedCells(line: Line, other: Line): number {
@@ -47,21 +50,21 @@ function countAlignedCells(line: Line, other: Line): number {
     .filter((cell) => otherCells.some((otherCell) => isAligned(cell, otherCell))).length;
 }
 
-/** True when `lines[index]` is a contents entry, or has cells that line up with a nearby row's. */
+/** True when `lines[index]` has cells that match those of a nearby row. */
 export function isTableRow(lines: readonly Line[], index: number): boolean {
   const line = lines[index];
-  if (!line) return false;
-  if (hasDotLeader(line.text)) return true;
-  if (!hasTabularCells(line)) return false;
-  const cellCount = line.cells.length;
-  const minAlignedCount = isLooselyJustified(line) ? Math.max(2, cellCount - 1) : 1;
+  if (!line || !hasTabularCells(line)) return false;
+  const gapCount = line.cells.length - 1;
+  const isLoose = isLooselyJustified(line);
   return NEIGHBOR_OFFSETS.some((offset) => {
     const other = lines[index + offset];
     if (!other || Math.abs(other.baseline - line.baseline) > line.fontSize * MAX_ROW_DISTANCE)
       return false;
     const alignedCount = countAlignedCells(line, other);
+    if (isLoose) return alignedCount >= Math.max(2, gapCount);
+    // A header is often centred over cells that are not.
     return (
-      alignedCount >= Math.max(minAlignedCount, (Math.min(cellCount, other.cells.length) - 1) / 2)
+      alignedCount >= 1 || (gapCount >= 2 && other.cells.length >= 3 && !isLooselyJustified(other))
     );
   });
 }

@@ -81,7 +81,7 @@ export function findMarginRows(page: PageLayout, edge: Edge, body: BodyStyle): M
     const text = cellTexts.join(" ");
     const fontSize = Math.max(...lines.map((line) => line.fontSize));
     const isEmphasized =
-      fontSize > body.fontSize * 1.15 || (lines[0].isBold && fontSize >= body.fontSize);
+      fontSize >= body.minHeadingSize || (lines[0].isBold && fontSize >= body.fontSize);
     return {
       pageIndex: page.pageIndex,
       lines,

@@ -4,6 +4,7 @@ import type { BodyStyle, Line, PageLayout } from "./types";
 
 const MAX_SAMPLE_PAGE_COUNT = 60;
 const DEFAULT_FONT_SIZE = 10;
+const MIN_HEADING_SIZE_RATIO = 1.14;
 
 // Pitches are in multiples of the font size.
 const DEFAULT_PITCH = 1.25;
@@ -60,11 +61,12 @@ export function measureBodyStyle(pages: readonly PageLayout[]): BodyStyle {
   const isMonospace = getTextShare(lines, (line) => line.isMonospace) > 0.8;
   const proseLines = isMonospace ? lines : lines.filter((line) => !line.isMonospace);
   const pitchesBySize = measurePitches(proseLines);
+  const fontSize = findBodySize(proseLines);
   return {
-    fontSize: findBodySize(proseLines),
+    fontSize,
+    minHeadingSize: fontSize * MIN_HEADING_SIZE_RATIO,
     isBold: getTextShare(proseLines, (line) => line.isBold) > 0.5,
     isMonospace,
-    getLinePitch: (fontSize) =>
-      pitchesBySize.get(roundToHalf(fontSize)) ?? fontSize * DEFAULT_PITCH,
+    getLinePitch: (size) => pitchesBySize.get(roundToHalf(size)) ?? size * DEFAULT_PITCH,
   };
 }

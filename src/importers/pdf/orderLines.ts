@@ -9,7 +9,10 @@ const MIN_COLUMN_LINE_COUNT = 6;
 const MIN_COLUMN_WORD_COUNT = 4;
 
 /** A larger step down, in multiples of the font size, may skip over other text. */
-const MAX_REGION_GAP = 3;
+const MAX_REGION_STEP = 3;
+
+/** The parts of a formula step up by less than a line. */
+const MIN_REGION_STEP = -0.9;
 
 /** Consecutive lines that flow down one column. */
 interface Region {
@@ -62,7 +65,7 @@ function findRegions(lines: readonly Line[]): Region[] {
   let region: Region | undefined;
   for (const line of lines) {
     const step = region ? (line.baseline - region.bottom) / line.fontSize : Infinity;
-    if (region && step > -1.5 && step < MAX_REGION_GAP && sharesColumn(region, line)) {
+    if (region && step > MIN_REGION_STEP && step < MAX_REGION_STEP && sharesColumn(region, line)) {
       region.lines.push(line);
       region.left = Math.min(region.left, line.left);
       region.right = Math.max(region.right, line.right);
@@ -95,10 +98,14 @@ export function orderLines(streamLines: readonly Line[]): readonly Line[] {
   const lines = splitInterleavedColumns(streamLines);
   const regions = findRegions(lines);
   if (regions.length > MAX_REGION_COUNT) return lines;
-  const ordered: Region[] = [];
-  for (const region of regions) {
-    const index = ordered.findIndex((other) => mustPrecede(region, other));
-    ordered.splice(index < 0 ? ordered.length : index, 0, region);
-  }
-  return ordered.flatMap((region) => region.lines);
+  const visitedRegions = new Set<Region>();
+  const orderedRegions: Region[] = [];
+  const visit = (region: Region): void => {
+    if (visitedRegions.has(region)) return;
+    visitedRegions.add(region);
+    regions.filter((other) => mustPrecede(other, region)).forEach(visit);
+    orderedRegions.push(region);
+  };
+  regions.forEach(visit);
+  return orderedRegions.flatMap((region) => region.lines);
 }

@@ -44,6 +44,8 @@ export interface PageLayout {
 /** The typography of the running text, against which other lines are classified. */
 export interface BodyStyle {
   readonly fontSize: number;
+  /** From this size a short line is a heading, even if it is not bold. */
+  readonly minHeadingSize: number;
   readonly isBold: boolean;
   readonly isMonospace: boolean;
   /** Returns the usual distance between the baselines of a paragraph set in `fontSize`. */
@@ -60,6 +62,8 @@ export interface LineGroup {
   readonly lines: [Line, ...Line[]];
   /** True when the last line reaches the end of its column. */
   isLastLineFull: boolean;
+  /** The depth of a heading in the outline, if it is there. */
+  outlineLevel?: number;
 }
 
 export interface OutlineEntry {
