@@ -1,5 +1,6 @@
 import type { SourceBlock } from "@/domain/document/source";
 
+import { forEachInBatches, type ParseContext } from "../parseContext";
 import type { ParsedDocument } from "../types";
 import { collectGroups } from "./collectGroups";
 import { createBlockWriter } from "./createBlockWriter";
@@ -22,18 +23,15 @@ export interface PdfContent {
 /** Rebuilds the blocks and chapters of a document from the positions of its lines. */
 export async function analyzeLayout(
   { pages: printedPages, outline, declaredLabels }: PdfContent,
-  yieldIfDue: () => Promise<void>,
+  context: ParseContext,
 ): Promise<Omit<ParsedDocument, "title" | "languageCode">> {
   const body = measureBodyStyle(printedPages);
-  const { pages, firstPageNumber } = await removeRunningLines(printedPages, body, yieldIfDue);
-  const groups = await collectGroups(pages, body, yieldIfDue);
-  const outlineChapters = await findOutlineChapters(outline, groups, pages, yieldIfDue);
+  const { pages, firstPageNumber } = await removeRunningLines(printedPages, body, context);
+  const groups = await collectGroups(pages, body, context);
+  const outlineChapters = await findOutlineChapters(outline, groups, pages, context);
 
   const joiner = createLineJoiner();
-  for (const group of groups) {
-    joiner.addLines(group.lines);
-    await yieldIfDue();
-  }
+  await forEachInBatches(groups, context, (group) => joiner.addLines(group.lines));
   const labels = createPageLabels(declaredLabels, firstPageNumber, pages.length);
   const writeBlock = createBlockWriter({
     joiner,
@@ -41,10 +39,7 @@ export async function analyzeLayout(
     getHeadingLevel: createHeadingRanker(groups),
   });
   const blocks: SourceBlock[] = [];
-  for (const group of groups) {
-    blocks.push(writeBlock(group));
-    await yieldIfDue();
-  }
+  await forEachInBatches(groups, context, (group) => blocks.push(writeBlock(group)));
 
   const bodyStartPageIndex = findBodyStartPageIndex(labels);
   return {

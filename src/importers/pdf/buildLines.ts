@@ -34,7 +34,7 @@ function isDropCap(span: Span, next: Span): boolean {
   return (
     span.fontSize >= next.fontSize * MIN_DROP_CAP_SIZE &&
     /^["“‘]?\p{Lu} ?$/u.test(span.text) &&
-    /^\p{L}/u.test(next.text) &&
+    /^[\p{L}'’]/u.test(next.text) &&
     Math.abs(next.left - span.right) < next.fontSize &&
     Math.abs(next.baseline - span.baseline) < span.fontSize
   );

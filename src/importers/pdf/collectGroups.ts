@@ -1,3 +1,4 @@
+import { forEachInBatches, type ParseContext } from "../parseContext";
 import { createGroupJoiner } from "./createGroupJoiner";
 import { extractFootnotes } from "./extractFootnotes";
 import { addUncaptionedFigures, createDecorationTest } from "./figures";
@@ -6,9 +7,10 @@ import { groupLines } from "./groupLines";
 import { joinChapterLabels } from "./headings";
 import { levelScannedText } from "./levelScannedText";
 import { foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
+import { mergeTableCells } from "./mergeTableCells";
 import { orderLines } from "./orderLines";
-import { removeLineNumbers } from "./removeLineNumbers";
-import type { BodyStyle, Line, LineGroup, PageLayout } from "./types";
+
+import type { BodyStyle, Box, Line, LineGroup, PageLayout } from "./types";
 
 /** True when `page` is a step of a slide that `nextPage` shows again with more on it. */
 function isPartialSlide(page: PageLayout, nextPage: PageLayout | undefined): boolean {
@@ -25,30 +27,37 @@ function isPartialSlide(page: PageLayout, nextPage: PageLayout | undefined): boo
   );
 }
 
+function findPageGroups(
+  lines: readonly Line[],
+  page: PageLayout,
+  body: BodyStyle,
+  isDecoration: (image: Box) => boolean,
+): readonly LineGroup[] {
+  const textGroups = mergeTableCells(mergeFormulaParts(groupLines(lines, body), body));
+  const groups = joinChapterLabels(foldDiagramLabels(textGroups, page.images, body));
+  return addUncaptionedFigures(groups, page, isDecoration);
+}
+
 /** Returns the blocks of `pages` as groups of lines, each followed by its footnotes. */
 export async function collectGroups(
   pages: readonly PageLayout[],
   body: BodyStyle,
-  yieldIfDue: () => Promise<void>,
+  context: ParseContext,
 ): Promise<LineGroup[]> {
   const joiner = createGroupJoiner();
   const isDecoration = createDecorationTest(pages);
   const notesByAnchor = new Map<Line, LineGroup[]>();
   let lastNote: LineGroup | undefined;
   for (const page of pages) {
-    await yieldIfDue();
+    await context.yieldPoint();
     if (isPartialSlide(page, pages[page.pageIndex + 1])) continue;
-    const lines = orderLines(removeLineNumbers(levelScannedText(page, body).lines));
+    const lines = orderLines(levelScannedText(page, body).lines);
     const { bodyLines, footnotes, continuationLines } = extractFootnotes(
       lines,
       body,
       lastNote ? getLastLine(lastNote) : null,
     );
-    const textGroups = foldDiagramLabels(
-      mergeFormulaParts(groupLines(bodyLines, body), body),
-      body,
-    );
-    const groups = addUncaptionedFigures(joinChapterLabels(textGroups), page, isDecoration);
+    const groups = findPageGroups(bodyLines, page, body, isDecoration);
     if (lastNote) lastNote.lines.push(...continuationLines);
     groups.concat(lastNote ? [] : groupLines(continuationLines, body)).forEach(joiner.addGroup);
     for (const { group, anchor } of footnotes) {
@@ -62,9 +71,8 @@ export async function collectGroups(
   if (notesByAnchor.size === 0) return [...joiner.groups];
 
   const groups: LineGroup[] = [];
-  for (const group of joiner.groups) {
-    groups.push(group, ...group.lines.flatMap((line) => notesByAnchor.get(line) ?? []));
-    await yieldIfDue();
-  }
+  await forEachInBatches(joiner.groups, context, (group) =>
+    groups.push(group, ...group.lines.flatMap((line) => notesByAnchor.get(line) ?? [])),
+  );
   return groups;
 }

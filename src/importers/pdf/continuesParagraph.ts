@@ -25,6 +25,10 @@ function getIndent(previous: Line, line: Line): number {
   return (line.left - previous.left) / line.fontSize;
 }
 
+function isCentered(previous: Line, line: Line): boolean {
+  return Math.abs(getCenter(line) - getCenter(previous)) < line.fontSize * 0.2;
+}
+
 function startsListItem(group: LineGroup, line: Line): boolean {
   const marker = findListMarker(line.text);
   if (!marker) return false;
@@ -57,17 +61,22 @@ function startsGlossaryEntry(previous: Line, line: Line): boolean {
 function crossesBoldTitle(group: LineGroup, line: Line): boolean {
   const previous = getLastLine(group);
   if (previous.isBold === line.isBold) return false;
-  return line.isBold
-    ? endsSentence(previous.text)
-    : group.lines.length === 1 && !group.isLastLineFull;
+  if (line.isBold) return endsSentence(previous.text);
+  return !group.isLastLineFull && group.lines[0].isBold;
 }
 
 function matchesIndentation(group: LineGroup, line: Line): boolean {
   const previous = getLastLine(group);
   // A first line may be indented or, in a list or a bibliography, outdented.
   if (group.lines.length === 1 || Math.abs(getIndent(previous, line)) < MIN_INDENT) return true;
-  const isCentered = Math.abs(getCenter(line) - getCenter(previous)) < line.fontSize * 0.2;
-  return isCentered && !endsSentence(previous.text);
+  return isCentered(previous, line) && !endsSentence(previous.text);
+}
+
+/** Titles are broken by hand, well before the end of the column. */
+function continuesTitle(previous: Line, line: Line, body: BodyStyle): boolean {
+  const isTitle = line.fontSize >= body.minHeadingSize || (previous.isBold && line.isBold);
+  const isAligned = getIndent(previous, line) > -MIN_INDENT || isCentered(previous, line);
+  return isTitle && isAligned && !/^\d+\.\d/.test(line.text);
 }
 
 /** True when `line` belongs to `group`, the text directly before it on the same page. */
@@ -93,7 +102,5 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
   if (pitchRatio > MAX_PITCH_RATIO || sizeRatio > MAX_SIZE_RATIO) return false;
   if (crossesBoldTitle(group, line) || !matchesIndentation(group, line)) return false;
   if (endsSentence(previous.text)) return group.isLastLineFull && !isCaption(line.text);
-  // Titles are broken by hand, well before the end of the column.
-  const isTitle = fontSize >= body.minHeadingSize || (previous.isBold && line.isBold);
-  return group.isLastLineFull || isMidSentence || (isTitle && !/^\d+\.\d/.test(line.text));
+  return group.isLastLineFull || isMidSentence || continuesTitle(previous, line, body);
 }

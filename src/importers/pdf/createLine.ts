@@ -63,6 +63,14 @@ function tidyText(text: string): string {
   return (text.includes("  ") ? text.replace(/ {2,}/g, " ") : text).trim();
 }
 
+/** Right-to-left text draws "(" with the glyph of ")", and some producers report the glyph. */
+function unmirrorBrackets(text: string): string {
+  if (!RTL_LETTER.test(text)) return text;
+  return text
+    .replace(/(^| )\)(?=[^\s.,:;،])/g, "$1(")
+    .replace(/(?<=[^\s(])\((?=$|[\s.,:;،])/g, ")");
+}
+
 function createCells(spans: readonly Span[], main: Span): Cell[] {
   const cells: { text: string; left: number; right: number }[] = [];
   let previous: Span | undefined;
@@ -82,7 +90,7 @@ function createCells(spans: readonly Span[], main: Span): Cell[] {
     }
     previous = span;
   }
-  for (const cell of cells) cell.text = tidyText(cell.text);
+  for (const cell of cells) cell.text = unmirrorBrackets(tidyText(cell.text));
   const [firstCell] = cells;
   if (firstCell && cells.length === 2 && SYMBOL_FONT_BULLET.test(firstCell.text))
     firstCell.text = "•";

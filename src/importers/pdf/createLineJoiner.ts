@@ -11,46 +11,17 @@ const SOFT_HYPHENS = "\u00ad¬⸗";
 /** What OCR makes of the double hyphen of blackletter type. */
 const MISREAD_HYPHEN = /\p{Ll}{2}=-?$/u;
 
-/** After a suspended hyphen, as in "pre- and postwar". */
-const CONJUNCTIONS = new Set(["and", "or", "und", "oder", "bzw", "sowie", "och", "og", "и", "или"]);
+const createWordSet = (words: string): Set<string> => new Set(words.split(" "));
 
-/** English elements that keep their hyphen next to a whole word. */
-const COMPOUND_PREFIXES = new Set([
-  "self",
-  "well",
-  "half",
-  "cross",
-  "non",
-  "so",
-  "all",
-  "high",
-  "low",
-  "long",
-  "short",
-  "two",
-  "three",
-  "twenty",
-  "thirty",
-  "forty",
-  "fifty",
-  "sixty",
-  "seventy",
-  "eighty",
-  "ninety",
-]);
-const COMPOUND_SUFFIXES = new Set([
-  "based",
-  "specific",
-  "related",
-  "dependent",
-  "oriented",
-  "driven",
-  "level",
-  "scale",
-  "free",
-  "known",
-  "defined",
-]);
+/** After a suspended hyphen, as in "pre- and postwar". */
+const CONJUNCTIONS = createWordSet("and or und oder bzw sowie och og и или");
+
+// English elements that take a hyphen. The weak prefixes also begin words such as "highlight".
+const STRONG_PREFIXES = createWordSet("self well one two three third twenty thirty forty fifty");
+const WEAK_PREFIXES = createWordSet("half cross non so all high low long short");
+const SUFFIXES = createWordSet(
+  "based specific related dependent oriented driven level scale free known defined shaped sized",
+);
 
 /** A file whose typesetter hyphenates spells at least this share of its split words whole too. */
 const MIN_CONFIRMED_SHARE = 0.15;
@@ -155,8 +126,9 @@ export function createLineJoiner(): LineJoiner {
       return true;
     const isHeadWord = words.has(head) || compoundHeads.has(head);
     const isTailWord = tail.length > 2 && (words.has(tail) || compoundTails.has(tail));
-    if (COMPOUND_SUFFIXES.has(tail) && head.length > 3) return true;
-    if (COMPOUND_PREFIXES.has(head) && isTailWord) return true;
+    if (SUFFIXES.has(tail) && head.length > 3) return true;
+    if (STRONG_PREFIXES.has(head) && (isTailWord || tail.length > 4)) return true;
+    if (WEAK_PREFIXES.has(head) && isTailWord) return true;
     usesHyphenation ??=
       wordBreaks.filter((other) => words.has(other.head + other.tail)).length >=
       wordBreaks.length * MIN_CONFIRMED_SHARE;

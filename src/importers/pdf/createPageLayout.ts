@@ -1,5 +1,6 @@
 import { buildLines } from "./buildLines";
-import { UNSPACED_CHARACTER } from "./characters";
+
+import { RTL_LETTER } from "./characters";
 import { cleanGlyphText } from "./cleanGlyphText";
 import {
   createReadingFrame,
@@ -10,6 +11,7 @@ import {
   type ReadingFrame,
 } from "./readingFrame";
 import type { FontStyle, PageContent, TextItem } from "./readPageContent";
+import { removeLineNumbers } from "./removeLineNumbers";
 import { addToTally, findMode } from "./tally";
 import type { Extent, PageLayout, Span } from "./types";
 
@@ -18,14 +20,17 @@ const BOLD_FONT_NAME =
 const MONOSPACE_FONT_NAME =
   /mono(?!type)|courier|consol|menlo|typewriter|MonL|(?:CM|SF|EC|tx|t1x)(?:SL|I)?TT/i;
 
+/** Fixed pitch does not mean code in Tesseract's invisible font, in symbols or in CJK text. */
+const NON_CODE_FONT_NAME = /GlyphLess|Symbol|Math|CMB?SY|CMEX|CMMI|MS[AB]M/;
+const FULL_WIDTH_CHARACTER = /[\u2e80-\ud7a3\uff00-\uffef]/;
+
 /** Text in another direction is kept from this length; less is a stamp or an axis label. */
 const MIN_ROTATED_CHARACTER_COUNT = 400;
 
 type FontTraits = Pick<Span, "isBold" | "isMonospace">;
 
 function getFontTraits({ name = "", fontFamily }: FontStyle): FontTraits {
-  // Tesseract's invisible font has a fixed pitch, whatever the scanned typeface.
-  const isFixedPitch = fontFamily === "monospace" && !name.includes("GlyphLess");
+  const isFixedPitch = fontFamily === "monospace" && !NON_CODE_FONT_NAME.test(name);
   const baseName = name.replace(/^[A-Z]{6}\+/, "");
   return {
     isBold: BOLD_FONT_NAME.test(baseName),
@@ -49,7 +54,7 @@ function createSpan(
     baseline: frame.getAcross(transform[4], transform[5]),
     fontSize: isVerticalFont ? item.width : item.height,
     isBold: traits.isBold,
-    isMonospace: traits.isMonospace && !UNSPACED_CHARACTER.test(text),
+    isMonospace: traits.isMonospace && !FULL_WIDTH_CHARACTER.test(text),
   };
 }
 
@@ -60,7 +65,9 @@ function collectVisibleItems(items: readonly TextItem[]): { items: TextItem[]; t
   for (const item of items) {
     const text = item.str === " " ? " " : cleanGlyphText(item.str);
     if (text === " ") {
-      if (texts.length > 0) texts[texts.length - 1] += " ";
+      // A space lies to the right of its item, which in right-to-left text is before it.
+      if (texts.length > 0 && !RTL_LETTER.test(texts[texts.length - 1] ?? ""))
+        texts[texts.length - 1] += " ";
     } else if (text !== "" && item.height > 0) {
       visibleItems.push(item);
       texts.push(text);
@@ -107,10 +114,14 @@ export function createPageLayout(content: PageContent, pageIndex: number): PageL
     width: frame.width,
     height: frame.height,
     topY: mainDirection === 0 ? (view[3] ?? null) : null,
-    lines: buildLines(
-      isRtl ? spans.map((span) => mirror(span, frame.width)) : spans,
-      pageIndex,
-      isRtl,
+    lines: removeLineNumbers(
+      buildLines(
+        isRtl
+          ? spans.map((span) => mirror({ ...span, text: span.text.trim() }, frame.width))
+          : spans,
+        pageIndex,
+        isRtl,
+      ),
     ),
     images: isRtl ? images.map((image) => mirror(image, frame.width)) : images,
   };

@@ -1,11 +1,13 @@
 import { endsSentence, UNSPACED_CHARACTER } from "./characters";
-import { getWidth, isSameSize, sharesColumn } from "./geometry";
+import { getSizeRatio, getWidth, sharesColumn } from "./geometry";
 import type { Line } from "./types";
 
 // Distances are in multiples of the font size.
 const MIN_SPARE_WIDTH = 1.5;
 const MAX_COLUMN_STEP = 3;
 const MIN_WIDE_COLUMN_WIDTH = 32;
+
+const MAX_SIZE_RATIO = 1.4;
 
 /** This many lines on either side show where a column ends. */
 const WINDOW_LINE_COUNT = 5;
@@ -16,7 +18,12 @@ function findColumnNeighbors(lines: readonly Line[], index: number, line: Line):
     let previous = line;
     for (let distance = 1; distance <= WINDOW_LINE_COUNT; distance += 1) {
       const other = lines[index + step * distance];
-      if (!other || !sharesColumn(line, other) || !isSameSize(line.fontSize, other.fontSize)) break;
+      if (
+        !other ||
+        !sharesColumn(line, other) ||
+        getSizeRatio(line.fontSize, other.fontSize) > MAX_SIZE_RATIO
+      )
+        break;
       if (Math.abs(other.baseline - previous.baseline) > line.fontSize * MAX_COLUMN_STEP) break;
       neighbors.push(other);
       previous = other;

@@ -1,4 +1,5 @@
 import { countWords } from "./characters";
+import { continuesSentence } from "./continuesParagraph";
 import { getCenter, getWidth } from "./geometry";
 import { findListMarker } from "./linePatterns";
 import type { Cell, Line } from "./types";
@@ -33,7 +34,11 @@ function isLooselyJustified(line: Line): boolean {
   const gaps = getGaps(line);
   const isMostlyWords =
     line.cells.filter(({ text }) => /\d/.test(text)).length < line.cells.length / 2;
-  return isMostlyWords && gaps.filter((gap) => gap >= MIN_OBVIOUS_GAP).length < gaps.length / 2;
+  const minGap = Math.min(...gaps);
+  const isEven =
+    gaps.length >= 3 && gaps.filter((gap) => gap - minGap < 0.05).length > gaps.length / 2;
+  const isNarrow = gaps.filter((gap) => gap >= MIN_OBVIOUS_GAP).length < gaps.length / 2;
+  return isMostlyWords && (isEven || isNarrow);
 }
 
 function countAlignedCells(line: Line, other: Line): number {
@@ -54,6 +59,10 @@ function countAlignedCells(line: Line, other: Line): number {
 export function isTableRow(lines: readonly Line[], index: number): boolean {
   const line = lines[index];
   if (!line || !hasTabularCells(line)) return false;
+  const previous = lines[index - 1];
+  const isMidParagraph =
+    previous?.cells.length === 1 && Math.abs(previous.right - line.right) < line.fontSize / 2;
+  if (isMidParagraph && continuesSentence(previous, line)) return false;
   const gapCount = line.cells.length - 1;
   const isLoose = isLooselyJustified(line);
   return NEIGHBOR_OFFSETS.some((offset) => {

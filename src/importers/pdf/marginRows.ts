@@ -71,6 +71,11 @@ export function findMarginRows(page: PageLayout, edge: Edge, body: BodyStyle): M
     [...page.lines].sort((first, second) => getInset(first) - getInset(second)),
   );
   const linePitch = body.getLinePitch(body.fontSize);
+  // Double spacing leaves no room for a proportionally larger gap.
+  const minSeparation = Math.max(
+    linePitch * 1.1,
+    Math.min(linePitch, body.fontSize * 1.5) * MIN_SEPARATION,
+  );
   return rows.slice(0, MAX_ROW_COUNT).map((lines, index) => {
     const inset = getInset(lines[0]);
     const innerLine = rows[index + 1]?.[0];
@@ -92,10 +97,7 @@ export function findMarginRows(page: PageLayout, edge: Edge, body: BodyStyle): M
       pattern: text.replace(/[\d ]+/g, ""),
       pageNumbers: findPageNumbers(text, cellTexts),
       isBarePageNumber: BARE_PAGE_NUMBER.test(text),
-      isSetApart:
-        !innerLine ||
-        (getInset(innerLine) - inset >= Math.min(linePitch, body.fontSize * 1.5) * MIN_SEPARATION &&
-          getInset(innerLine) - inset > linePitch * 1.1),
+      isSetApart: !innerLine || getInset(innerLine) - inset >= minSeparation,
       resemblesContent:
         edge === "top" ? isEmphasized && cells.length === 1 : isFootnote(text, page),
     };

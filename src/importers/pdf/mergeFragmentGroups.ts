@@ -1,8 +1,8 @@
 import { countWords, endsSentence } from "./characters";
-import { isSameSize } from "./geometry";
+import { isSameSize, sharesColumn } from "./geometry";
 import { getGroupText, getLastLine } from "./lineGroups";
 import { isCaption } from "./linePatterns";
-import type { BodyStyle, LineGroup } from "./types";
+import type { BodyStyle, Box, Line, LineGroup } from "./types";
 
 /** The rows of a displayed formula are at most this many times the body size apart. */
 const MAX_FORMULA_STEP = 2.6;
@@ -47,22 +47,34 @@ function isDiagramLabel(group: LineGroup, body: BodyStyle): boolean {
   const text = getGroupText(group);
   if (group.kind === "figure" || group.kind === "preformatted" || isCaption(text)) return false;
   const isBodySize = isSameSize(group.lines[0].fontSize, body.fontSize);
-  if (group.kind === "heading" && /^\d+[. ]/.test(text)) return false;
+  const isTitle = /^\d+[. ]/.test(text) || group.lines[0].fontSize >= body.minHeadingSize;
+  if (group.kind === "heading" && isTitle) return false;
   const hasShortLines = group.lines.every(
     (line) => countWords(line.text) <= MAX_LABEL_WORD_COUNT * (isBodySize ? 0.5 : 2),
   );
   return hasShortLines && !endsSentence(text);
 }
 
+function isUnderImage(line: Line, images: readonly Box[]): boolean {
+  return images.some(
+    (image) =>
+      sharesColumn(image, line) && Math.abs(line.baseline - image.bottom) < line.fontSize * 3,
+  );
+}
+
 /**
  * Turns the labels of a chart, which come before its caption, into one note after it. They stay
  * searchable, and playback passes over them.
  */
-export function foldDiagramLabels(groups: readonly LineGroup[], body: BodyStyle): LineGroup[] {
+export function foldDiagramLabels(
+  groups: readonly LineGroup[],
+  images: readonly Box[],
+  body: BodyStyle,
+): LineGroup[] {
   const folded: LineGroup[] = [];
   for (const group of groups) {
     const labelStartIndex =
-      group.kind === "figure"
+      group.kind === "figure" && !isUnderImage(group.lines[0], images)
         ? folded.findLastIndex((other) => other.kind === "note" || !isDiagramLabel(other, body)) + 1
         : folded.length;
     const labelCount = folded.length - labelStartIndex;

@@ -1,70 +1,76 @@
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
-import { AbortError, createYieldPoint } from "@/domain/createYieldPoint";
+import { MAX_WORD_COUNT } from "@/domain/document";
 
+import { toImportFailure } from "../completeDocument";
 import { ImportError } from "../ImportError";
+import { createParseContext, type ParseContext } from "../parseContext";
 import type { ImportOptions, ParsedDocument } from "../types";
 import { analyzeLayout } from "./analyzeLayout";
+import { countWords } from "./characters";
 import { createPageLayout } from "./createPageLayout";
 import { openPdf } from "./openPdf";
 import { readOutline } from "./readOutline";
 import { readPageContent } from "./readPageContent";
 import type { PageLayout } from "./types";
 
-async function readPages(
-  pdf: PDFDocumentProxy,
-  { onProgress }: ImportOptions,
-  yieldIfDue: () => Promise<void>,
-): Promise<PageLayout[]> {
+export const MAX_PAGE_COUNT = 25_000;
+
+async function readPages(pdf: PDFDocumentProxy, context: ParseContext): Promise<PageLayout[]> {
+  const totalCount = pdf.numPages;
+  if (totalCount > MAX_PAGE_COUNT) {
+    throw new ImportError("wordCount", `The page count ${totalCount} exceeds ${MAX_PAGE_COUNT}.`);
+  }
   const pages: PageLayout[] = [];
-  for (let pageIndex = 0; pageIndex < pdf.numPages; pageIndex += 1) {
-    const page = await pdf.getPage(pageIndex + 1);
-    pages.push(createPageLayout(await readPageContent(page, yieldIfDue), pageIndex));
-    onProgress?.({ unit: "page", completedCount: pageIndex + 1, totalCount: pdf.numPages });
-    await yieldIfDue();
+  let wordCount = 0;
+  for (let pageIndex = 0; pageIndex < totalCount; pageIndex += 1) {
+    const content = await readPageContent(await pdf.getPage(pageIndex + 1), context);
+    const page = createPageLayout(content, pageIndex);
+    pages.push(page);
+    for (const { text } of page.lines) wordCount += countWords(text);
+    if (wordCount > MAX_WORD_COUNT) {
+      throw new ImportError(
+        "wordCount",
+        `The first ${pages.length} pages exceed ${MAX_WORD_COUNT} words.`,
+      );
+    }
+    context.reportProgress({ unit: "page", completedCount: pages.length, totalCount });
+    await context.yieldPoint();
   }
   return pages;
 }
 
-async function readMetadata(
-  pdf: PDFDocumentProxy,
-): Promise<Pick<ParsedDocument, "title" | "languageCode">> {
+async function readTitle(pdf: PDFDocumentProxy): Promise<string | null> {
   const { info, metadata } = await pdf.getMetadata();
   const { Title }: { Title?: unknown } = info;
   const title: unknown = Title || metadata?.get("dc:title");
-  // The catalog's /Lang is the locale of the author's software, so the text decides instead.
-  return { title: typeof title === "string" ? title : null, languageCode: null };
+  return typeof title === "string" ? title : null;
 }
 
-function toImportError(error: unknown): Error {
-  if (error instanceof ImportError || error instanceof AbortError) return error;
-  if (error instanceof Error && error.name === "PasswordException") {
-    return new ImportError("password", "The PDF requires a user password.", { cause: error });
+async function readDocument(pdf: PDFDocumentProxy, context: ParseContext): Promise<ParsedDocument> {
+  const pages = await readPages(pdf, context);
+  const outline = await readOutline(pdf, context);
+  const declaredLabels = await pdf.getPageLabels();
+  const layout = await analyzeLayout({ pages, outline, declaredLabels }, context);
+  if (layout.blocks.every(({ text }) => text === "")) {
+    const reason = pages.some(({ images }) => images.length > 0) ? "scanned" : "empty";
+    throw new ImportError(reason, `None of the PDF's ${pages.length} pages has a text layer.`);
   }
-  return new ImportError("damaged", `pdf.js could not read the file: ${String(error)}`, {
-    cause: error,
-  });
+  // The catalog's /Lang is the locale of the author's software, not the language of the text.
+  return { title: await readTitle(pdf), languageCode: null, ...layout };
 }
 
 /** Extracts the text of a PDF. Rejects with an `ImportError`, or an `AbortError` on `signal`. */
 export async function parsePdf(bytes: Uint8Array, options: ImportOptions): Promise<ParsedDocument> {
-  const yieldIfDue = createYieldPoint(options.signal);
+  const context = createParseContext(options);
   const loadingTask = openPdf(bytes, options.loadCMap);
   try {
-    const pdf = await loadingTask.promise;
-    const pages = await readPages(pdf, options, yieldIfDue);
-    const outline = await readOutline(pdf, yieldIfDue);
-    const layout = await analyzeLayout(
-      { pages, outline, declaredLabels: await pdf.getPageLabels() },
-      yieldIfDue,
-    );
-    if (layout.blocks.every(({ text }) => text === "")) {
-      const reason = pages.some(({ images }) => images.length > 0) ? "scanned" : "empty";
-      throw new ImportError(reason, `None of the PDF's ${pages.length} pages has a text layer.`);
-    }
-    return { ...(await readMetadata(pdf)), ...layout };
+    return await readDocument(await loadingTask.promise, context);
   } catch (error) {
-    throw toImportError(error);
+    if (error instanceof Error && error.name === "PasswordException") {
+      throw new ImportError("password", "The PDF requires a user password.", { cause: error });
+    }
+    throw toImportFailure(error);
   } finally {
     await loadingTask.destroy();
   }

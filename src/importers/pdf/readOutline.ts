@@ -1,5 +1,6 @@
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
+import type { ParseContext } from "../parseContext";
 import { cleanGlyphText } from "./cleanGlyphText";
 import type { OutlineEntry } from "./types";
 
@@ -30,7 +31,7 @@ async function resolveDestination(
 /** Returns the bookmarks that lead to a page, depth first. */
 export async function readOutline(
   pdf: PDFDocumentProxy,
-  yieldIfDue: () => Promise<void>,
+  context: ParseContext,
 ): Promise<OutlineEntry[]> {
   const entries: OutlineEntry[] = [];
 
@@ -40,7 +41,7 @@ export async function readOutline(
       const target = await resolveDestination(pdf, node).catch(() => null);
       const title = cleanGlyphText(node.title.replace(/\s+/g, " ")).trim().normalize("NFC");
       if (target && title !== "") entries.push({ title, level, ...target });
-      await yieldIfDue();
+      await context.yieldPoint();
       if (level < MAX_OUTLINE_LEVEL) await addNodes(node.items, level + 1);
     }
   }

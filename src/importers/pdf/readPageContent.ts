@@ -1,5 +1,7 @@
 import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
+import type { ParseContext } from "../parseContext";
+
 export type Matrix = readonly [a: number, b: number, c: number, d: number, x: number, y: number];
 
 export interface TextItem {
@@ -39,7 +41,7 @@ export interface PageContent {
 /** Streams the text of `page`, so that a dense page can yield and be cancelled part-way. */
 export async function readPageContent(
   page: PDFPageProxy,
-  yieldIfDue: () => Promise<void>,
+  context: ParseContext,
 ): Promise<PageContent> {
   const items: TextItem[] = [];
   const styles: Record<string, FontStyle> = {};
@@ -54,7 +56,7 @@ export async function readPageContent(
         if ("type" in item) imageTransforms.push(item.transform);
         else items.push(item);
       }
-      await yieldIfDue();
+      await context.yieldPoint();
     }
   } catch (error) {
     // An unread stream would keep the worker's task, and with it `destroy()`, pending.

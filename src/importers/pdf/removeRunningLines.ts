@@ -1,3 +1,4 @@
+import type { ParseContext } from "../parseContext";
 import { findMarginRows, type Edge, type MarginRow } from "./marginRows";
 import { addToTally, findMode } from "./tally";
 import type { BodyStyle, Line, PageLayout } from "./types";
@@ -8,9 +9,14 @@ const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
 /** Rows whose insets differ by less than this many points are in the same position. */
 const INSET_TOLERANCE = 4;
 
-/** Body text does not reach into this share of the page's height at either edge. */
+// Distances from the edge, as shares of the page's height. A browser prints its date and address
+// within the first, and body text does not reach into the second.
+const PRINT_STAMP_SHARE = 0.035;
 const OUTER_MARGIN_SHARE = 0.07;
+const MARGIN_SHARE = 0.125;
 const MAX_INSET_SHARE = 0.3;
+
+const MAX_RUNNING_SIZE_RATIO = 1.25;
 
 /** The margin rows of every page at one edge, by page index. */
 type RowsByPage = readonly (readonly MarginRow[])[];
@@ -50,70 +56,93 @@ function createInsetCounter(rows: readonly MarginRow[]): (inset: number) => numb
 }
 
 /**
- * Returns a test for headers or footers. They are recognised by position: where most rows repeat
- * or count pages, the others are headers too, such as the title of a one-page section.
+ * "running": a header or footer if a gap or the margin confirms it. "constant": one that is on most
+ * pages, which needs no gap.
  */
-function createRunningRowTest(
+type RowClass = "body" | "running" | "constant";
+
+/**
+ * Headers and footers are recognised by position: where most rows repeat or count pages, the others
+ * are headers too, such as the title of a one-page section.
+ */
+function createRowClassifier(
   rowsByPage: RowsByPage,
   repeatedRows: ReadonlySet<MarginRow>,
   body: BodyStyle,
-): (row: MarginRow) => boolean {
+): (row: MarginRow) => RowClass {
   const countRows = createInsetCounter(rowsByPage.flat());
   const countRepeatedRows = createInsetCounter([...repeatedRows]);
   const rowCountsByText = new Map<string, number>();
   repeatedRows.forEach(({ text }) => addToTally(rowCountsByText, text));
   const pageCount = rowsByPage.length;
-  return (row) => {
-    if (row.insetShare > MAX_INSET_SHARE) return false;
-    const isLarge = row.fontSize > body.fontSize * 1.25;
-    // A slide's title repeats on its continuation slides, but only a header is on most pages.
-    if (isLarge)
-      return (
-        (rowCountsByText.get(row.text) ?? 0) >= Math.max(3, pageCount * 0.6) ||
-        (row.isBarePageNumber && repeatedRows.has(row))
-      );
-    if (row.isBarePageNumber && (row.isSetApart || repeatedRows.has(row))) return true;
+
+  // A slide's title repeats on its continuation slides, but only a header is on most pages.
+  function isLargeRowRunning(row: MarginRow): boolean {
+    if (row.isBarePageNumber) return repeatedRows.has(row);
+    return (rowCountsByText.get(row.text) ?? 0) >= Math.max(3, pageCount * 0.6);
+  }
+
+  function isRunning(row: MarginRow): boolean {
+    if (row.fontSize > body.fontSize * MAX_RUNNING_SIZE_RATIO) return isLargeRowRunning(row);
+    const isRepeatedRow = repeatedRows.has(row);
+    if (row.isBarePageNumber && (row.isSetApart || isRepeatedRow)) return true;
+    const isAtEdge = row.insetShare < (isRepeatedRow ? OUTER_MARGIN_SHARE : PRINT_STAMP_SHARE);
+    if (
+      isAtEdge &&
+      row.isSetApart &&
+      (isRepeatedRow || (pageCount === 1 && row.fontSize < body.fontSize))
+    )
+      return true;
+
     const repeatedCount = countRepeatedRows(row.inset);
-    const isCommonPosition = repeatedCount >= pageCount * 0.25 || row.insetShare < 0.12;
-    const isRunningPosition = isCommonPosition && repeatedCount >= countRows(row.inset) / 2;
-    if (repeatedRows.has(row))
-      return isRunningPosition || (row.isSetApart && row.insetShare < OUTER_MARGIN_SHARE);
-    return isRunningPosition && repeatedCount >= 3 && row.isSetApart && !row.resemblesContent;
+    const isCommonPosition = repeatedCount >= pageCount / 4 || row.insetShare < MARGIN_SHARE;
+    if (!isCommonPosition || repeatedCount < countRows(row.inset) / 2) return false;
+    return isRepeatedRow || (repeatedCount >= 3 && row.isSetApart && !row.resemblesContent);
+  }
+
+  return (row) => {
+    if (row.insetShare > MAX_INSET_SHARE || !isRunning(row)) return "body";
+    const isOnMostPages = repeatedRows.has(row) && countRepeatedRows(row.inset) >= pageCount * 0.6;
+    return isOnMostPages && row.insetShare < MARGIN_SHARE ? "constant" : "running";
   };
 }
 
-/** Returns the running rows at the start of `rows`, which must end at a gap or in the margin. */
+/** Returns the running rows at the start of `rows`, up to the last one that is confirmed. */
 function takeRunningRows(
   rows: readonly MarginRow[],
-  isRunning: (row: MarginRow) => boolean,
+  classifyRow: (row: MarginRow) => RowClass,
 ): MarginRow[] {
-  const firstBodyIndex = rows.findIndex((row) => !isRunning(row));
-  const candidates = firstBodyIndex < 0 ? rows : rows.slice(0, firstBodyIndex);
-  const lastIndex = candidates.findLastIndex(
-    (row) => row.isSetApart || row.isBarePageNumber || row.insetShare < OUTER_MARGIN_SHARE,
-  );
-  return candidates.slice(0, lastIndex + 1);
+  const classes = rows.map(classifyRow);
+  const hasBodyRow = classes.includes("body");
+  const candidates = hasBodyRow ? rows.slice(0, classes.indexOf("body")) : rows;
+  // Where every row repeats, the page is a duplicate and repetition proves nothing.
+  const isConfirmed = (row: MarginRow, index: number): boolean =>
+    row.isSetApart ||
+    row.isBarePageNumber ||
+    row.insetShare < OUTER_MARGIN_SHARE ||
+    (hasBodyRow && classes[index] === "constant");
+  return candidates.slice(0, candidates.findLastIndex(isConfirmed) + 1);
 }
 
 async function findRunningRows(
   pages: readonly PageLayout[],
   edge: Edge,
   body: BodyStyle,
-  yieldIfDue: () => Promise<void>,
+  context: ParseContext,
 ): Promise<MarginRow[]> {
   const rowsByPage: MarginRow[][] = [];
   for (const page of pages) {
     rowsByPage.push(findMarginRows(page, edge, body));
-    await yieldIfDue();
+    await context.yieldPoint();
   }
   const repeatedRows = new Set<MarginRow>();
   for (const rows of rowsByPage) {
     for (const row of rows) if (isRepeated(row, rowsByPage)) repeatedRows.add(row);
-    await yieldIfDue();
+    await context.yieldPoint();
   }
-  const isRunning = createRunningRowTest(rowsByPage, repeatedRows, body);
-  await yieldIfDue();
-  return rowsByPage.flatMap((rows) => takeRunningRows(rows, isRunning));
+  const classifyRow = createRowClassifier(rowsByPage, repeatedRows, body);
+  await context.yieldPoint();
+  return rowsByPage.flatMap((rows) => takeRunningRows(rows, classifyRow));
 }
 
 /** Returns the number printed on the first page, when most pages agree on one numbering. */
@@ -136,16 +165,16 @@ export interface PagesWithoutRunningLines {
 export async function removeRunningLines(
   pages: readonly PageLayout[],
   body: BodyStyle,
-  yieldIfDue: () => Promise<void>,
+  context: ParseContext,
 ): Promise<PagesWithoutRunningLines> {
-  const headerRows = await findRunningRows(pages, "top", body, yieldIfDue);
-  const footerRows = await findRunningRows(pages, "bottom", body, yieldIfDue);
+  const headerRows = await findRunningRows(pages, "top", body, context);
+  const footerRows = await findRunningRows(pages, "bottom", body, context);
   const rows = headerRows.concat(footerRows);
   const runningLines = new Set<Line>(rows.flatMap(({ lines }) => lines));
   const bodyPages: PageLayout[] = [];
   for (const page of pages) {
     bodyPages.push({ ...page, lines: page.lines.filter((line) => !runningLines.has(line)) });
-    await yieldIfDue();
+    await context.yieldPoint();
   }
   return { pages: bodyPages, firstPageNumber: findFirstPageNumber(rows, pages.length) };
 }
