@@ -56,7 +56,11 @@ export async function createSampleBackup(titles: string[]) {
   const { stores, services } = await launchStores();
   for (const title of titles) await addStudiedDocument(stores, { title });
   stores.updatePreferences({ wpm: 320 });
-  stores.updateLibrary((library) => ({ ...library, hasCompletedOnboarding: true }));
+  stores.updateLibrary((library) => ({
+    ...library,
+    hasCompletedOnboarding: true,
+    hasAddedStarter: true,
+  }));
   await stores.saveBackup();
   return services.sharing.textFiles[0]!.text;
 }
