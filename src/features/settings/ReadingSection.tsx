@@ -1,30 +1,20 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SegmentedControl, Text } from "@/components/primitives";
+import { Text } from "@/components/primitives";
 import { ListGroup, ListRow } from "@/components/shared";
-import { READING_MODES, type ReadingMode } from "@/domain/library/types";
-import { useFeatureAccess } from "@/features/entitlement";
 import { FontPicker, ThemePicker } from "@/features/reader";
-import { usePreferences, useStores } from "@/stores";
+import { ModePicker, useStartSession } from "@/features/session";
+import { usePreferences } from "@/stores";
 import { readingFontFaces } from "@/theme";
 
 import { SettingSheet } from "./SettingSheet";
 
 export function ReadingSection(): ReactNode {
   const { t } = useTranslation();
-  const stores = useStores();
-  const { defaultMode, font, theme } = usePreferences();
-  const { canUse, requireFeature } = useFeatureAccess();
+  const { font, theme } = usePreferences();
+  const { mode } = useStartSession();
   const [openSetting, setOpenSetting] = useState<"mode" | "font" | "theme" | null>(null);
-  const isLineLocked = !canUse({ feature: "lineMode" });
-  const mode = defaultMode === "line" && isLineLocked ? "spot" : defaultMode;
-
-  function selectMode(nextMode: ReadingMode): void {
-    const storeMode = (): void => stores.updatePreferences({ defaultMode: nextMode });
-    if (nextMode === "line") requireFeature({ feature: "lineMode" }, storeMode);
-    else storeMode();
-  }
 
   function closeSheet(): void {
     setOpenSetting(null);
@@ -57,19 +47,7 @@ export function ReadingSection(): ReactNode {
         isOpen={openSetting === "mode"}
         onClose={closeSheet}
       >
-        <SegmentedControl
-          label={t("settings.reading.mode")}
-          options={READING_MODES.map((value) => ({
-            value,
-            label: t(`common.modes.${value}`),
-            isLocked: value === "line" && isLineLocked,
-          }))}
-          value={mode}
-          onChange={selectMode}
-        />
-        <Text color="textSecondary" isCentered>
-          {t(`settings.reading.modeDetails.${mode}`)}
-        </Text>
+        <ModePicker selectedMode={mode} />
       </SettingSheet>
       <SettingSheet
         title={t("settings.reading.font")}

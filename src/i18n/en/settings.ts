@@ -5,11 +5,6 @@ export default {
     font: "Default font",
     theme: "Theme",
     fontSample: "Stay with the page, one sentence at a time.",
-    modeDetails: {
-      spot: "One word at a time, in one place",
-      line: "A whole sentence, with a pointer",
-      page: "A plain page, at your own pace",
-    },
   },
   reminder: {
     title: "Reminder",
