@@ -2,7 +2,7 @@
 const WIDTHS_EM: readonly (readonly [pattern: RegExp, widthEm: number])[] = [
   [/[ijl.,:;'’‘!|]/, 0.36],
   [/[frstI()[\]-]/, 0.5],
-  [/[mwMW@%—жмфшщыюЖМФШЩЫЮ]/, 1.05],
+  [/[mwMW@%—жмфшщыюЖМФШЩЫЮ]/, 1.1],
   [/\p{Lu}/u, 0.82],
   [/[\u0300-\u036f\u200b-\u200d\ufe0f]/, 0],
   [/[^\0-\u08ff\u1e00-\u206f]/u, 1.05],

@@ -24,6 +24,10 @@ it("ignores a clause boundary that would leave the part mostly empty", () => {
   expect(getPartEnds("aa, aa aa aa aa aa aa aa")).toEqual([6, 8]);
 });
 
+it("counts the rows that an overlong word breaks onto", () => {
+  expect(getPartEnds("aaaaaaaaaaaa aa")).toEqual([1, 2]);
+});
+
 it("counts each line of verse as a row", () => {
   const words = buildWords("aa aa aa").map((word) => ({ ...word, separator: "\n" }));
 

@@ -36,8 +36,10 @@ function findFittingEnd(words: readonly Word[], start: number, area: TextArea): 
     if (offset > 0 && usedWidthEm + widthEm > area.rowWidthEm) {
       rowCount += 1;
       usedWidthEm = 0;
-      if (rowCount > area.rowCount) return start + offset;
     }
+    // A word that is wider than a row breaks onto further rows.
+    rowCount += Math.max(0, Math.ceil(widthEm / area.rowWidthEm) - 1);
+    if (offset > 0 && rowCount > area.rowCount) return start + offset;
     usedWidthEm = word.separator.includes("\n") ? Infinity : usedWidthEm + widthEm;
   }
   return words.length;

@@ -79,8 +79,8 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
             onEnd={endSession}
           />
         </FadingView>
+        <ReturnOffer session={session} isFloating={!isPage && stopKind === undefined} />
         <View style={styles.fill}>
-          <ReturnOffer session={session} isFloating={!isPage && stopKind === undefined} />
           <ReaderStage
             session={session}
             settings={settings}

@@ -8,7 +8,7 @@ import { sizes, spacing } from "@/theme";
 const MAX_SHORT_WINDOW_HEIGHT = 600;
 
 /** Each font's width against the Book font, for which `estimateWidthEm` is calibrated. */
-const FONT_WIDTH_SCALES: Record<ReadingFont, number> = { book: 1, system: 1, dyslexic: 1.4 };
+const FONT_WIDTH_SCALES: Record<ReadingFont, number> = { book: 1, system: 1, dyslexic: 1.3 };
 
 interface Size {
   readonly width: number;
@@ -18,6 +18,12 @@ interface Size {
 /** True on the smallest phones and in landscape, where the Reader's spacing tightens. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+}
+
+/** True for a phone in landscape, where controls sit side by side. */
+export function useIsLandscapePhone(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height <= MAX_SHORT_WINDOW_HEIGHT && width > height;
 }
 
 export function useFontWidthScale(): number {

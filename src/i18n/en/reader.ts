@@ -32,7 +32,8 @@ export default {
     speed: "speed",
     wpmUnit: "words/min",
     speechSpeed: "{{speed}}×",
-    speechUnit: "voice speed",
+    speechUnit: "voice",
+    highlight: "Highlight",
     highlightSentence: "Highlight this sentence",
   },
   gap: {
@@ -47,6 +48,7 @@ export default {
     chapterEnd: "{{read, number}} of {{total, number}} words to the next chapter",
     textEnd: "{{read, number}} of {{total, number}} words to the end",
     time: "{{read, number}} of {{total, number}} words in this stretch",
+    short: "{{read, number}} of {{total, number}}",
     timeLeft: "{{duration}} to go",
     sourcePage: "p. {{label}}",
   },

@@ -3,12 +3,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/primitives";
+import { useTheme } from "@/theme";
 
 export function HighlightSentenceButton({ onPress }: { readonly onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const label = t("reader.playback.highlightSentence");
   return (
     <Button
-      label={t("reader.playback.highlightSentence")}
+      label={isLargeText ? t("reader.playback.highlight") : label}
+      accessibilityLabel={label}
       icon="color-wand-outline"
       variant="neutral"
       size="pill"

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button, IconButton } from "@/components/primitives";
 import { sizes, spacing } from "@/theme";
 
-import { useIsShortWindow } from "../layoutHooks";
+import { useIsLandscapePhone, useIsShortWindow } from "../layoutHooks";
 import type { Player } from "../playback/Player";
 import { SpeedStepper } from "./SpeedStepper";
 
@@ -25,11 +25,11 @@ export function PlaybackControls({
   isMinimal,
 }: PlaybackControlsProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const isLandscapePhone = useIsLandscapePhone();
   const isShortWindow = useIsShortWindow();
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const isAtGap = useStore(player.store, (state) => state.stop?.kind === "gap");
-  const isOneRow = isMinimal || (isShortWindow && width > height);
+  const isOneRow = isMinimal || isLandscapePhone;
   const buttonSize = isMinimal || isShortWindow ? sizes.button : PLAY_BUTTON_SIZE;
 
   const mainButton = isAtGap ? (
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   controls: {
     alignItems: "center",
     gap: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingHorizontal: spacing.screen,
   },
   tight: { gap: spacing.sm, paddingTop: spacing.xs },

@@ -9,7 +9,7 @@ import { getDailyPlan } from "@/domain/plan";
 import { getTargetProgress } from "@/domain/session";
 import { formatMinutes, joinDetails } from "@/i18n/format";
 import { usePreferences, useProgress, useStudy, useToday } from "@/stores";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 import { useIsShortWindow } from "../layoutHooks";
 import type { ReadingSession } from "../session/ReadingSession";
@@ -30,6 +30,7 @@ export function ProgressFooter({
 }: ProgressFooterProps): ReactNode {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const { isLargeText } = useTheme();
   const { wpm } = usePreferences();
   const today = useToday();
   const progress = useProgress(session.documentId);
@@ -40,7 +41,7 @@ export function ProgressFooter({
   const { index } = session.player.text;
   const plan = getDailyPlan({ exam, wordCount: index.wordCount, progress, today });
   const { readWordCount, totalWordCount } = getTargetProgress(target, progress.progressWord, plan);
-  const sourcePage = hasSourcePage && findSourcePage(index, progress.progressWord);
+  const sourcePage = hasSourcePage && !isLargeText && findSourcePage(index, progress.progressWord);
   const duration = formatMinutes((totalWordCount - readWordCount) / wpm);
 
   return (
@@ -49,7 +50,10 @@ export function ProgressFooter({
       <FadingView isVisible={areLabelsVisible}>
         <View style={styles.labels}>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.count}>
-            {t(`reader.progress.${target.kind}`, { read: readWordCount, total: totalWordCount })}
+            {t(`reader.progress.${isLargeText ? "short" : target.kind}`, {
+              read: readWordCount,
+              total: totalWordCount,
+            })}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {joinDetails([

@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button, IconButton } from "@/components/primitives";
-import { createStylesHook, radii, spacing } from "@/theme";
+import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
+import { useIsLandscapePhone } from "../layoutHooks";
 import type { ReadingSession } from "../session/ReadingSession";
 
 interface ReturnOfferProps {
@@ -19,10 +20,12 @@ export function ReturnOffer({ session, isFloating }: ReturnOfferProps): ReactNod
   const styles = useStyles();
   const isOffered = useStore(session.store, (state) => state.returnWordIndex !== null);
   const isPlaying = useStore(session.player.store, (state) => state.isPlaying);
+  const isLandscapePhone = useIsLandscapePhone();
   if (!isOffered || (isFloating && isPlaying)) return null;
 
+  const portraitStyle = isFloating ? styles.floating : styles.inline;
   return (
-    <View style={[styles.offer, isFloating ? styles.floating : styles.inline]}>
+    <View style={[styles.offer, isLandscapePhone ? styles.overToolbar : portraitStyle]}>
       <Button
         label={t("reader.jump.back")}
         icon="arrow-undo-outline"
@@ -52,7 +55,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.primaryTint,
   },
-  floating: { position: "absolute", top: 0, zIndex: 1 },
+  floating: { position: "absolute", top: sizes.header, zIndex: 1 },
+  overToolbar: { position: "absolute", top: spacing.xs, zIndex: 1 },
   inline: { marginBottom: spacing.xs },
   button: { flexShrink: 1 },
 }));

@@ -3,8 +3,9 @@ import { StyleSheet, Text, View } from "react-native";
 import { useStore } from "zustand";
 
 import { getTextDirection } from "@/domain/document";
-import { sizes, spacing, useTheme } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
+import { FadingView } from "../controls/FadingView";
 import { HighlightSentenceButton } from "../controls/HighlightSentenceButton";
 import { useFontWidthScale, useIsShortWindow, useMeasuredSize } from "../layoutHooks";
 import type { PlayedViewProps } from "../playback/PlayedViewProps";
@@ -13,17 +14,21 @@ import { LinePart } from "./LinePart";
 import { createPartFinder, getPrecedingText } from "./lineText";
 
 const LINE_FONT_SCALE = 1.45;
-const PRECEDING_FONT_SCALE = 0.95;
+/** The largest sizes are reduced until a row is this wide, so that a long word is not broken. */
+const MIN_ROW_WIDTH_EM = 7;
+const PRECEDING_SIZE_RATIO = 0.66;
 /** The share of the height above the current sentence, which always starts at the same point. */
 const PRECEDING_HEIGHT_FRACTION = 0.3;
 
 export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewProps): ReactNode {
   const { colors } = useTheme();
-  const textStyle = useReadingTextStyle(LINE_FONT_SCALE);
-  const precedingStyle = useReadingTextStyle(PRECEDING_FONT_SCALE);
   const fontWidthScale = useFontWidthScale();
   const gap = useIsShortWindow() ? spacing.xs : spacing.lg;
   const [{ width, height }, handleLayout] = useMeasuredSize();
+  const maxScale = width / (MIN_ROW_WIDTH_EM * fontWidthScale * useReadingTextStyle().fontSize);
+  const scale = Math.min(LINE_FONT_SCALE, maxScale);
+  const textStyle = useReadingTextStyle(scale);
+  const precedingStyle = useReadingTextStyle(scale * PRECEDING_SIZE_RATIO);
 
   const precedingRowCount = Math.min(
     Math.max(1, Math.floor((height * PRECEDING_HEIGHT_FRACTION) / precedingStyle.lineHeight)),
@@ -69,9 +74,9 @@ export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewPr
           onWordPress={onWordPress}
         />
       </View>
-      <View style={styles.action}>
-        {!isPlaying && <HighlightSentenceButton onPress={onHighlight} />}
-      </View>
+      <FadingView isVisible={!isPlaying}>
+        <HighlightSentenceButton onPress={onHighlight} />
+      </FadingView>
     </View>
   );
 }
@@ -82,5 +87,4 @@ const styles = StyleSheet.create({
   // A long sentence overflows at the top, so that its last rows stay visible.
   preceding: { overflow: "hidden" },
   precedingText: { position: "absolute", left: 0, right: 0, bottom: 0 },
-  action: { minHeight: sizes.touchTarget },
 });
