@@ -47,8 +47,9 @@ export function AppContent({ initialNavigationState }: AppContentProps): ReactNo
           onAction={reset}
         />
       )}
-    >
-      <AppNavigation initialState={initialNavigationState} />
-    </ErrorBoundary>
+      renderContent={(hasRecovered) => (
+        <AppNavigation initialState={hasRecovered ? undefined : initialNavigationState} />
+      )}
+    />
   );
 }

@@ -1,20 +1,23 @@
 import { Component, type ReactNode } from "react";
 
 interface ErrorBoundaryProps {
-  /** `reset` mounts `children` anew. */
   readonly renderFallback: (reset: () => void) => ReactNode;
-  readonly children: ReactNode;
+  /** `hasRecovered` is true once `reset` has mounted the content anew. */
+  readonly renderContent: (hasRecovered: boolean) => ReactNode;
 }
 
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
-  override state = { hasError: false };
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  { hasError: boolean; hasRecovered: boolean }
+> {
+  override state = { hasError: false, hasRecovered: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return this.props.renderFallback(() => this.setState({ hasError: false }));
+    if (!this.state.hasError) return this.props.renderContent(this.state.hasRecovered);
+    return this.props.renderFallback(() => this.setState({ hasError: false, hasRecovered: true }));
   }
 }

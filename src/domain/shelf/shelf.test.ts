@@ -1,0 +1,72 @@
+import { EMPTY_PROGRESS } from "../progress/types";
+import { getContinueWordIndex } from "./getContinueWordIndex";
+import { getReadingStatus } from "./getReadingStatus";
+import { sortByRecentUse } from "./sortByRecentUse";
+import { filterByTitle } from "./title";
+
+describe("getReadingStatus", () => {
+  it("does not count a jump as reading", () => {
+    expect(getReadingStatus(1000, { ...EMPTY_PROGRESS, progressWord: 900 }, 250).percent).toBe(0);
+  });
+
+  it("stays below 100% while a word is unread", () => {
+    const progress = { ...EMPTY_PROGRESS, readRanges: [{ start: 0, end: 999 }] };
+    expect(getReadingStatus(1000, progress, 250)).toMatchObject({ percent: 99, isFinished: false });
+  });
+
+  it("estimates the time left from the unread words and the wpm", () => {
+    const progress = { ...EMPTY_PROGRESS, readRanges: [{ start: 0, end: 500 }] };
+    expect(getReadingStatus(1000, progress, 100).minutesLeft).toBe(5);
+  });
+});
+
+describe("getContinueWordIndex", () => {
+  const plan = { status: "reading", range: { start: 200, end: 600 }, firstUnreadWordIndex: 250 };
+
+  it.each([
+    ["inside the exam's chapters", 400, 400],
+    ["before them", 199, 250],
+    ["after them", 600, 250],
+  ])("with a position %s and today's amount open", (_, progressWord, expected) => {
+    expect(getContinueWordIndex(1000, { progressWord }, plan)).toBe(expected);
+  });
+
+  it("keeps a position outside the exam's chapters once today's amount is done", () => {
+    expect(
+      getContinueWordIndex(1000, { progressWord: 700 }, { ...plan, status: "todayDone" }),
+    ).toBe(700);
+  });
+
+  it("moves from the end of the text to the first unread word", () => {
+    expect(getContinueWordIndex(1000, { progressWord: 999 }, { ...plan, status: "noExam" })).toBe(
+      250,
+    );
+  });
+});
+
+describe("sortByRecentUse", () => {
+  it("orders by the last session, or by the import where there was none", () => {
+    const documents = [
+      { id: "readLast", createdAt: 1, lastReadAt: 9 },
+      { id: "readFirst", createdAt: 2, lastReadAt: 3 },
+      { id: "unread", createdAt: 5, lastReadAt: null },
+    ];
+    expect(sortByRecentUse(documents).map(({ id }) => id)).toEqual([
+      "readLast",
+      "unread",
+      "readFirst",
+    ]);
+  });
+});
+
+describe("filterByTitle", () => {
+  const documents = [{ title: "La Révolution française" }, { title: "Cell biology" }];
+
+  it("ignores case and accents", () => {
+    expect(filterByTitle(documents, "REVOLUTION")).toEqual([documents[0]]);
+  });
+
+  it("matches words in any order", () => {
+    expect(filterByTitle(documents, "bio cell ")).toEqual([documents[1]]);
+  });
+});
