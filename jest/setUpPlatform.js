@@ -28,3 +28,8 @@ for (const component of [ScrollView, Text, View]) {
     height: 0,
   });
 }
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
