@@ -4,4 +4,3 @@ export { ThemePicker } from "./look/ThemePicker";
 export { ReaderScreen } from "./ReaderScreen";
 export { RereadScreen } from "./reread/RereadScreen";
 export { SpotPassage } from "./spot/SpotPassage";
-export { RereadScreen } from "./reread/RereadScreen";
