@@ -90,9 +90,11 @@ export const READER_SCENARIOS: Scenarios = {
   }),
   "reader-long-sentence": createTextScenario(LONG_SENTENCE, { mode: "line", wordIndex: 50 }),
   "reader-long-word": createTextScenario(
-    `Pneumonoultramicroscopicsilicovolcanoconiosis. W${"w".repeat(4999)}`,
+    "Electroencephalographically.",
   ),
   "reader-right-to-left": createTextScenario(ARABIC_SENTENCE, { mode: "line", wordIndex: 13 }),
+  "reader-repeated-word": createTextScenario("She had had enough.", { preferences: { wpm: 100 } }),
   "reader-one-word": createTextScenario("Breathe."),
+  "reader-empty-shelf": { tier: "trial" },
   "reader-missing-text": createReaderScenario({ areFilesMissing: true }),
 };

@@ -4,3 +4,4 @@ export { ThemePicker } from "./look/ThemePicker";
 export { ReaderScreen } from "./ReaderScreen";
 export { RereadScreen } from "./reread/RereadScreen";
 export { SpotPassage } from "./spot/SpotPassage";
+export { isReversed } from "./text";
