@@ -1,4 +1,4 @@
-/* global hermesInput, print */
+/* global hermesInput */
 import "./installEngineBuiltins";
 import "./installAppGlobals";
 

@@ -1,4 +1,3 @@
-/* global print */
 // The globals that React Native and Expo install at start-up, from the modules that they use.
 // Their own set-up files cannot run here, because they need native modules.
 require("react-native/Libraries/Core/setUpGlobals");

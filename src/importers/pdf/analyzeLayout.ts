@@ -1,23 +1,45 @@
-import type { SourceBlock } from "@/domain/document/source";
+import type { SourceBlock, SourceChapter } from "@/domain/document/source";
 
+import { createLineJoiner } from "../lines/createLineJoiner";
 import { forEachInBatches, type ParseContext } from "../parseContext";
 import type { ParsedDocument } from "../types";
-import { collectGroups } from "./collectGroups";
 import { createBlockWriter } from "./createBlockWriter";
-import { createLineJoiner } from "./createLineJoiner";
-import { isCoveredByImages } from "./figures";
 import { findOutlineChapters } from "./findOutlineChapters";
-import { createHeadingRanker, findHeadingChapters } from "./headings";
-import { measureBodyStyle } from "./measureBodyStyle";
-import { createPageLabels, findBodyStartPageIndex } from "./pageLabels";
-import { removeRunningLines } from "./removeRunningLines";
-import type { OutlineEntry, PageLayout } from "./types";
+import { collectGroups } from "./grouping/collectGroups";
+import { isCoveredByImages } from "./grouping/figures";
+import { createHeadingRanker, findHeadingChapters } from "./grouping/headings";
+import { measureBodyStyle } from "./layout/measureBodyStyle";
+import { createPageLabels, findBodyStartPageIndex } from "./layout/pageLabels";
+import { removeRunningLines } from "./layout/removeRunningLines";
+import type { LineGroup, OutlineEntry, PageLayout } from "./types";
 
-export interface PdfContent {
+const MAX_BODY_PAGE_DISTANCE = 2;
+
+interface PdfContent {
   /** Every page of the file, in order. */
   readonly pages: readonly PageLayout[];
   readonly outline: readonly OutlineEntry[];
   readonly declaredLabels: readonly string[] | null;
+}
+
+/** Page 1 can be the end of the contents, so a chapter that starts soon after it is preferred. */
+function findBodyStart(
+  groups: readonly LineGroup[],
+  chapters: readonly SourceChapter[],
+  bodyStartPageIndex: number,
+): number {
+  if (bodyStartPageIndex === 0) return 0;
+  const getPageDistance = (index: number): number =>
+    (groups[index]?.lines[0].pageIndex ?? 0) - bodyStartPageIndex;
+  const chapterIndex = chapters
+    .map(({ startBlockIndex }) => startBlockIndex)
+    .find((index) => getPageDistance(index) >= 0);
+  if (chapterIndex !== undefined && getPageDistance(chapterIndex) <= MAX_BODY_PAGE_DISTANCE)
+    return chapterIndex;
+  return Math.max(
+    0,
+    groups.findIndex((_, index) => getPageDistance(index) >= 0),
+  );
 }
 
 /** Rebuilds the blocks and chapters of a document from the positions of its lines. */
@@ -41,14 +63,11 @@ export async function analyzeLayout(
   const blocks: SourceBlock[] = [];
   await forEachInBatches(groups, context, (group) => blocks.push(writeBlock(group)));
 
-  const bodyStartPageIndex = findBodyStartPageIndex(labels);
+  const chapters = outlineChapters.length > 0 ? outlineChapters : findHeadingChapters(blocks);
   return {
     blocks,
-    chapters: outlineChapters.length > 0 ? outlineChapters : findHeadingChapters(blocks),
-    bodyStartBlockIndex: Math.max(
-      0,
-      groups.findIndex(({ lines }) => lines[0].pageIndex >= bodyStartPageIndex),
-    ),
+    chapters,
+    bodyStartBlockIndex: findBodyStart(groups, chapters, findBodyStartPageIndex(labels)),
     textlessPageCount: pages.filter((page) => page.lines.length === 0 && isCoveredByImages(page))
       .length,
   };

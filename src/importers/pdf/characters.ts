@@ -1,9 +1,5 @@
 export const RTL_LETTER = /[\u05d0-\u05f2\u0620-\u064a\u066e-\u06d3\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** Chinese and Japanese characters and punctuation, which are set without word spaces. */
-export const UNSPACED_CHARACTER =
-  /[\u2e80-\u30ff\u3400-\u9fff\uf900-\ufaff\ufe10-\ufe4f\uff00-\uffef]/;
-
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const SENTENCE_END = /[.!?:…。！？：؟।][)\]"'’”»」』）⁰¹²³⁴-⁹*†]*$/;
 
@@ -17,11 +13,6 @@ export function fromSuperscript(text: string): string {
 
 export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text.slice(-6));
-}
-
-export function startsLowercase(text: string): boolean {
-  const firstCharacter = text.charAt(0);
-  return firstCharacter !== firstCharacter.toUpperCase();
 }
 
 export function countWords(text: string): number {

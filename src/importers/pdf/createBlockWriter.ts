@@ -1,9 +1,9 @@
 import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
 
+import type { LineJoiner } from "../lines/createLineJoiner";
 import { normalizeCharacters, normalizeText } from "../normalizeText";
-import type { LineJoiner } from "./createLineJoiner";
 import { getWidth, sharesColumn } from "./geometry";
-import { DOT_LEADER, findListMarker, hasDotLeader } from "./linePatterns";
+import { DOT_LEADER, findListMarker, hasDotLeader } from "./grouping/linePatterns";
 import type { Cell, Line, LineGroup } from "./types";
 
 const MAX_LIST_LEVEL = 4;

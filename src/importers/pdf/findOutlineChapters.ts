@@ -1,7 +1,7 @@
 import type { SourceChapter } from "@/domain/document/source";
 
 import { forEachInBatches, type ParseContext } from "../parseContext";
-import { getGroupText } from "./lineGroups";
+import { getGroupText } from "./grouping/lineGroups";
 import type { LineGroup, OutlineEntry, PageLayout } from "./types";
 
 /** A heading may be this many characters longer than its bookmark, for a label like "Chapter 3". */

@@ -8,13 +8,16 @@ import { createParseContext, type ParseContext } from "../parseContext";
 import type { ImportOptions, ParsedDocument } from "../types";
 import { analyzeLayout } from "./analyzeLayout";
 import { countWords } from "./characters";
-import { createPageLayout } from "./createPageLayout";
-import { openPdf } from "./openPdf";
-import { readOutline } from "./readOutline";
-import { readPageContent } from "./readPageContent";
+import { createPageLayout } from "./page/createPageLayout";
+import { openPdf } from "./pdfjs/openPdf";
+import { readOutline } from "./pdfjs/readOutline";
+import { readPageContent } from "./pdfjs/readPageContent";
 import type { PageLayout } from "./types";
 
-export const MAX_PAGE_COUNT = 25_000;
+const MAX_PAGE_COUNT = 25_000;
+
+/** From the project's pdf.js patch. Only the message of an error crosses the worker port. */
+const OVERSIZED_STREAM_MESSAGE = "Decoded stream is too large.";
 
 async function readPages(pdf: PDFDocumentProxy, context: ParseContext): Promise<PageLayout[]> {
   const totalCount = pdf.numPages;
@@ -69,6 +72,9 @@ export async function parsePdf(bytes: Uint8Array, options: ImportOptions): Promi
   } catch (error) {
     if (error instanceof Error && error.name === "PasswordException") {
       throw new ImportError("password", "The PDF requires a user password.", { cause: error });
+    }
+    if (error instanceof Error && error.message.includes(OVERSIZED_STREAM_MESSAGE)) {
+      throw new ImportError("unpackedSize", "A stream of the PDF exceeds 64 MB.", { cause: error });
     }
     throw toImportFailure(error);
   } finally {

@@ -1,0 +1,116 @@
+import { startsLowercase, UNSPACED_CHARACTER } from "./characters";
+import { findWordBreak, Vocabulary, type WordBreak } from "./Vocabulary";
+
+/** Marks that only ever split a word: the soft hyphen and what OCR makes of a hyphen. */
+const SOFT_HYPHENS = "\u00ad¬⸗";
+
+/** What OCR makes of the double hyphen of blackletter type. */
+const MISREAD_HYPHEN = /(?<=\p{Ll}{2})=-?$/u;
+
+const createWordSet = (words: string): Set<string> => new Set(words.split(" "));
+
+/** After a suspended hyphen, as in "pre- and postwar". */
+const CONJUNCTIONS = createWordSet("and or und oder bzw sowie och og и или");
+
+// English elements that take a hyphen. The weak prefixes also begin words such as "highlight".
+const STRONG_PREFIXES = createWordSet("self well one two three third twenty thirty forty fifty");
+const WEAK_PREFIXES = createWordSet("half cross non so all high low long short");
+const SUFFIXES = createWordSet(
+  "based specific related dependent oriented driven level scale free known defined shaped sized",
+);
+
+/** How two lines are joined: `trimCount` characters leave the first, and `separator` follows. */
+interface Joint {
+  readonly trimCount: number;
+  readonly separator: string;
+}
+
+export interface LineJoiner {
+  /** Adds the words of consecutive `lines` to the evidence. Add all lines before joining any. */
+  addLines(lines: readonly { readonly text: string }[]): void;
+  getJoint(before: string, after: string): Joint;
+}
+
+const SPACE: Joint = { trimCount: 0, separator: " " };
+const DIRECT: Joint = { trimCount: 0, separator: "" };
+const WITHOUT_HYPHEN: Joint = { trimCount: 1, separator: "" };
+
+function isSplitAddress(before: string, after: string): boolean {
+  if (before.endsWith("@")) return true;
+  if (!"/._=:".includes(before.slice(-1))) return false;
+  const lastWord = before.slice(before.lastIndexOf(" ") + 1);
+  return /https?:|www\./.test(lastWord) && /^[a-z0-9/][^ ]*[/.][^ ]/.test(after);
+}
+
+function getUnhyphenatedJoint(before: string, after: string): Joint {
+  const lastCharacter = before.slice(-1);
+  const isAttached = before.length > 1 && before.slice(-2, -1) !== " ";
+  if (SOFT_HYPHENS.includes(lastCharacter) && isAttached) return WITHOUT_HYPHEN;
+  if (UNSPACED_CHARACTER.test(lastCharacter) && UNSPACED_CHARACTER.test(after.charAt(0)))
+    return DIRECT;
+  const isClosedDash =
+    ("-–—".includes(lastCharacter) && isAttached) ||
+    (after.startsWith("—") && after.charAt(1) !== " ");
+  return isClosedDash || isSplitAddress(before, after) ? DIRECT : SPACE;
+}
+
+/** Judges a break whose word the text spells neither whole nor with the hyphen. */
+function resemblesCompound(
+  { head, tail, isInCompound }: WordBreak,
+  vocabulary: Vocabulary,
+): boolean {
+  const { words, compoundHeads, compoundTails } = vocabulary;
+  const isHeadWord = words.has(head) || compoundHeads.has(head);
+  const isTailWord = tail.length > 2 && (words.has(tail) || compoundTails.has(tail));
+  if (SUFFIXES.has(tail) && head.length > 3) return true;
+  if (STRONG_PREFIXES.has(head) && (isTailWord || tail.length > 4)) return true;
+  if (WEAK_PREFIXES.has(head) && isTailWord) return true;
+
+  // Syllables of up to three letters, such as "for" and "the", are often words by chance.
+  const isLongHeadWord = isHeadWord && head.length > 3;
+  const isLongTailWord = isTailWord && tail.length > 3;
+  switch (vocabulary.getHyphenationUse()) {
+    case "unused":
+      return true;
+    case "unknown":
+      return isInCompound || isLongHeadWord || isLongTailWord;
+    case "used":
+      if (isInCompound) return isHeadWord && (isTailWord || words.has(tail));
+      return (
+        isLongHeadWord && isLongTailWord && (compoundHeads.has(head) || compoundTails.has(tail))
+      );
+  }
+}
+
+/** True for the second part of a name, but not inside a word that is set in capitals. */
+function startsCapitalizedWord(before: string, after: string): boolean {
+  const isInCapitals = /\p{Lu}{2}.$/u.test(before.slice(-3)) && /^\p{Lu}{2}/u.test(after);
+  return /^\p{Lu}/u.test(after) && !isInCapitals;
+}
+
+/** Decides how lines join, using the text's own spelling to tell compounds from split words. */
+export function createLineJoiner(): LineJoiner {
+  const vocabulary = new Vocabulary();
+
+  function getJoint(before: string, after: string): Joint {
+    const ending = before.slice(-4);
+    const misreadHyphen =
+      ending.includes("=") && startsLowercase(after) && MISREAD_HYPHEN.exec(ending);
+    if (misreadHyphen) return { trimCount: misreadHyphen[0].length, separator: "" };
+    const wordBreak = findWordBreak(before, after);
+    if (!wordBreak) return getUnhyphenatedJoint(before, after);
+
+    const { head, tail, isInCompound } = wordBreak;
+    if (vocabulary.words.has(head + tail)) return WITHOUT_HYPHEN;
+    if (vocabulary.compoundPairs.has(`${head}-${tail}`)) return DIRECT;
+    if (CONJUNCTIONS.has(tail) && !isInCompound) return SPACE;
+    const isUnsplittable = head.length === 1 || /\d$/.test(head) || /^\d/.test(tail);
+    const keepsHyphen =
+      isUnsplittable ||
+      startsCapitalizedWord(before, after) ||
+      resemblesCompound(wordBreak, vocabulary);
+    return keepsHyphen ? DIRECT : WITHOUT_HYPHEN;
+  }
+
+  return { addLines: (lines) => vocabulary.addLines(lines.map(({ text }) => text)), getJoint };
+}

@@ -1,0 +1,77 @@
+import { forEachInBatches, type ParseContext } from "../../parseContext";
+import { extractFootnotes } from "../layout/extractFootnotes";
+import { levelScannedText } from "../layout/levelScannedText";
+import { orderLines } from "../layout/orderLines";
+import type { BodyStyle, Box, Line, LineGroup, PageLayout } from "../types";
+import { createGroupJoiner } from "./createGroupJoiner";
+import { addUncaptionedFigures, createDecorationTest } from "./figures";
+import { groupLines } from "./groupLines";
+import { joinChapterLabels } from "./headings";
+import { getLastLine } from "./lineGroups";
+import { foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
+import { mergeTableCells } from "./mergeTableCells";
+
+/** True when `page` is a step of a slide that `nextPage` shows again with more on it. */
+function isPartialSlide(page: PageLayout, nextPage: PageLayout | undefined): boolean {
+  if (
+    !nextPage ||
+    page.width <= page.height ||
+    page.lines.length < 2 ||
+    page.images.length > nextPage.images.length
+  )
+    return false;
+  return (
+    page.lines.length < nextPage.lines.length &&
+    page.lines.every(({ text }) => nextPage.lines.some((line) => line.text === text))
+  );
+}
+
+function findPageGroups(
+  lines: readonly Line[],
+  page: PageLayout,
+  body: BodyStyle,
+  isDecoration: (image: Box) => boolean,
+): readonly LineGroup[] {
+  const textGroups = mergeTableCells(mergeFormulaParts(groupLines(lines, body), body));
+  const groups = joinChapterLabels(foldDiagramLabels(textGroups, page.images, body));
+  return addUncaptionedFigures(groups, page, isDecoration);
+}
+
+/** Returns the blocks of `pages` as groups of lines, each followed by its footnotes. */
+export async function collectGroups(
+  pages: readonly PageLayout[],
+  body: BodyStyle,
+  context: ParseContext,
+): Promise<LineGroup[]> {
+  const joiner = createGroupJoiner();
+  const isDecoration = createDecorationTest(pages);
+  const notesByAnchor = new Map<Line, LineGroup[]>();
+  let lastNote: LineGroup | undefined;
+  for (const page of pages) {
+    await context.yieldPoint();
+    if (isPartialSlide(page, pages[page.pageIndex + 1])) continue;
+    const lines = orderLines(levelScannedText(page, body).lines);
+    const { bodyLines, footnotes, continuationLines } = extractFootnotes(
+      lines,
+      body,
+      lastNote ? getLastLine(lastNote) : null,
+    );
+    const groups = findPageGroups(bodyLines, page, body, isDecoration);
+    if (lastNote) lastNote.lines.push(...continuationLines);
+    groups.concat(lastNote ? [] : groupLines(continuationLines, body)).forEach(joiner.addGroup);
+    for (const { group, anchor } of footnotes) {
+      const line = anchor ?? bodyLines[bodyLines.length - 1];
+      if (line) notesByAnchor.set(line, [...(notesByAnchor.get(line) ?? []), group]);
+    }
+    lastNote =
+      footnotes[footnotes.length - 1]?.group ??
+      (continuationLines.length > 0 ? lastNote : undefined);
+  }
+  if (notesByAnchor.size === 0) return [...joiner.groups];
+
+  const groups: LineGroup[] = [];
+  await forEachInBatches(joiner.groups, context, (group) =>
+    groups.push(group, ...group.lines.flatMap((line) => notesByAnchor.get(line) ?? [])),
+  );
+  return groups;
+}

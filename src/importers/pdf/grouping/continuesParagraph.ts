@@ -1,0 +1,107 @@
+import { startsLowercase } from "../../lines/characters";
+import { endsSentence } from "../characters";
+import { getCenter, getSizeRatio, MIN_INDENT } from "../geometry";
+import type { BodyStyle, Line, LineGroup } from "../types";
+import { getLastLine } from "./lineGroups";
+import { findListMarker, isCaption } from "./linePatterns";
+
+// Steps between baselines, in multiples of the font size. The parts of a fraction or of a large
+// bracket lie between the two.
+const MIN_FORMULA_STEP = -1.5;
+const MIN_LINE_STEP = 0.8;
+const MAX_FORMULA_GAP = 2;
+
+// The limits are looser where a sentence evidently goes on.
+const MAX_PITCH_RATIO = 1.2;
+const MAX_MID_SENTENCE_PITCH_RATIO = 1.9;
+const MAX_SIZE_RATIO = 1.12;
+const MAX_MID_SENTENCE_SIZE_RATIO = 1.25;
+
+/** True when the sentence of `previous` evidently goes on in `line`. */
+export function continuesSentence(previous: Line, line: Line): boolean {
+  return startsLowercase(line.text) && !endsSentence(previous.text);
+}
+
+function getIndent(previous: Line, line: Line): number {
+  return (line.left - previous.left) / line.fontSize;
+}
+
+function isCentered(previous: Line, line: Line): boolean {
+  return Math.abs(getCenter(line) - getCenter(previous)) < line.fontSize * 0.2;
+}
+
+function startsListItem(group: LineGroup, line: Line): boolean {
+  const marker = findListMarker(line.text);
+  if (!marker) return false;
+  if (marker.isUnambiguous || !group.isLastLineFull) return true;
+  if (group.kind === "listItem")
+    return (
+      getIndent(group.lines[0], line) < MIN_INDENT ||
+      (endsSentence(getLastLine(group).text) && line.cells.length > 1)
+    );
+  const { text } = getLastLine(group);
+  const isHanging =
+    group.lines.length === 1 &&
+    getIndent(group.lines[0], line) >= MIN_INDENT &&
+    !text.endsWith(":");
+  return !isHanging && (endsSentence(text) || /(?:;|[;,] (?:and|or))$/.test(text));
+}
+
+/** True when `line` puts a new term in front of the column in which `previous` was set. */
+function startsGlossaryEntry(previous: Line, line: Line): boolean {
+  const [, definition] = line.cells;
+  const column = previous.cells[1] ?? previous;
+  return (
+    definition !== undefined &&
+    line.cells.length === 2 &&
+    Math.abs(definition.left - column.left) < 1
+  );
+}
+
+/** True when a bold title ends at `line`, or one begins there. */
+function crossesBoldTitle(group: LineGroup, line: Line): boolean {
+  const previous = getLastLine(group);
+  if (previous.isBold === line.isBold) return false;
+  if (line.isBold) return endsSentence(previous.text);
+  return !group.isLastLineFull && group.lines[0].isBold;
+}
+
+function matchesIndentation(group: LineGroup, line: Line): boolean {
+  const previous = getLastLine(group);
+  // A first line may be indented or, in a list or a bibliography, outdented.
+  if (group.lines.length === 1 || Math.abs(getIndent(previous, line)) < MIN_INDENT) return true;
+  return isCentered(previous, line) && !endsSentence(previous.text);
+}
+
+/** Titles are broken by hand, well before the end of the column. */
+function continuesTitle(previous: Line, line: Line, body: BodyStyle): boolean {
+  const isTitle = line.fontSize >= body.minHeadingSize || (previous.isBold && line.isBold);
+  const isAligned = getIndent(previous, line) > -MIN_INDENT || isCentered(previous, line);
+  return isTitle && isAligned && !/^\d+\.\d/.test(line.text);
+}
+
+/** True when `line` belongs to `group`, the text directly before it on the same page. */
+export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle): boolean {
+  const previous = getLastLine(group);
+  const fontSize = Math.max(line.fontSize, previous.fontSize);
+  const step = line.baseline - previous.baseline;
+  if (step < fontSize * MIN_FORMULA_STEP || startsListItem(group, line)) return false;
+  if (step < fontSize * MIN_LINE_STEP) {
+    return (
+      line.left - previous.right < fontSize * MAX_FORMULA_GAP && line.right > group.lines[0].left
+    );
+  }
+  if (line.left > previous.right || startsGlossaryEntry(previous, line)) return false;
+
+  const pitchRatio = step / body.getLinePitch(fontSize);
+  const sizeRatio = getSizeRatio(line.fontSize, previous.fontSize);
+  const isMidSentence = continuesSentence(previous, line);
+  if (isMidSentence && group.isLastLineFull && sizeRatio < MAX_MID_SENTENCE_SIZE_RATIO) {
+    const isIndented = getIndent(previous, line) >= MIN_INDENT;
+    return pitchRatio < (isIndented ? MAX_PITCH_RATIO : MAX_MID_SENTENCE_PITCH_RATIO);
+  }
+  if (pitchRatio > MAX_PITCH_RATIO || sizeRatio > MAX_SIZE_RATIO) return false;
+  if (crossesBoldTitle(group, line) || !matchesIndentation(group, line)) return false;
+  if (endsSentence(previous.text)) return group.isLastLineFull && !isCaption(line.text);
+  return group.isLastLineFull || isMidSentence || continuesTitle(previous, line, body);
+}

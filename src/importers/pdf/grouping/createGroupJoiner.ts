@@ -1,0 +1,156 @@
+import { countWords, endsSentence } from "../characters";
+import { getSizeRatio, getWidth, isSameSize, MIN_INDENT } from "../geometry";
+import type { Line, LineGroup } from "../types";
+import { continuesSentence } from "./continuesParagraph";
+import { getLastLine, isOverlong } from "./lineGroups";
+import { isCaption } from "./linePatterns";
+
+/** A paragraph resumes at most this many pages and groups later, after figures and tables. */
+const MAX_PAGE_DISTANCE = 3;
+const MAX_SKIPPED_GROUP_COUNT = 150;
+const MAX_OPEN_PARAGRAPH_COUNT = 4;
+
+// Widths are in multiples of the font size. A narrower line is a label rather than wrapped prose.
+const MIN_PROSE_WIDTH = 10;
+const MIN_SINGLE_LINE_WIDTH = 17;
+
+const MAX_MID_SENTENCE_SIZE_RATIO = 1.14;
+
+/** A paragraph that may go on, and the groups that have come after it. */
+interface OpenParagraph {
+  readonly group: LineGroup;
+  readonly skippedGroups: LineGroup[];
+}
+
+function isProse({ kind, lines }: LineGroup): boolean {
+  return (kind === "paragraph" || kind === "listItem") && !isCaption(lines[0].text);
+}
+
+function isWide(line: Line, minWidth: number): boolean {
+  return getWidth(line) >= line.fontSize * minWidth;
+}
+
+export function isWrappedProse(group: LineGroup): boolean {
+  return isProse(group) && group.lines.length > 1 && isWide(group.lines[0], MIN_PROSE_WIDTH);
+}
+
+function isIndented({ lines: [first, second] }: LineGroup): boolean {
+  return second !== undefined && first.left - second.left > first.fontSize * MIN_INDENT;
+}
+
+function canStayOpen(group: LineGroup): boolean {
+  const line = getLastLine(group);
+  const isUnfinished = group.isLastLineFull || !endsSentence(line.text);
+  return isProse(group) && isUnfinished && isWide(line, MIN_PROSE_WIDTH) && !isOverlong(group);
+}
+
+function startsNewColumn(previous: Line, line: Line): boolean {
+  const isBeside =
+    line.left > previous.right && line.baseline <= previous.baseline + previous.fontSize;
+  return line.pageIndex > previous.pageIndex || isBeside;
+}
+
+/** True for what may float between two parts of a paragraph that is set in `fontSize`. */
+function isFloat(group: LineGroup, fontSize: number): boolean {
+  if (group.kind === "heading" || group.kind === "preformatted") return false;
+  return !isProse(group) || !isSameSize(group.lines[0].fontSize, fontSize);
+}
+
+/** True when `next` follows a break of column or page, or a figure or table with a caption. */
+function followsInterruption({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
+  const previous = getLastLine(group);
+  const [line] = next.lines;
+  const isLabel = next.lines.length === 1 && countWords(line.text) < 4 && !endsSentence(line.text);
+  if (skippedGroups.length > 0 && (isLabel || !group.isLastLineFull)) return false;
+  const skipsCaption = skippedGroups.some(({ lines }) => isCaption(lines[0].text));
+  if (skipsCaption && continuesSentence(previous, line)) return true;
+  const skipsOnlyFloats = skippedGroups.every((skipped) => isFloat(skipped, previous.fontSize));
+  return skipsOnlyFloats && (skipsCaption || startsNewColumn(previous, line));
+}
+
+function resumesParagraph(open: OpenParagraph, next: LineGroup): boolean {
+  if (next.kind !== "paragraph" || !isProse(next) || !followsInterruption(open, next)) return false;
+  const { group, skippedGroups } = open;
+  const previous = getLastLine(group);
+  const [line] = next.lines;
+  if (continuesSentence(previous, line)) {
+    return getSizeRatio(line.fontSize, previous.fontSize) <= MAX_MID_SENTENCE_SIZE_RATIO;
+  }
+  const isWrapped =
+    group.isLastLineFull && (group.lines.length > 1 || isWide(previous, MIN_SINGLE_LINE_WIDTH));
+  const isSameStyle =
+    isSameSize(line.fontSize, previous.fontSize) && line.isBold === previous.isBold;
+  if (!isWrapped || !isSameStyle || isIndented(next)) return false;
+  if (!endsSentence(previous.text))
+    return (
+      isWrappedProse(next) || endsSentence(getLastLine(next).text) || skippedGroups.length === 0
+    );
+  // After a full stop, only the missing indent shows that the paragraph goes on.
+  return skippedGroups.length === 0 && isIndented(group) && isWrappedProse(next);
+}
+
+function isStillOpen({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
+  const { pageIndex, fontSize } = getLastLine(group);
+  if (isWrappedProse(next) && isSameSize(next.lines[0].fontSize, fontSize)) return false;
+  return (
+    next.lines[0].pageIndex - pageIndex < MAX_PAGE_DISTANCE &&
+    skippedGroups.length < MAX_SKIPPED_GROUP_COUNT
+  );
+}
+
+function continuesListing(previous: LineGroup, next: LineGroup): boolean {
+  const areListings = previous.kind === "preformatted" && next.kind === "preformatted";
+  return (
+    areListings &&
+    !isOverlong(previous) &&
+    next.lines[0].pageIndex > getLastLine(previous).pageIndex
+  );
+}
+
+export interface GroupJoiner {
+  /** The groups so far. A float that interrupts a paragraph comes after the whole paragraph. */
+  readonly groups: readonly LineGroup[];
+  addGroup(group: LineGroup): void;
+}
+
+/** Collects groups in reading order and rejoins paragraphs that a column or a page has split. */
+export function createGroupJoiner(): GroupJoiner {
+  const groups: LineGroup[] = [];
+  let openParagraphs: OpenParagraph[] = [];
+
+  function findResumedGroup(next: LineGroup): LineGroup | undefined {
+    const previous = groups[groups.length - 1];
+    if (previous && continuesListing(previous, next)) return previous;
+    const candidates = openParagraphs
+      .filter((open) => resumesParagraph(open, next))
+      .map(({ group }) => group);
+    return candidates.findLast(isWrappedProse) ?? candidates[0];
+  }
+
+  function addGroup(next: LineGroup): void {
+    const resumed = findResumedGroup(next);
+    if (resumed) {
+      resumed.lines.push(...next.lines);
+      resumed.isLastLineFull = next.isLastLineFull;
+      // A side note that goes on in the next column leaves the body's paragraph open.
+      openParagraphs = openParagraphs.filter(
+        (open) =>
+          open.group !== resumed &&
+          isStillOpen(open, resumed) &&
+          getLastLine(open.group).fontSize > next.lines[0].fontSize,
+      );
+    } else {
+      groups.push(next);
+      openParagraphs = openParagraphs.filter((open) => isStillOpen(open, next));
+      for (const open of openParagraphs) open.skippedGroups.push(next);
+    }
+    const group = resumed ?? next;
+    if (!canStayOpen(group)) return;
+    openParagraphs = [
+      ...openParagraphs.slice(0, MAX_OPEN_PARAGRAPH_COUNT - 1),
+      { group, skippedGroups: [] },
+    ];
+  }
+
+  return { groups, addGroup };
+}

@@ -1,0 +1,100 @@
+import { endsSentence } from "../characters";
+import { getWidth } from "../geometry";
+import type { BodyStyle, GroupKind, Line, LineGroup } from "../types";
+import { continuesParagraph } from "./continuesParagraph";
+import { isHeading } from "./isHeading";
+import { isLineFull } from "./isLineFull";
+import { isTableRow } from "./isTableRow";
+import { getLastLine, isOverlong } from "./lineGroups";
+import { findListMarker, hasDotLeader, isFigureCaption } from "./linePatterns";
+
+/** A listing goes on after a blank line or two, which is this many times its font size. */
+const MAX_CODE_STEP = 3.2;
+
+/** Returns the kind of group that `lines[index]` would start. */
+function classifyLine(
+  lines: readonly Line[],
+  index: number,
+  line: Line,
+  body: BodyStyle,
+): GroupKind {
+  if (hasDotLeader(line.text)) return "tableRow";
+  if (line.isMonospace && !body.isMonospace) return "preformatted";
+  if (isTableRow(lines, index)) return "tableRow";
+  if (isFigureCaption(line.text)) return "figure";
+  return findListMarker(line.text) ? "listItem" : "paragraph";
+}
+
+function isWithinPitch(previous: Line, line: Line, body: BodyStyle): boolean {
+  return line.baseline - previous.baseline <= body.getLinePitch(previous.fontSize) * 1.1;
+}
+
+/** True when `line` is a further line of a cell in the row, or the next cell after such a line. */
+function continuesTableRow(
+  group: LineGroup,
+  line: Line,
+  kind: GroupKind,
+  body: BodyStyle,
+): boolean {
+  const [firstLine] = group.lines;
+  const [firstCell, secondCell] = firstLine.cells;
+  const previous = getLastLine(group);
+  if (!firstCell || !secondCell || hasDotLeader(previous.text)) return false;
+  const isInRow =
+    line.left >= firstCell.right && line.baseline > firstLine.baseline - line.fontSize;
+  if (!isInRow || !isWithinPitch(previous, line, body)) return false;
+  return kind !== "tableRow" || line.baseline <= previous.baseline;
+}
+
+/** True when `line` ends an entry of a table of contents that `group` began. */
+function endsContentsEntry(group: LineGroup, line: Line, body: BodyStyle): boolean {
+  const previous = getLastLine(group);
+  const isWrapped =
+    group.lines.length <= 2 &&
+    getWidth(previous) > getWidth(line) * 0.75 &&
+    !/\d$/.test(previous.text);
+  return hasDotLeader(line.text) && isWrapped && isWithinPitch(previous, line, body);
+}
+
+/** True when the fixed-pitch `line` is a long identifier or address inside the prose of `group`. */
+function isInlineCode(group: LineGroup, line: Line, body: BodyStyle): boolean {
+  const previous = getLastLine(group);
+  const isNextLine = line.baseline > previous.baseline && isWithinPitch(previous, line, body);
+  const isInSentence =
+    !endsSentence(previous.text) || (endsSentence(line.text) && !previous.text.endsWith(":"));
+  return group.isLastLineFull && isNextLine && isInSentence && line.left <= previous.left + 1;
+}
+
+function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: BodyStyle): boolean {
+  if (isOverlong(group)) return false;
+  if (group.kind === "tableRow") return continuesTableRow(group, line, kind, body);
+  if (group.kind === "preformatted") {
+    const step = (line.baseline - getLastLine(group).baseline) / line.fontSize;
+    return kind === "preformatted" && step > 0 && step < MAX_CODE_STEP;
+  }
+  if (kind === "tableRow") return endsContentsEntry(group, line, body);
+  if (kind === "preformatted") return isInlineCode(group, line, body);
+  return continuesParagraph(group, line, body);
+}
+
+/** Groups the body lines of one page, which are in reading order, into classified blocks. */
+export function groupLines(lines: readonly Line[], body: BodyStyle): LineGroup[] {
+  const groups: LineGroup[] = [];
+  let group: LineGroup | undefined;
+  lines.forEach((line, index) => {
+    const kind = classifyLine(lines, index, line, body);
+    if (group && continuesGroup(group, line, kind, body)) {
+      group.lines.push(line);
+      if (kind === "tableRow") group.kind = kind;
+    } else {
+      group = { kind, lines: [line], isLastLineFull: false };
+      groups.push(group);
+    }
+    group.isLastLineFull = isLineFull(lines, index);
+  });
+  for (const candidate of groups) {
+    const isProse = candidate.kind === "paragraph" || candidate.kind === "listItem";
+    if (isProse && isHeading(candidate, body)) candidate.kind = "heading";
+  }
+  return groups;
+}

@@ -1,0 +1,53 @@
+import { UNSPACED_CHARACTER } from "../../lines/characters";
+import { RTL_LETTER } from "../characters";
+
+// Distances are in multiples of the font size.
+const MIN_WORD_GAP = 0.15;
+const MIN_ACCENT_OVERLAP = 0.15;
+
+/** The combining mark for each accent that TeX prints as a separate glyph over a letter. */
+const COMBINING_MARKS = new Map([
+  ["`", "\u0300"],
+  ["´", "\u0301"],
+  ["ˆ", "\u0302"],
+  ["˜", "\u0303"],
+  ["¯", "\u0304"],
+  ["˘", "\u0306"],
+  ["˙", "\u0307"],
+  ["¨", "\u0308"],
+  ["˚", "\u030a"],
+  ["˝", "\u030b"],
+  ["ˇ", "\u030c"],
+  ["¸", "\u0327"],
+  ["˛", "\u0328"],
+]);
+
+/** Joins two overlapping texts, combining an accent at the joint with the letter under it. */
+function joinOverlapping(before: string, after: string): string {
+  const trimmed = before.trimEnd();
+  const leadingMark = COMBINING_MARKS.get(trimmed.slice(-1));
+  if (leadingMark) {
+    const [letter = ""] = after;
+    // TeX puts an accent on a dotless i.
+    return (
+      trimmed.slice(0, -1) + letter.replace("ı", "i") + leadingMark + after.slice(letter.length)
+    );
+  }
+  const trailingMark = COMBINING_MARKS.get(after.charAt(0));
+  return trailingMark ? trimmed + trailingMark + after.slice(1) : before + after;
+}
+
+/** Joins the texts of two neighbouring spans that are `gap` times their font size apart. */
+export function joinSpanTexts(before: string, after: string, gap: number): string {
+  if (gap < -MIN_ACCENT_OVERLAP) return joinOverlapping(before, after);
+  const firstCharacter = after.charAt(0);
+  if (
+    UNSPACED_CHARACTER.test(firstCharacter) &&
+    UNSPACED_CHARACTER.test(before.trimEnd().slice(-1))
+  ) {
+    return before.trimEnd() + after;
+  }
+  // The space after a Latin word can be part of the right-to-left span's width.
+  const changesScript = RTL_LETTER.test(firstCharacter) && /[A-Za-z]/.test(before.slice(-1));
+  return gap >= MIN_WORD_GAP || changesScript ? `${before} ${after}` : before + after;
+}

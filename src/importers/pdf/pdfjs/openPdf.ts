@@ -1,0 +1,40 @@
+import "./installPdfJsGlobals";
+
+import {
+  getDocument,
+  PDFWorker,
+  VerbosityLevel,
+  type PDFDocumentLoadingTask,
+} from "pdfjs-dist/legacy/build/pdf.mjs";
+import { WorkerMessageHandler } from "pdfjs-dist/legacy/build/pdf.worker.mjs";
+
+import type { ImportOptions } from "../../types";
+import { createLoopbackPort } from "./createLoopbackPort";
+
+/** Starts loading `bytes` for text extraction. The caller must `destroy()` the returned task. */
+export function openPdf(
+  bytes: Uint8Array,
+  loadCMap: ImportOptions["loadCMap"],
+): PDFDocumentLoadingTask {
+  class CMapReaderFactory {
+    async fetch({ name }: { name: string }): Promise<object> {
+      return { cMapData: await loadCMap(name), isCompressed: true };
+    }
+  }
+
+  const port = createLoopbackPort();
+  WorkerMessageHandler.initializeFromPort(port);
+  return getDocument({
+    // pdf.js refuses Node's Buffer subclass.
+    data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
+    // pdf.js declares a DOM Worker here but uses only the two methods of `LoopbackPort`.
+    worker: PDFWorker.create({ port: port as unknown as Worker, verbosity: VerbosityLevel.ERRORS }),
+    verbosity: VerbosityLevel.ERRORS,
+    CMapReaderFactory,
+    useSystemFonts: true,
+    disableFontFace: true,
+    isEvalSupported: false,
+    useWorkerFetch: false,
+    useWasm: false,
+  });
+}
