@@ -17,7 +17,7 @@ const NAMED_ENTITY_NOUN =
 export function createDefinitionQuestion(text: string): CardContent | null {
   const plainText = text.replace(LIST_MARKER, "");
   const definition = findDefinition(plainText);
-  if (definition === null || !/[\p{L}\p{N}]/u.test(definition.meaning)) return null;
+  if (definition === null) return null;
 
   const term = stripQuotes(definition.term).replace(/[.,]$/, "");
   const copula = chooseCopula(term, definition);
@@ -29,8 +29,14 @@ export function createDefinitionQuestion(text: string): CardContent | null {
 
   const pronoun = copula === "are" || copula === "were" ? "They " : "It ";
   const answer = formatSentence((definition.isPredicate ? pronoun : "") + definition.meaning);
-  const revealsAnswer = question.toLowerCase().includes(answer.slice(0, -1).toLowerCase());
-  return revealsAnswer ? null : { question, answer };
+  return containsWords(question, answer) ? null : { question, answer };
+}
+
+/** Ignores case and punctuation. A `phrase` without words is in every `text`. */
+function containsWords(text: string, phrase: string): boolean {
+  const normalizeWords = (value: string): string =>
+    ` ${value} `.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, " ");
+  return normalizeWords(text).includes(normalizeWords(phrase));
 }
 
 function chooseCopula(term: string, { verb = "", isPredicate }: Definition): string {
