@@ -39,10 +39,10 @@ export default {
     openingTitle: "For remembering, not understanding",
     openingMessage:
       "These six techniques help with things you need word for word or in order. They won’t help you understand a subject.",
-    goodFor: "Good for lists, steps, names and quotations",
-    notFor: "Not for working out what something means",
+    goodFor: "Good for lists, steps and quotations",
+    notFor: "Not for working out what it all means",
     show: "Show me the techniques",
-    reminder: "For exact words and order. They don’t aid understanding.",
+    reminder: "For wording and order, not for understanding.",
     steps: "How it works",
     research: "What the research says",
     trySample: "Try it on a sample",
@@ -158,7 +158,7 @@ export default {
     pegwords: {
       rhyme: "What rhymes with {{numberWord}}?",
       rhymeHelp: "First learn your pegs. Say each one out loud.",
-      wrongRhyme: "“{{peg}}” doesn’t rhyme with {{numberWord}}. Try another.",
+      wrongRhyme: "Not quite: “{{peg}}” doesn’t rhyme with {{numberWord}}. Try another.",
       peg: "{{number}} · {{peg}}",
       pair: "Picture “{{item}}” with the {{peg}}",
       pairHelp: "Let them crash, melt or dance together.",
@@ -168,7 +168,7 @@ export default {
       review: "Every peg is full",
       reviewHelp: "Look at each picture once more. The numbers will come in a jumbled order.",
       question: "What is on number {{number}}?",
-      questionHelp: "Think of the rhyme, then see your picture.",
+      questionHelp: "What did you picture with this peg?",
       names: {
         bun: "bun",
         shoe: "shoe",

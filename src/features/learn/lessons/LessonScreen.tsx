@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { Button, Surface, Text } from "@/components/primitives";
 import { Screen, ScreenHeader, SectionLabel } from "@/components/shared";
 import { getLessonParagraphs, LESSONS, markLessonRead } from "@/domain/lessons/lessons";
-import { useStores } from "@/stores";
-import { createStylesHook, radii, spacing } from "@/theme";
+import { usePreferences, useStores } from "@/stores";
+import { createStylesHook, radii, readingFontFaces, spacing } from "@/theme";
 
 import { EvidenceBadge } from "../EvidenceBadge";
 import { SourceList } from "../SourceList";
@@ -15,6 +15,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<"Lesson">): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const stores = useStores();
+  const { font } = usePreferences();
   const { lessonId } = route.params;
   const lessonIndex = LESSONS.findIndex(({ id }) => id === lessonId);
   const lesson = LESSONS[lessonIndex];
@@ -45,7 +46,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<"Lesson">): Reac
         </Text>
       </View>
       {getLessonParagraphs(lesson).map((paragraph) => (
-        <Text key={paragraph} variant="reading">
+        <Text key={paragraph} variant="reading" style={readingFontFaces[font].regular}>
           {paragraph}
         </Text>
       ))}

@@ -18,7 +18,7 @@ interface InstructionProps {
 /** What to do now. A screen reader announces it each time it changes. */
 export function Instruction({ title, help, position, picture }: InstructionProps): ReactNode {
   const { technique, isSample } = usePractice();
-  const details = [isSample ? technique.sample.title : undefined, position].filter(
+  const details = [position, isSample ? technique.sample.title : undefined].filter(
     (detail) => detail !== undefined,
   );
 
@@ -27,26 +27,29 @@ export function Instruction({ title, help, position, picture }: InstructionProps
   }, [title]);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        {details.length > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(details)}
+    <View style={styles.container}>
+      {details.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(details)}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text role="heading" variant="heading">
+            {title}
           </Text>
-        )}
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text variant="secondary" color="textSecondary">
-          {help}
-        </Text>
+          <Text variant="secondary" color="textSecondary">
+            {help}
+          </Text>
+        </View>
+        {picture}
       </View>
-      {picture}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
 });

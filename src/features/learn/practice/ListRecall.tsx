@@ -74,6 +74,7 @@ export function ListRecall({ prompts, onSubmit }: ListRecallProps): ReactNode {
         }
         onSubmitEditing={submitAnswer}
         submitBehavior="submit"
+        blurOnSubmit={false}
         enterKeyHint={isLast ? "done" : "next"}
         autoComplete="off"
         autoCorrect={false}

@@ -23,10 +23,9 @@ export const TECHNIQUE_DRAWINGS: Record<TechniqueId, DrawingPaths> = {
   },
   chunking: {
     shapes:
-      "M48 45a24 24 0 1 0 48 0a24 24 0 1 0-48 0M18 94a24 24 0 1 0 48 0a24 24 0 1 0-48 0M78 94a24 24 0 1 0 48 0a24 24 0 1 0-48 0",
-    lines:
-      "M31 86h8v8h-8ZM45 86h8v8h-8ZM38 99h8v8h-8ZM89 94l5-9l5 9ZM105 94l5-9l5 9ZM97 107l5-9l5 9Z",
-    accent: "M64 40h0.1M80 40h0.1M72 54h0.1",
+      "M44 28H100a12 12 0 0 1 0 24H44a12 12 0 0 1 0-24ZM34 60H110a12 12 0 0 1 0 24H34a12 12 0 0 1 0-24ZM54 92H90a12 12 0 0 1 0 24H54a12 12 0 0 1 0-24Z",
+    lines: "M46 40H54M68 40H76M90 40H98M57 104H65M79 104H87",
+    accent: "M37 72H43M58 72H64M80 72H86M101 72H107",
   },
   story: {
     shapes:

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
-import { Button, playHaptic, TextField, Touchable } from "@/components/primitives";
+import { Button, playHaptic, Touchable } from "@/components/primitives";
 import {
   type Chunk,
   type ChunkError,
@@ -11,6 +11,7 @@ import {
   validateChunk,
 } from "@/domain/practice/chunking";
 
+import { FooterForm } from "../FooterForm";
 import { Instruction } from "../Instruction";
 import { ChipRow, ItemChip } from "../ItemChip";
 import { PracticeFrame } from "../PracticeFrame";
@@ -72,17 +73,14 @@ export function ChunkingEncoder({ items, onComplete }: ListEncoderProps): ReactN
   const footer = isComplete ? (
     <Button label={t("startRecall")} onPress={() => onComplete(chunks.flatMap(createPrompts))} />
   ) : (
-    <>
-      <TextField
-        label={t("chunking.nameLabel")}
-        value={draft.name}
-        onChangeText={(name) => updateDraft({ name })}
-        onSubmitEditing={addChunk}
-        errorMessage={error && t(`chunking.errors.${error}`, { maxSize: MAX_CHUNK_SIZE })}
-        enterKeyHint="done"
-      />
-      <Button label={t("chunking.create")} onPress={addChunk} />
-    </>
+    <FooterForm
+      label={t("chunking.nameLabel")}
+      value={draft.name}
+      onChangeText={(name) => updateDraft({ name })}
+      errorMessage={error && t(`chunking.errors.${error}`, { maxSize: MAX_CHUNK_SIZE })}
+      submitLabel={t("chunking.create")}
+      onSubmit={addChunk}
+    />
   );
 
   return (

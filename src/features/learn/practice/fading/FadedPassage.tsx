@@ -1,11 +1,12 @@
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { I18nManager, View } from "react-native";
+import { View } from "react-native";
 
 import { Surface, Text, Touchable } from "@/components/primitives";
 import { getTextDirection } from "@/domain/document";
 import { type FadingState, getCueLevel, getCueText } from "@/domain/practice/fading";
 import type { PassageWord } from "@/domain/practice/passage";
+import { isReversed } from "@/features/reader";
 import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
 interface FadedPassageProps {
@@ -18,7 +19,7 @@ interface FadedPassageProps {
 export function FadedPassage({ words, state, onReveal }: FadedPassageProps): ReactNode {
   const { t } = useTranslation("translation", { keyPrefix: "learn.practice.fading" });
   const styles = useStyles();
-  const isRightToLeft = getTextDirection(words.map(({ text }) => text).join(" ")) === "rtl";
+  const direction = getTextDirection(words.map(({ text }) => text).join(" "));
 
   function renderWord(word: string, wordIndex: number): ReactNode {
     const level = getCueLevel(state, wordIndex);
@@ -54,7 +55,7 @@ export function FadedPassage({ words, state, onReveal }: FadedPassageProps): Rea
   }
 
   return (
-    <Surface style={[styles.passage, isRightToLeft !== I18nManager.isRTL && styles.reversed]}>
+    <Surface style={[styles.passage, isReversed(direction) && styles.reversed]}>
       {words.map(({ text, isLineEnd }, wordIndex) => (
         <Fragment key={wordIndex}>
           {renderWord(text, wordIndex)}

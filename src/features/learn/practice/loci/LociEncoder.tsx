@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, IconCircle, playHaptic, TextField } from "@/components/primitives";
+import { Button, IconCircle, playHaptic } from "@/components/primitives";
 import type { LocusId, Placement } from "@/domain/practice/loci";
 
+import { FooterForm } from "../FooterForm";
 import { Instruction } from "../Instruction";
 import { PracticeFrame } from "../PracticeFrame";
 import type { ListEncoderProps, RecallPrompt } from "../types";
@@ -58,16 +59,13 @@ export function LociEncoder({ items, onComplete }: ListEncoderProps): ReactNode 
   }
 
   const footer = selectedId && (
-    <>
-      <TextField
-        label={t("loci.sceneLabel")}
-        value={scene}
-        onChangeText={setScene}
-        onSubmitEditing={confirmPlacement}
-        enterKeyHint="done"
-      />
-      <Button label={t("loci.place")} onPress={confirmPlacement} />
-    </>
+    <FooterForm
+      label={t("loci.sceneLabel")}
+      value={scene}
+      onChangeText={setScene}
+      submitLabel={t("loci.place")}
+      onSubmit={confirmPlacement}
+    />
   );
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { playHaptic, Text, Touchable } from "@/components/primitives";
+import { Banner } from "@/components/shared";
 import type { PegId } from "@/domain/practice/pegwords";
 import { permuteItems } from "@/domain/practice/permuteItems";
 import { createStylesHook, radii, spacing } from "@/theme";
@@ -59,9 +60,10 @@ export function PegRhymes({ pegIds, currentId, fraction, onMatch }: PegRhymesPro
   }
 
   const footer = wrongId && (
-    <Text role="alert" variant="secondary" color="error" isCentered>
-      {t("wrongRhyme", { peg: t(`names.${wrongId}`), numberWord })}
-    </Text>
+    <Banner
+      icon="ear-outline"
+      message={t("wrongRhyme", { peg: t(`names.${wrongId}`), numberWord })}
+    />
   );
 
   return (

@@ -89,6 +89,7 @@ export function PegwordEncoder({ items, onComplete }: ListEncoderProps): ReactNo
             errorMessage={isSceneMissing ? t("pegwords.missingScene") : null}
             onSubmitEditing={addScene}
             submitBehavior="submit"
+            blurOnSubmit={false}
             enterKeyHint="next"
           />
         </>
