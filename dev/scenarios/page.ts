@@ -1,44 +1,35 @@
 import { createId } from "@/domain/createId";
 import { getRangeText, type SourceDocument, type WordRange } from "@/domain/document";
-import { markRangeRead } from "@/domain/progress";
 import { addHighlight } from "@/domain/study";
 import type { HighlightTag } from "@/domain/study/types";
 
 import { createLayoutSample } from "../samples/createLayoutSample";
-import { createSampleDocument } from "../samples/createSampleDocument";
+import { createSampleDocument, type SampleOptions } from "../samples/createSampleDocument";
+import { createReaderScenario } from "./reader";
 import type { Scenario, ScenarioContext, ScenarioRoute, Scenarios } from "./types";
+
+const BOOK = { wordCount: 4_000 };
 
 /** Sentences and phrases on the first page of the sample document. */
 const HIGHLIGHT_RANGES = {
   keypoint: { start: 12, end: 23 },
   date: { start: 29, end: 36 },
   definition: { start: 36, end: 51 },
-  unclear: { start: 77, end: 95 },
+  unclear: { start: 76, end: 94 },
 } as const satisfies Record<HighlightTag, WordRange>;
 
 function createPageRoute(documentId: string): ScenarioRoute {
   return { name: "Reader", params: { documentId, mode: "page", breathingMin: 0 } };
 }
 
-function createPageScenario(createSource: () => SourceDocument, progressWord = 0): Scenario {
-  return {
-    tier: "free",
-    async seed({ stores, today }) {
-      const { id } = await stores.addDocument(createSource());
-      await stores.updateProgress(id, (progress) => ({
-        ...(progressWord > 0
-          ? markRangeRead(progress, { start: 0, end: progressWord }, today)
-          : progress),
-        progressWord,
-      }));
-      return [createPageRoute(id)];
-    },
-  };
+function createPageScenario(sample: SampleOptions, wordIndex = 0): Scenario {
+  const createSource = (): SourceDocument => createSampleDocument(sample);
+  return createReaderScenario({ mode: "page", tier: "free", createSource, wordIndex });
 }
 
 async function addHighlightedDocument(context: ScenarioContext): Promise<string> {
   const { stores, services, today } = context;
-  const { id: documentId } = await stores.addDocument(createSampleDocument({ wordCount: 4_000 }));
+  const { id: documentId } = await stores.addDocument(createSampleDocument(BOOK));
   const page = await (await stores.openDocumentText(documentId)).loadPage(0);
   for (const [tag, range] of Object.entries(HIGHLIGHT_RANGES) as [HighlightTag, WordRange][]) {
     const highlight = {
@@ -64,28 +55,21 @@ function createRereadRoute(documentId: string): ScenarioRoute {
 }
 
 export const PAGE_SCENARIOS: Scenarios = {
-  "page-start": createPageScenario(() => createSampleDocument({ wordCount: 4_000 })),
-  "page-resume": createPageScenario(() => createSampleDocument({ wordCount: 4_000 }), 1_200),
-  "page-many-chapters": createPageScenario(
-    () => createSampleDocument({ wordCount: 30_000, chapterCount: 300 }),
-    15_050,
-  ),
-  "page-thousand-words": createPageScenario(
-    () => createSampleDocument({ wordCount: 1_000, chapterCount: 1 }),
-    500,
-  ),
-  "page-million-words": createPageScenario(
-    () => createSampleDocument({ wordCount: 1_000_000, chapterCount: 200 }),
-    500_500,
-  ),
-  "page-layouts": {
-    tier: "free",
-    async seed({ stores }) {
-      const original = { fileName: "handbook.pdf", bytes: new Uint8Array(1) };
-      const { id } = await stores.addDocument(createLayoutSample(), { original });
-      return [createPageRoute(id)];
-    },
-  },
+  "page-start": createPageScenario(BOOK),
+  "page-resume": createPageScenario(BOOK, 1_200),
+  "page-many-chapters": createPageScenario({ wordCount: 30_000, chapterCount: 300 }, 15_050),
+  "page-thousand-words": createPageScenario({ wordCount: 1_000, chapterCount: 1 }, 500),
+  "page-million-words": createPageScenario({ wordCount: 1_000_000, chapterCount: 200 }, 500_500),
+  "page-speech": createReaderScenario({
+    mode: "page",
+    createSource: () => createSampleDocument(BOOK),
+    preferences: { wpm: 350, fontSize: 32 },
+  }),
+  "page-layouts": createReaderScenario({
+    mode: "page",
+    createSource: createLayoutSample,
+    hasOriginal: true,
+  }),
   "page-highlights": {
     tier: "free",
     seed: async (context) => [createPageRoute(await addHighlightedDocument(context))],

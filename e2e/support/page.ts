@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openScenario } from "./test";
+import { openScenario, tapButton } from "./test";
 import { startTouch } from "./touch";
 
 /** The neighbouring pages are in the DOM too, hidden. */
@@ -15,6 +15,12 @@ export function getWord(page: Page, wordIndex: number) {
 export async function openPageScenario(page: Page, scenario: string) {
   await openScenario(page, scenario);
   await getCurrentPage(page).waitFor();
+}
+
+export async function openChapter(page: Page, title: string) {
+  await tapButton(page, "Contents");
+  await tapButton(page, new RegExp(`^${title},`));
+  await getCurrentPage(page).getByRole("heading", { name: title }).waitFor();
 }
 
 export async function getWordCenter(page: Page, wordIndex: number) {

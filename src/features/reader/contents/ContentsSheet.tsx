@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Sheet } from "@/components/primitives";
 import type { DocumentText } from "@/domain/document";
 
-import { SheetHeader } from "../SheetHeader";
+import { ListSheet } from "../ListSheet";
 import { ChapterList } from "./ChapterList";
 import { GoToPageForm } from "./GoToPageForm";
 
@@ -34,17 +33,22 @@ export function ContentsSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={t("page.contents.title")} isFullHeight>
-      <SheetHeader title={t("page.contents.title")} onClose={onClose} />
-      {index.pageStartWordIndexes.length > 1 && (
-        <GoToPageForm index={index} onSelect={selectWord} />
-      )}
+    <ListSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("page.contents.title")}
+      header={
+        index.pageStartWordIndexes.length > 1 && (
+          <GoToPageForm index={index} onSelect={selectWord} />
+        )
+      }
+    >
       <ChapterList
         documentId={documentId}
         index={index}
         currentWordIndex={currentWordIndex}
         onSelect={selectWord}
       />
-    </Sheet>
+    </ListSheet>
   );
 }

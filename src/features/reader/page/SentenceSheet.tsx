@@ -1,8 +1,8 @@
 import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Divider, Sheet, Text, Touchable } from "@/components/primitives";
+import { Divider, Text, Touchable } from "@/components/primitives";
 import { SectionLabel } from "@/components/shared";
 import {
   getRangeText,
@@ -15,6 +15,7 @@ import { TagBadge } from "@/features/highlights";
 import { usePreferences } from "@/stores";
 import { readingFontFaces, spacing } from "@/theme";
 
+import { ListSheet } from "../ListSheet";
 import type { PageHighlight } from "./types";
 import { usePageHighlights } from "./usePageHighlights";
 
@@ -32,9 +33,9 @@ interface SentenceSheetProps {
 export function SentenceSheet({ scope, onClose, ...listProps }: SentenceSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={scope !== null} onClose={onClose} label={t("page.sentences.title")}>
+    <ListSheet isOpen={scope !== null} onClose={onClose} title={t("page.sentences.title")}>
       {scope && <SentenceList {...listProps} scope={scope} />}
-    </Sheet>
+    </ListSheet>
   );
 }
 
@@ -51,13 +52,10 @@ function SentenceList({
     .sort((a, b) => a.range.start - b.range.start);
 
   return (
-    <>
-      <View>
-        <Text variant="heading">{t("page.sentences.title")}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {t("page.sentences.description")}
-        </Text>
-      </View>
+    <ScrollView contentContainerStyle={styles.list}>
+      <Text variant="secondary" color="textSecondary">
+        {t("page.sentences.description")}
+      </Text>
       <View>
         {listSentences(page, scope).map((range) => (
           <PassageRow
@@ -78,7 +76,7 @@ function SentenceList({
           />
         ))}
       </View>
-    </>
+    </ScrollView>
   );
 }
 
@@ -118,5 +116,6 @@ function listSentences(page: Page, scope: WordRange): WordRange[] {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: spacing.md, paddingHorizontal: spacing.screen },
   row: { justifyContent: "center", gap: spacing.xs, paddingVertical: spacing.md },
 });

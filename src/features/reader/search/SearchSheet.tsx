@@ -2,11 +2,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { IconButton, Sheet, TextField } from "@/components/primitives";
+import { IconButton, TextField } from "@/components/primitives";
 import type { DocumentText, WordRange } from "@/domain/document";
 import { spacing } from "@/theme";
 
-import { SheetHeader } from "../SheetHeader";
+import { ListSheet } from "../ListSheet";
 import { SearchResults } from "./SearchResults";
 import { useTextSearch } from "./useTextSearch";
 
@@ -27,9 +27,12 @@ export function SearchSheet({ isOpen, onClose, text, onSelect }: SearchSheetProp
   const search = useTextSearch(text, query.trim(), isOpen);
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={t("page.search.title")} isFullHeight>
-      <SheetHeader title={t("page.search.title")} onClose={onClose} />
-      <QueryField initialQuery={query} onQueryChange={setQuery} />
+    <ListSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("page.search.title")}
+      header={<QueryField initialQuery={query} onQueryChange={setQuery} />}
+    >
       <SearchResults
         index={text.index}
         search={search}
@@ -38,7 +41,7 @@ export function SearchSheet({ isOpen, onClose, text, onSelect }: SearchSheetProp
           onSelect(range);
         }}
       />
-    </Sheet>
+    </ListSheet>
   );
 }
 
