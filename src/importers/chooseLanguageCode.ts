@@ -8,7 +8,7 @@ const SAMPLE_LENGTH = 2048;
 /** Below this length, franc confuses languages that share a script. */
 const MIN_SAMPLE_LENGTH = 100;
 /** A declared language that scores less than this, where the best scores 1, is overruled. */
-const MIN_DECLARED_SCORE = 0.85;
+const MIN_DECLARED_SCORE = 0.95;
 
 /** ISO 639-1 codes by the ISO 639-3 codes that franc returns. */
 // prettier-ignore

@@ -1,7 +1,6 @@
-import { MAX_WORD_COUNT } from "@/domain/document/limits";
 import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
 
-import { ImportError } from "../ImportError";
+import { checkLimit } from "../limits";
 import { normalizeBlockText } from "./normalizeBlockText";
 
 const MAX_HEADING_LENGTH = 250;
@@ -22,18 +21,17 @@ export class BlockList {
       this.carriedPageLabel = rawPageStarts.at(-1)?.label ?? this.carriedPageLabel;
       return;
     }
-    this.countWords(text);
+    this.checkSize(text);
     const block: SourceBlock = { ...this.resolveStyle(style, text), text };
     const sourcePageStarts = this.resolvePageStarts(block, rawText, rawPageStarts);
     this.push(sourcePageStarts.length > 0 ? { ...block, sourcePageStarts } : block);
   }
 
   /** Stops an oversized import early. The tokeniser makes the exact count later. */
-  private countWords(text: string): void {
+  private checkSize(text: string): void {
     this.wordCount += text.split(" ").length;
-    if (this.wordCount > MAX_WORD_COUNT) {
-      throw new ImportError("wordCount", `The document has more than ${MAX_WORD_COUNT} words.`);
-    }
+    checkLimit("wordCount", this.wordCount);
+    checkLimit("itemCount", this.blocks.length);
   }
 
   private resolveStyle(style: BlockStyle, text: string): BlockStyle {

@@ -1,5 +1,4 @@
 import { ImportError } from "../ImportError";
-import { decodeEntities } from "../markup/decodeEntities";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
   findChildren,
@@ -52,7 +51,7 @@ export async function readPackage(archive: Archive): Promise<EpubPackage> {
 
   return {
     rootPath,
-    title: decodeEntities(getText(findMainTitle(metadata) ?? "")),
+    title: getText(findMainTitle(metadata) ?? ""),
     languageTag: getText(findDescendant(metadata, "language") ?? ""),
     spine: findChildren(spine, "itemref").flatMap(({ attributes }) => {
       const item = itemsById.get(attributes.idref);

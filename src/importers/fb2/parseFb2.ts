@@ -1,7 +1,6 @@
 import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { ImportError } from "../ImportError";
-import { decodeEntities } from "../markup/decodeEntities";
 import { parseMarkup } from "../markup/parseMarkup";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
@@ -44,7 +43,7 @@ export async function parseFb2(xml: string, context: ParseContext): Promise<Pars
   );
   return createParsedDocument({
     blocks: writer.blocks,
-    title: decodeEntities(getText(findDescendant(titleInfo, "book-title") ?? "")),
+    title: getText(findDescendant(titleInfo, "book-title") ?? ""),
     languageTag: getText(findDescendant(titleInfo, "lang") ?? ""),
   });
 }

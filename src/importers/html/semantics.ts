@@ -74,7 +74,10 @@ export function findPageLabel(element: MarkupElement, roles: string): string | n
 
 /** Reduces "[Pg 12]" or "Page 12." to "12". */
 export function cleanPageLabel(label: string): string {
-  return label.replace(/^[\s[{(]*((page|pg|p|seite|s)(\.\s*|\s+|(?=\d)))?|[\s\]}).]*$/gi, "");
+  return label
+    .trim()
+    .slice(0, MAX_PAGE_MARKER_LENGTH)
+    .replace(/^[\s[{(]*((page|pg|p|seite|s)(\.\s*|\s+|(?=\d)))?|[\s\]}).]*$/gi, "");
 }
 
 /** Whether `element` is a link to a note or back from one, such as a raised "1" or "[1]". */

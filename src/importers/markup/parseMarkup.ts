@@ -1,7 +1,6 @@
 import { Parser, type Handler, type ParserOptions } from "htmlparser2";
 
-import { ImportError } from "../ImportError";
-import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH } from "../limits";
+import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
 import { decodeEntities } from "./decodeEntities";
 import type { MarkupElement } from "./tree";
@@ -41,7 +40,8 @@ export async function parseMarkup(
     const slice = text.slice(start, start + CHUNK_LENGTH);
     // Ending a chunk at a tag keeps each entity in one piece.
     const chunk = slice.slice(0, slice.lastIndexOf(">") + 1) || slice;
-    parser.write(chunk);
+    // Typography tools also put no-break spaces between attributes, where they are no separator.
+    parser.write(chunk.replace(/\xa0/g, " "));
     start += chunk.length;
     options.onFractionParsed?.(start / text.length);
     await context.yieldPoint();
@@ -52,36 +52,39 @@ export async function parseMarkup(
 
 function createTreeHandler(root: MarkupElement, options: MarkupOptions): Partial<Handler> {
   const ancestors: MarkupElement[] = [];
-  /** For each open tag, `elementCount` when it opened, or null if it has no element of its own. */
+  /** For each open tag, `nodeCount` when it opened, or null if it has no element of its own. */
   const openTags: (number | null)[] = [];
   let current = root;
-  let elementCount = 0;
+  let nodeCount = 0;
 
   return {
     onopentag(qualifiedName, attributes) {
       const name = qualifiedName.slice(qualifiedName.indexOf(":") + 1);
       const element: MarkupElement = { name, attributes, children: [] };
       const isLeaf = options.syntax === "html" && isHtmlLeaf(qualifiedName, current);
-      openTags.push(isLeaf ? null : elementCount);
-      elementCount += 1;
-      checkLimits(ancestors.length, elementCount);
+      openTags.push(isLeaf ? null : nodeCount);
+      nodeCount += 1;
+      checkLimit("itemCount", nodeCount);
+      checkLimit("nestingDepth", ancestors.length + 1);
       current.children.push(element);
       if (isLeaf) return;
       ancestors.push(current);
       current = element;
     },
     ontext(text) {
+      nodeCount += 1;
+      checkLimit("itemCount", nodeCount);
       // XML defines five named entities, but books use those of HTML in it too.
       current.children.push(options.syntax === "xml" ? decodeEntities(text) : text);
     },
     onclosetag() {
-      const elementCountAtOpen = openTags.pop();
-      if (typeof elementCountAtOpen !== "number") return;
+      const nodeCountAtOpen = openTags.pop();
+      if (typeof nodeCountAtOpen !== "number") return;
       const isConsumed = options.consumeElement?.(current, ancestors);
       current = ancestors.pop() ?? root;
       if (!isConsumed) return;
       current.children.pop();
-      elementCount = elementCountAtOpen;
+      nodeCount = nodeCountAtOpen;
     },
   };
 }
@@ -93,13 +96,4 @@ function isHtmlLeaf(qualifiedName: string, parent: MarkupElement): boolean {
     qualifiedName === "mbp:pagebreak" ||
     (qualifiedName === "p" && parent.name === "p")
   );
-}
-
-function checkLimits(depth: number, elementCount: number): void {
-  if (depth >= MAX_NESTING_DEPTH) {
-    throw new ImportError("nestingDepth", `Elements nest deeper than ${MAX_NESTING_DEPTH}.`);
-  }
-  if (elementCount > MAX_ELEMENT_COUNT) {
-    throw new ImportError("unpackedSize", `A part has more than ${MAX_ELEMENT_COUNT} elements.`);
-  }
 }

@@ -1,5 +1,5 @@
 import { concatBytes } from "../concatBytes";
-import { checkUnpackedSize } from "../limits";
+import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
 import { readAscii } from "../readAscii";
 import { createView, type PalmDatabase } from "./palmDatabase";
@@ -53,7 +53,7 @@ export async function assembleSections(
     sections.push(section);
     fragmentIndex += fragmentCount;
     byteCount += section.bytes.length;
-    checkUnpackedSize(byteCount);
+    checkLimit("unpackedBytes", byteCount);
     await context.yieldPoint();
   }
   return { sections, fragmentOffsets };

@@ -28,6 +28,10 @@ export function createHuffmanDecoder(
   const phrasesPerRecord = 2 ** createView(firstCdicRecord).getUint32(12);
   const phrases = new Map<number, Uint8Array>();
 
+  /** For each code length, the range table holds the lowest and the highest code. */
+  const getCodeBound = (codeLength: number, boundIndex: 0 | 1): number =>
+    huffView.getUint32(rangeTableOffset + (codeLength - 1) * 8 + boundIndex * 4);
+
   function getPhrase(index: number, depth: number): Uint8Array {
     const cachedPhrase = phrases.get(index);
     if (cachedPhrase) return cachedPhrase;
@@ -54,11 +58,13 @@ export function createHuffmanDecoder(
       let codeLength = Math.max(1, prefixEntry & 0x1f);
       let maxCode = prefixEntry >>> 8;
       if (!(prefixEntry & IS_TERMINAL_FLAG)) {
-        const getMinCode = (): number =>
-          huffView.getUint32(rangeTableOffset + (codeLength - 1) * 8);
-        while (codeLength < MAX_CODE_LENGTH && bits >>> (32 - codeLength) < getMinCode())
+        while (
+          codeLength < MAX_CODE_LENGTH &&
+          bits >>> (32 - codeLength) < getCodeBound(codeLength, 0)
+        ) {
           codeLength += 1;
-        maxCode = huffView.getUint32(rangeTableOffset + (codeLength - 1) * 8 + 4);
+        }
+        maxCode = getCodeBound(codeLength, 1);
       }
       bitOffset += codeLength;
       if (bitOffset > input.length * 8) break;

@@ -1,6 +1,6 @@
 import { concatBytes } from "../concatBytes";
 import { ImportError } from "../ImportError";
-import { checkUnpackedSize } from "../limits";
+import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
 import { createHuffmanDecoder } from "./createHuffmanDecoder";
 import { decompressPalmDoc } from "./decompressPalmDoc";
@@ -17,7 +17,7 @@ export async function readTextRecords(
   onFractionRead: (fraction: number) => void,
   context: ParseContext,
 ): Promise<Uint8Array> {
-  checkUnpackedSize(header.textLength);
+  checkLimit("unpackedBytes", header.textLength);
   const decompress = createDecompressor(database, header);
   const parts: Uint8Array[] = [];
   let byteCount = 0;
@@ -26,7 +26,7 @@ export async function readTextRecords(
     const part = decompress(removeTrailingEntries(record, header.trailingEntryFlags));
     parts.push(part);
     byteCount += part.length;
-    checkUnpackedSize(byteCount);
+    checkLimit("unpackedBytes", byteCount);
     onFractionRead((index + 1) / header.textRecordCount);
     await context.yieldPoint();
   }

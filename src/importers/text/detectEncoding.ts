@@ -2,7 +2,7 @@ import { analyse } from "chardet";
 
 import type { ParseContext } from "../parseContext";
 
-const SAMPLE_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 8 * 1024;
 /** chardet's score for valid UTF-8 with few multi-byte characters, which English text outscores. */
 const VALID_UTF8_CONFIDENCE = 80;
 const SEARCH_STEP_BYTES = 128 * 1024;

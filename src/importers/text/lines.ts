@@ -1,4 +1,5 @@
 import { findSplitOffset } from "../blocks/splitLongText";
+import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
 
 /** "\r\r\n" is what a Windows program makes of "\r\n" when it writes in text mode. */
@@ -29,6 +30,7 @@ export async function splitLines(text: string, context: ParseContext): Promise<L
       if (line.text !== "") lines.push(line);
       precedingBlankCount = line.text === "" ? precedingBlankCount + 1 : 0;
     }
+    checkLimit("itemCount", lines.length);
     start = end;
     await context.yieldPoint();
   }

@@ -3,7 +3,7 @@ import JSZip from "jszip";
 import { concatBytes } from "../concatBytes";
 import { decodeText, findDeclaredEncoding } from "../decodeText";
 import { ImportError } from "../ImportError";
-import { checkUnpackedSize } from "../limits";
+import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
 
 /** After this many bytes of an entry, its compression ratio predicts its full size. */
@@ -18,7 +18,7 @@ export interface Archive {
   readMarkup(path: string): Promise<string | undefined>;
 }
 
-/** Opens a ZIP archive whose entries are unpacked on demand, up to `MAX_UNPACKED_BYTES` in all. */
+/** Opens a ZIP archive whose entries are unpacked on demand, up to a limit on their total. */
 export async function openArchive(bytes: Uint8Array, context: ParseContext): Promise<Archive> {
   const zip = await loadZip(bytes);
   const entries = Object.values(zip.files).filter(
@@ -73,8 +73,9 @@ function unpackEntry(
     async function resumeAfterChecks(): Promise<void> {
       await context.yieldPoint();
       const isEstimated = byteCount >= MIN_BYTES_FOR_ESTIMATE && percentRead > 0;
-      checkUnpackedSize(
-        earlierByteCount + (isEstimated ? (byteCount * 100) / percentRead : byteCount),
+      checkLimit(
+        "unpackedBytes",
+        earlierByteCount + (isEstimated ? Math.round((byteCount * 100) / percentRead) : byteCount),
       );
       isPaused = false;
       stream.resume();
