@@ -42,7 +42,7 @@ async function addHighlightedDocument(context: ScenarioContext): Promise<string>
       tag,
       createdAt: services.clock.now(),
     };
-    await stores.updateStudy(
+    stores.updateStudy(
       documentId,
       (study) => addHighlight(study, highlight, { today, languageCode: "en" }).study,
     );

@@ -31,6 +31,10 @@ captureState("page-retag", "page-highlights", (page) =>
 );
 
 captureState("contents", "page-resume", (page) => tapButton(page, "Contents"));
+captureState("contents-marked", "page-resume", async (page) => {
+  await tapButton(page, "Contents");
+  await page.getByRole("checkbox", { name: /Cell structure/ }).tap();
+});
 captureState("contents-long", "page-many-chapters", (page) => tapButton(page, "Contents"));
 captureState("contents-no-such-page", "page-layouts", async (page) => {
   await tapButton(page, "Contents");

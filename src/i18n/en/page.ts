@@ -27,8 +27,8 @@ export default {
     read: "Read",
     percentRead: "{{percent}}% read",
     readToggle: "Mark “{{title}}” as read",
-    markedRead: "Marked as read",
-    markedUnread: "Marked as unread",
+    markedRead: "Marked as read.",
+    markedUnread: "Marked as unread.",
     goToPage: {
       label: "Go to page",
       placeholder: "Go to page ({{first}}–{{last}})",

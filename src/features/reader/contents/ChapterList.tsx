@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { playHaptic } from "@/components/primitives";
-import { useShowToast } from "@/components/shared";
+import { Banner } from "@/components/shared";
 import {
   type DocumentIndex,
   findChapterIndex,
@@ -11,12 +12,19 @@ import {
   type WordRange,
 } from "@/domain/document";
 import { countWordsInRanges, markRangeRead, markRangeUnread } from "@/domain/progress";
+import type { Progress } from "@/domain/progress/types";
 import { usePreferences, useProgress, useStores, useToday } from "@/stores";
+import { spacing } from "@/theme";
 
 import { ChapterRow } from "./ChapterRow";
 
 /** Rows shown above the current chapter when the list opens. */
 const LEADING_ROW_COUNT = 2;
+
+/** A chapter's new state, with the progress that marking it overwrote. */
+interface Mark extends Pick<Progress, "readRanges" | "dayStart"> {
+  readonly isRead: boolean;
+}
 
 interface ChapterListProps {
   readonly documentId: string;
@@ -33,10 +41,10 @@ export function ChapterList({
 }: ChapterListProps): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
-  const showToast = useShowToast();
   const today = useToday();
   const { wpm } = usePreferences();
   const progress = useProgress(documentId);
+  const [lastMark, setLastMark] = useState<Mark | null>(null);
   const currentChapterIndex = findChapterIndex(index, currentWordIndex);
   const topLevel = Math.min(...index.chapters.map((chapter) => chapter.level));
 
@@ -45,40 +53,56 @@ export function ChapterList({
     const { readRanges, dayStart } = progress;
     const markRange = isRead ? markRangeRead : markRangeUnread;
     playHaptic();
-    void stores.updateProgress(documentId, (current) => markRange(current, range, today));
-    // Either mark overwrites which parts of the chapter had been read.
-    const undo = (): void =>
-      void stores.updateProgress(documentId, (current) => ({ ...current, readRanges, dayStart }));
-    showToast({
-      message: t(isRead ? "page.contents.markedRead" : "page.contents.markedUnread"),
-      actions: [{ label: t("common.undo"), onPress: undo }],
-    });
+    stores.updateProgress(documentId, (current) => markRange(current, range, today));
+    setLastMark({ isRead, readRanges, dayStart });
+  }
+
+  function undoMark({ readRanges, dayStart }: Mark): void {
+    stores.updateProgress(documentId, (current) => ({ ...current, readRanges, dayStart }));
+    setLastMark(null);
   }
 
   return (
-    <FlashList
-      data={index.chapters}
-      extraData={progress}
-      keyExtractor={(chapter) => String(chapter.startWordIndex)}
-      initialScrollIndex={Math.max(0, currentChapterIndex - LEADING_ROW_COUNT)}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      renderItem={({ item: chapter, index: chapterIndex }) => {
-        const range = getSectionRange(index, chapterIndex);
-        const wordCount = range.end - range.start;
-        const readWordCount = countWordsInRanges(progress?.readRanges ?? [], range);
-        return (
-          <ChapterRow
-            chapter={chapter}
-            depth={chapter.level - topLevel}
-            readFraction={readWordCount / wordCount}
-            minuteCount={wordCount / wpm}
-            isCurrent={chapterIndex === currentChapterIndex}
-            onPress={() => onSelect(chapter.startWordIndex)}
-            onReadToggle={() => setRangeRead(range, readWordCount < wordCount)}
+    <>
+      <FlashList
+        data={index.chapters}
+        extraData={progress}
+        keyExtractor={(chapter) => String(chapter.startWordIndex)}
+        initialScrollIndex={Math.max(0, currentChapterIndex - LEADING_ROW_COUNT)}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: chapter, index: chapterIndex }) => {
+          const range = getSectionRange(index, chapterIndex);
+          const wordCount = range.end - range.start;
+          const readWordCount = countWordsInRanges(progress?.readRanges ?? [], range);
+          return (
+            <ChapterRow
+              chapter={chapter}
+              depth={chapter.level - topLevel}
+              readFraction={readWordCount / wordCount}
+              minuteCount={wordCount / wpm}
+              isCurrent={chapterIndex === currentChapterIndex}
+              onPress={() => onSelect(chapter.startWordIndex)}
+              onReadToggle={() => setRangeRead(range, readWordCount < wordCount)}
+            />
+          );
+        }}
+      />
+      {/* A screen reader could not reach a toast while this sheet is open. */}
+      {lastMark && (
+        <View style={styles.banner}>
+          <Banner
+            icon="checkmark-done-outline"
+            tone="neutral"
+            message={t(lastMark.isRead ? "page.contents.markedRead" : "page.contents.markedUnread")}
+            action={{ label: t("common.undo"), onPress: () => undoMark(lastMark) }}
           />
-        );
-      }}
-    />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});
