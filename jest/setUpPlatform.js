@@ -33,3 +33,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+
+// @exodus/bytes takes Node's Buffer, which no phone has, as proof of a full TextDecoder.
+// `npm run test:hermes` covers decoding with Expo's UTF-8-only one.
+Object.defineProperty(globalThis, "TextDecoder", { value: require("node:util").TextDecoder });

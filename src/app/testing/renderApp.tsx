@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, cleanupAsync, render, screen, userEvent } from "@testing-library/react-native";
 
 import { createFakeServices, type FakeServices } from "../../../dev/fakes/createFakeServices";
 import { applyScenario } from "../../../dev/scenarios/applyScenario";
@@ -7,7 +7,12 @@ import { createStores } from "../../stores";
 import { App } from "../App";
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  // Reanimated stops its frame loop on a timer, which must run before the fake timers are dropped.
+  await cleanupAsync();
+  await advanceTime();
+  jest.useRealTimers();
+});
 
 /** Runs timers and promises for `durationMs` of fake time. */
 export async function advanceTime(durationMs = 500) {

@@ -1,5 +1,6 @@
 import { Portal } from "@gorhom/portal";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useId, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { MOTION_DURATION_MS } from "@/theme";
 
@@ -11,6 +12,7 @@ import { SheetPanel, type SheetProps } from "./SheetPanel";
  */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen } = props;
+  const sheetId = useId();
   // The last open props stay on screen while the sheet slides away.
   const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
   const [wasOpen, setWasOpen] = useState(false);
@@ -20,6 +22,11 @@ export function Sheet(props: SheetProps): ReactNode {
     setWasOpen(isOpen);
     if (isOpen) setOpenCount(openCount + 1);
   }
+
+  // An open keyboard would cover the sheet. The portal mounts the sheet's own fields after this.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   const isClosing = !isOpen && lastOpenProps !== null;
   useEffect(() => {
@@ -31,7 +38,8 @@ export function Sheet(props: SheetProps): ReactNode {
   if (!lastOpenProps) return null;
   return (
     <Portal key={openCount}>
-      <SheetPanel {...lastOpenProps} isOpen={isOpen} />
+      {/* The host lists the panels of all sheets without keys of its own. */}
+      <SheetPanel key={`${sheetId}-${openCount}`} {...lastOpenProps} isOpen={isOpen} />
     </Portal>
   );
 }

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -66,10 +66,6 @@ export function SheetPanel({
       return () => void setTimeout(() => focusView(openerRef), 0);
     }
     sheetRef.current?.close();
-  }, [isOpen]);
-
-  useEffect(() => {
-    if (!isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
   const sideMargin = Math.max(insets.left, insets.right, (width - sizes.maxColumnWidth) / 2);
