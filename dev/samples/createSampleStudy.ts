@@ -42,7 +42,14 @@ export function createSampleStudy(page: Page, options: SampleStudyOptions): Stud
   for (const [start, tag] of Object.entries(TAG_BY_SENTENCE_START)) {
     const sentence = sentences.find(({ text }) => text.startsWith(start));
     if (!sentence) throw new Error(`No sentence on page ${page.pageIndex} starts with "${start}".`);
-    const highlight = { ...sentence, id: createId(), documentId, sentenceText: null, tag, createdAt: now };
+    const highlight = {
+      ...sentence,
+      id: createId(),
+      documentId,
+      sentenceText: null,
+      tag,
+      createdAt: now,
+    };
     study = addHighlight(study, highlight, { today, languageCode: "en" }).study;
   }
   return study;
@@ -50,7 +57,7 @@ export function createSampleStudy(page: Page, options: SampleStudyOptions): Stud
 
 function listSentences(page: Page): { startWord: number; endWord: number; text: string }[] {
   const sentences = [];
-  for (let startWord = page.range.start; startWord < page.range.end; ) {
+  for (let startWord = page.range.start; startWord < page.range.end;) {
     const range = getSentenceRange(page, startWord);
     sentences.push({ startWord, endWord: range.end, text: getRangeText(page, range) });
     startWord = range.end;

@@ -7,7 +7,8 @@ import { createSampleDocument, type SampleOptions } from "../samples/createSampl
 import { createNumberedStudy, createSampleStudy } from "../samples/createSampleStudy";
 import type { Scenario, ScenarioContext, ScenarioRoute, Scenarios } from "./types";
 
-const LONG_TITLE = "An Introduction to the Molecular Biology of the Cell, with Problems and Solutions";
+const LONG_TITLE =
+  "An Introduction to the Molecular Biology of the Cell, with Problems and Solutions";
 const LONG_TEXT =
   "A membrane that lets some molecules through and holds others back, so that the inside of the cell can differ from its surroundings. ";
 
@@ -89,7 +90,10 @@ export const STUDY_SCENARIOS: Scenarios = {
     { document: { title: "The French Revolution", wordCount: 200 }, cards: 3 },
     { document: { title: "Lecture notes", wordCount: 200 }, cards: 0 },
   ),
-  "study-empty": { tier: "free", seed: async () => [{ name: "Tabs", params: { screen: "Study" } }] },
+  "study-empty": {
+    tier: "free",
+    seed: async () => [{ name: "Tabs", params: { screen: "Study" } }],
+  },
   "study-no-exam": createStudyScenario({}),
   "study-in-progress": createStudyScenario({ daysUntilExam: 28, readTodayWordCount: 280 }),
   "study-today-done": createStudyScenario({ daysUntilExam: 10, readTodayWordCount: 1_300 }),
@@ -127,6 +131,7 @@ export const STUDY_SCENARIOS: Scenarios = {
       return createRoutes(documentId, "Study");
     },
   },
+  "study-three-cards": createStudyScenario({ cards: 3 }),
   "study-hundred-cards": createStudyScenario(BENCHMARK_DOCUMENT),
   "study-ten-thousand-cards": createStudyScenario(
     BENCHMARK_DOCUMENT,

@@ -9,7 +9,11 @@ const inSentence = (sentenceText) => ({ sentenceText, languageCode: "en" });
 describe("a key point", () => {
   it.each([
     ["The membrane decides what enters.", "The ____ decides what enters.", "membrane"],
-    ["Nevertheless, cells divide throughout life.", "Nevertheless, cells ____ throughout life.", "divide"],
+    [
+      "Nevertheless, cells divide throughout life.",
+      "Nevertheless, cells ____ throughout life.",
+      "divide",
+    ],
     ["Plants absorb light.", "____ absorb light.", "Plants"],
     ["Darwin’s idea won.", "____’s idea won.", "Darwin"],
     ["Praise lifts self-esteem.", "Praise lifts ____.", "self-esteem"],
@@ -21,12 +25,19 @@ describe("a key point", () => {
   });
 
   it("takes the word from the highlight and shows its whole sentence", () => {
-    const { question } = generateQuestion("keypoint", "The fluid model was proposed by", inSentence(SENTENCE));
+    const { question } = generateQuestion(
+      "keypoint",
+      "The fluid model was proposed by",
+      inSentence(SENTENCE),
+    );
     expect(question).toBe("The fluid model was ____ by Singer and Nicolson in 1972.");
   });
 
   it("gives only the initial of a highlight that is a single word", () => {
-    expect(generateQuestion("keypoint", "Osmosis")).toEqual({ question: "O____", answer: "Osmosis" });
+    expect(generateQuestion("keypoint", "Osmosis")).toEqual({
+      question: "O____",
+      answer: "Osmosis",
+    });
   });
 });
 
@@ -39,7 +50,11 @@ describe("a highlight of a few words", () => {
   });
 
   it("leaves its punctuation in the question", () => {
-    const { question } = generateQuestion("keypoint", "“free will”.", inSentence("We call it “free will”."));
+    const { question } = generateQuestion(
+      "keypoint",
+      "“free will”.",
+      inSentence("We call it “free will”."),
+    );
     expect(question).toBe("We call it “____”.");
   });
 

@@ -93,7 +93,9 @@ describe("formatMarkdownNotes", () => {
   it("renders any highlight as one paragraph of plain text", () => {
     fc.assert(
       fc.property(textArbitrary, (text) => {
-        const html = marked.parse(formatMarkdownNotes(buildNotes({ text }), LABELS), { gfm: false });
+        const html = marked.parse(formatMarkdownNotes(buildNotes({ text }), LABELS), {
+          gfm: false,
+        });
         const [quotation] = DomUtils.getElementsByTagName("blockquote", parseDocument(html));
         const elements = DomUtils.findAll(() => true, quotation.children);
         expect(elements.map(({ name }) => name)).toEqual(["p"]);

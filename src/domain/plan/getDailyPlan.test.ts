@@ -106,7 +106,7 @@ describe("a student who reads each day's amount", () => {
   function readDailyAmount(input, jumpIndex) {
     let { progress } = input;
     let start = jumpIndex;
-    for (let plan = getDailyPlan(input); plan.remainingTodayWordCount > 0; ) {
+    for (let plan = getDailyPlan(input); plan.remainingTodayWordCount > 0;) {
       const end = Math.min(input.wordCount, start + plan.remainingTodayWordCount);
       progress = markRangeRead(progress, { start, end }, input.today);
       plan = getDailyPlan({ ...input, progress });

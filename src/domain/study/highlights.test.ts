@@ -70,7 +70,12 @@ describe("addHighlight", () => {
   });
 
   it("makes a second card for another definition of the same term", () => {
-    const other = { id: "other", startWord: 500, endWord: 505, text: "Osmosis is a passive process." };
+    const other = {
+      id: "other",
+      startWord: 500,
+      endWord: 505,
+      text: "Osmosis is a passive process.",
+    };
     expect(add(add(EMPTY_STUDY), other).cards).toHaveLength(2);
   });
 });
@@ -130,5 +135,8 @@ describe("deleting and restoring", () => {
 
 it("lists highlights in reading order", () => {
   const study = add(add(EMPTY_STUDY), { id: "earlier", startWord: 0, endWord: 2, tag: "unclear" });
-  expect(listHighlights(study).map(({ highlight }) => highlight.id)).toEqual(["earlier", "highlight"]);
+  expect(listHighlights(study).map(({ highlight }) => highlight.id)).toEqual([
+    "earlier",
+    "highlight",
+  ]);
 });

@@ -69,7 +69,7 @@ export function CardForm({ initialContent, onChange, onSave, onCancel }: CardFor
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 100, maxHeight: 150 },
+  input: { minHeight: 80, maxHeight: 150 },
   actions: { flexDirection: "row", gap: spacing.sm },
   action: { flex: 1 },
 });

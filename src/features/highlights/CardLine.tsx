@@ -43,7 +43,7 @@ export function CardLine({ documentId, card, exam }: CardLineProps): ReactNode {
     >
       <Icon name="albums-outline" size={16} color={colors.textSecondary} />
       <View style={[styles.details, !isLargeText && styles.detailsRow]}>
-        <Text variant="secondary" color="textSecondary" style={styles.question}>
+        <Text variant="secondary" color="textSecondary" style={!isLargeText && styles.question}>
           {abbreviateQuestion(card.question, MAX_QUESTION_LENGTH)}
         </Text>
         <Text variant="secondary" color="textSecondary">
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   details: { flex: 1, columnGap: spacing.md },
-  detailsRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  question: { flexShrink: 1 },
+  detailsRow: { flexDirection: "row", alignItems: "center" },
+  question: { flex: 1 },
 });

@@ -119,7 +119,7 @@ function getItemKind(item: Item): Filter {
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
   listContent: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   item: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 });

@@ -12,8 +12,6 @@ import { DocumentList } from "./DocumentList";
 
 /** With more documents than this, a row of chips is too long to search by scrolling. */
 const MAX_CHIP_COUNT = 6;
-/** Keeps the due count inside the chip. */
-const MAX_TITLE_LENGTH_WITH_COUNT = 20;
 
 interface DocumentPickerProps {
   readonly documents: readonly DocumentMetadata[];
@@ -38,12 +36,7 @@ export function DocumentPicker({
 
   function getChipLabel({ id, title }: DocumentMetadata): string {
     const count = id === selectedId ? 0 : getDueCount(id);
-    if (count === 0) return title;
-    const isLong = title.length > MAX_TITLE_LENGTH_WITH_COUNT;
-    const shortTitle = isLong
-      ? `${title.slice(0, MAX_TITLE_LENGTH_WITH_COUNT - 1).trim()}…`
-      : title;
-    return t("study.documents.withDue", { title: shortTitle, count });
+    return count === 0 ? title : t("study.documents.withDue", { title, count });
   }
 
   const chipDocuments = documents.filter(

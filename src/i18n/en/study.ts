@@ -2,7 +2,7 @@ export default {
   title: "Study",
   documents: {
     label: "Text",
-    withDue: "{{title}} · {{count, number}} due",
+    withDue: "{{count, number}} due · {{title}}",
     showAll: "All texts",
     due: "{{count, number}} due",
   },

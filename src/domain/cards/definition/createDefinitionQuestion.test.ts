@@ -2,7 +2,11 @@ import { createDefinitionQuestion } from "./createDefinitionQuestion";
 
 it.each([
   ["Osmosis is the movement of water.", "What is osmosis?", "The movement of water."],
-  ["Enzymes are proteins that speed up reactions.", "What are enzymes?", "Proteins that speed up reactions."],
+  [
+    "Enzymes are proteins that speed up reactions.",
+    "What are enzymes?",
+    "Proteins that speed up reactions.",
+  ],
   ["Serfs were farmers bound to the land.", "What were serfs?", "Farmers bound to the land."],
   ["The Stamp Act was a tax on paper.", "What was the Stamp Act?", "A tax on paper."],
   ["Prejudice can be defined as a hostile attitude.", "What is prejudice?", "A hostile attitude."],
@@ -11,9 +15,17 @@ it.each([
   ["A barometer measures air pressure.", "What is a barometer?", "It measures air pressure."],
   ["tariff: a tax on imports", "What is tariff?", "A tax on imports."],
   ["A tax on imports is called a tariff.", "What is a tariff?", "A tax on imports."],
-  ["When prices keep rising, it is called inflation.", "What is inflation?", "When prices keep rising."],
+  [
+    "When prices keep rising, it is called inflation.",
+    "What is inflation?",
+    "When prices keep rising.",
+  ],
   ["This is called a tariff—a tax on imports.", "What is a tariff?", "A tax on imports."],
-  ["Water follows the salt. This is called osmosis.", "What is osmosis?", "Water follows the salt."],
+  [
+    "Water follows the salt. This is called osmosis.",
+    "What is osmosis?",
+    "Water follows the salt.",
+  ],
   ["The pH of a solution is its acidity.", "What is the pH (of a solution)?", "Its acidity."],
 ])("turns %j into a question and an answer", (text, question, answer) => {
   expect(createDefinitionQuestion(text)).toEqual({ question, answer });
@@ -31,6 +43,9 @@ it.each([
   "[Inflation] means prices are rising.",
   "[The law of demand] states that people buy less at higher prices.",
   "[Ribosomes] synthesize proteins.",
+  "[Dependent variables] change in response to a treatment.",
+  "[A subsidy] lowers costs for producers.",
+  "A third approach, [behaviorism], focuses on actions.",
   "The term “[ecosystem]” describes a community and its environment.",
   "[Mitochondria] are often called the “powerhouses” of the cell.",
   "[Working memory] is a store that is sometimes called short-term memory.",
@@ -66,7 +81,9 @@ it.each([
 });
 
 it("leaves a revealing parenthesis out of the question", () => {
-  const { question } = createDefinitionQuestion("Autotrophs (“self-feeders”) are organisms that feed themselves.");
+  const { question } = createDefinitionQuestion(
+    "Autotrophs (“self-feeders”) are organisms that feed themselves.",
+  );
   expect(question).toBe("What are autotrophs?");
 });
 

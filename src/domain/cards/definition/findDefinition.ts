@@ -1,7 +1,7 @@
 import { findApposition, findComplementTerm, findOpeningTerm } from "./embeddedDefinition";
 import { findGlossaryEntry } from "./glossaryEntry";
 import { findNamingPhrase, findPassiveNaming } from "./namedDefinition";
-import { findSubjectDefinition } from "./subjectDefinition";
+import { findSubjectDefinition, guessSubjectDefinition } from "./subjectDefinition";
 import type { Definition } from "./types";
 
 const SENTENCE_BREAK = /(?<=[a-z)”]{2}[.!?]) (?=[A-Z“])|; /g;
@@ -21,7 +21,8 @@ export function findDefinition(text: string): Definition | null {
     subject ??
     findComplementTerm(text) ??
     findLaterDefinition(text) ??
-    findApposition(text)
+    findApposition(text) ??
+    guessSubjectDefinition(text)
   );
 }
 

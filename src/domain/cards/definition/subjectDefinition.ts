@@ -2,7 +2,7 @@ import { PREPOSITIONS } from "../englishWords";
 import { type Clause, listClauses, listMainClauseCandidates } from "./clauses";
 import { isClassifyingPhrase, isTerm, splitWords, stripQuotes } from "./nounPhrase";
 import type { Definition } from "./types";
-import { ADVERBS, isAdverb, isParticiple } from "./verbs";
+import { ADVERBS, agreesWithSubject, isAdverb, isParticiple } from "./verbs";
 
 interface SubjectDefinition extends Definition {
   /** How surely the verb defines its subject: "is a", then "measures", then "is found in". */
@@ -33,7 +33,20 @@ export function findSubjectDefinition(text: string): SubjectDefinition | null {
   return null;
 }
 
+/** The last resort: takes the subject of a verb that only its agreement identifies. */
+export function guessSubjectDefinition(text: string): Definition | null {
+  const words = splitWords(text);
+  const verbIndex = words.findIndex((_, index) => agreesWithSubject(words, index));
+  if (verbIndex === -1) return null;
+  const subject = words.slice(0, verbIndex).join(" ");
+  return toDefinition({ subject, aside: "", predicate: words.slice(verbIndex).join(" ") });
+}
+
 function toDefinition({ subject, aside, predicate }: Clause): SubjectDefinition | null {
+  // In "A third approach, behaviorism, studies actions" the aside is the term.
+  if (isClassifyingPhrase(subject) && isTerm(aside)) {
+    return toDefinition({ subject: aside, aside: "", predicate });
+  }
   const { term, qualifier } = splitQualifier(stripQuotes(subject.replace(TERM_LABEL, "")));
   if (!isTerm(term) || (isClassifyingPhrase(term) && !DEFINING_VERB.test(predicate))) return null;
 

@@ -74,6 +74,17 @@ export function isFiniteVerb(words: readonly string[], index: number): boolean {
   return isPluralNoun(previousWord) && hasObject && !isFunctionWord(word) && !word.endsWith("ing");
 }
 
+/** True when `words[index]` is inflected as a verb would be after the word before it. */
+export function agreesWithSubject(words: readonly string[], index: number): boolean {
+  const word = words[index] ?? "";
+  const previousWord = words[index - 1];
+  if (previousWord === undefined || index === words.length - 1) return false;
+  if (!/^[a-z]+$/.test(word) || isFunctionWord(word) || isFunctionWord(previousWord)) return false;
+  if (isPluralNoun(previousWord)) return !isPluralNoun(word) && !word.endsWith("ing");
+  // After a singular, a word in -s is the subject's own plural noun when a verb can follow it.
+  return isPluralNoun(word) && !agreesWithSubject(words, index + 1);
+}
+
 function isAuxiliary(word: string): boolean {
   return COPULAS.has(word) || (AUXILIARIES.has(word) && !/^(?:be|been|being|having)$/.test(word));
 }
