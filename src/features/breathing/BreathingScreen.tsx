@@ -120,5 +120,5 @@ const useStyles = createStylesHook(() => ({
   landscapeContent: { flexDirection: "row", gap: spacing.xl },
   guide: { alignSelf: "stretch", alignItems: "center", gap: spacing.xs },
   landscapeGuide: { flex: 1, alignSelf: "center" },
-  footer: { justifyContent: "center", minHeight: sizes.button, marginTop: spacing.sm },
+  footer: { justifyContent: "center", minHeight: sizes.button, marginTop: spacing.md },
 }));
