@@ -1,17 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, Divider, Surface } from "@/components/primitives";
 import { getHighlightRange } from "@/domain/study";
 import type { Card, Highlight } from "@/domain/study/types";
 import { ExcerptText, TagBadge, useOpenCardEditor } from "@/features/highlights";
-import { radii, shadows, spacing } from "@/theme";
+import { radii, shadows, spacing, useTheme } from "@/theme";
 
 /** Longer questions are set in the reading size, and shorter answers as a heading. */
 const MAX_HEADING_LENGTH = 90;
 const MAX_TERM_ANSWER_LENGTH = 30;
+/** The screen height that a typical card and the controls around it need. */
+const MIN_SCREEN_HEIGHT = 620;
 
 interface ReviewCardProps {
   readonly card: Card;
@@ -33,15 +35,20 @@ export function ReviewCard({
   const navigation = useNavigation();
   const openCardEditor = useOpenCardEditor();
   const { documentId } = highlight;
+  const { height } = useWindowDimensions();
+  const { isLargeText } = useTheme();
+  const isShortQuestion = card.question.length <= MAX_HEADING_LENGTH;
+  // A fixed offset, since a centred question would jump when the answer appears.
+  const spareHeight = isShortQuestion && !isLargeText ? Math.max(0, height - MIN_SCREEN_HEIGHT) : 0;
   const isTermAnswer = card.answer.length <= MAX_TERM_ANSWER_LENGTH;
   return (
     <Surface style={styles.card}>
       <TagBadge tag={highlight.tag} />
-      <View style={styles.content}>
+      <View style={[styles.content, { marginTop: spareHeight / 2 }]}>
         <ExcerptText
           role="heading"
           aria-label={spokenQuestion}
-          variant={card.question.length <= MAX_HEADING_LENGTH ? "heading" : "reading"}
+          variant={isShortQuestion ? "heading" : "reading"}
         >
           {card.question}
         </ExcerptText>
@@ -88,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     boxShadow: shadows.card,
   },
-  content: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.lg },
+  content: { flexGrow: 1, paddingVertical: spacing.lg },
   answer: { gap: spacing.screen, paddingTop: spacing.screen },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 });

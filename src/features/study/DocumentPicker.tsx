@@ -47,6 +47,8 @@ export function DocumentPicker({
     <View style={styles.row}>
       <View style={styles.chips}>
         <ChipGroup
+          // The row scrolls to the selected chip when it mounts, so a new order remounts it.
+          key={chipDocuments.map(({ id }) => id).join()}
           label={t("study.documents.label")}
           options={chipDocuments.map((metadata) => ({
             value: metadata.id,

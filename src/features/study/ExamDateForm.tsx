@@ -109,8 +109,8 @@ export function ExamDateForm({ exam, wordCount, progress, onSave }: ExamDateForm
 }
 
 const styles = StyleSheet.create({
-  // Seven touch targets need more width than the sheet's margins leave on a 320-point screen.
-  calendar: { marginHorizontal: -14 },
+  // On a 320-point screen the seven touch targets reach into the sheet's margins.
+  calendar: { alignSelf: "center", width: "100%", minWidth: 7 * sizes.touchTarget },
   // The sheet keeps its height from month to month, so the arrows stay under the finger.
   grid: { minHeight: WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget },
   preview: { minHeight: sizes.touchTarget },

@@ -6,7 +6,7 @@ import { WORDS_PER_PAGE } from "@/domain/document";
 import type { DailyPlan } from "@/domain/plan";
 import { useFeatureAccess } from "@/features/entitlement";
 import { useStartSession } from "@/features/session";
-import { formatMinutes, joinDetails } from "@/i18n/format";
+import { formatMinutes } from "@/i18n/format";
 import { useLibrary } from "@/stores";
 
 import { Tile } from "./Tile";
@@ -30,7 +30,7 @@ export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
     return {
       amount: count,
       label: t(`study.reading.${kind}`, { count }),
-      detail: joinDetails([pages, formatMinutes(count / wpm)]),
+      details: [pages, t("study.duration", { duration: formatMinutes(count / wpm) })],
       action: t("study.reading.read"),
     };
   }
@@ -41,7 +41,7 @@ export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
       return {
         amount: null,
         label: t("study.reading.todayDone"),
-        detail: t("study.reading.todayDoneDetail", { count: readTodayWordCount }),
+        details: [t("study.reading.todayDoneDetail", { count: readTodayWordCount })],
         action: t("study.reading.readMore"),
       };
     }
@@ -49,7 +49,7 @@ export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
     return {
       amount: null,
       label: t("study.reading.allRead"),
-      detail: t("study.reading.allReadDetail"),
+      details: [t("study.reading.allReadDetail")],
       action: t("study.reading.readAgain"),
     };
   }

@@ -29,7 +29,7 @@ export function ReviewTile({ documentId, study, plan }: ReviewTileProps): ReactN
   function getDetail(): string {
     if (study.cards.length === 0) return t("study.cards.none");
     if (dueCount > 0) {
-      return t("study.cards.duration", { duration: formatMinutes(dueCount / CARDS_PER_MINUTE) });
+      return t("study.duration", { duration: formatMinutes(dueCount / CARDS_PER_MINUTE) });
     }
     const nextReview = findNextReview(study, today);
     return nextReview
@@ -40,7 +40,11 @@ export function ReviewTile({ documentId, study, plan }: ReviewTileProps): ReactN
   // One button on the panel is the main action: the exam date, then reading, then reviewing.
   const isMainAction = dueCount > 0 && plan.status !== "noExam" && plan.status !== "reading";
   return (
-    <Tile amount={dueCount} label={t("study.cards.due", { count: dueCount })} detail={getDetail()}>
+    <Tile
+      amount={dueCount}
+      label={t("study.cards.due", { count: dueCount })}
+      details={[getDetail()]}
+    >
       <Button
         label={t("study.cards.review")}
         variant={isMainAction ? "primary" : "secondary"}

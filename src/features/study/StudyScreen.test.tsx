@@ -40,7 +40,8 @@ it("stores an exam date and shows its plan", async () => {
   await pressControl("Thursday 11 March 2027");
   await pressControl("Save");
   expect(screen.getByText("1,250")).toBeOnTheScreen();
-  expect(screen.getByText("about 5 pages · 5 min")).toBeOnTheScreen();
+  expect(screen.getByText("about 5 pages")).toBeOnTheScreen();
+  expect(screen.getByText("about 5 min")).toBeOnTheScreen();
   expect(screen.getByLabelText("Tuesday 9 March 2027, review-only day")).toBeOnTheScreen();
   expect(await loadExam(services)).toMatchObject({ examDate: "2027-03-11" });
 });

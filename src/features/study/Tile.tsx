@@ -1,25 +1,27 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon, Text } from "@/components/primitives";
 import { formatNumber } from "@/i18n/format";
 import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
-/** Numbers from here on are too wide for the title size on a narrow phone. */
-const MIN_WIDE_AMOUNT = 10_000;
+/** The screen width that each digit of the title size needs, with two tiles side by side. */
+const SCREEN_WIDTH_PER_DIGIT = 65;
 
 interface TileProps {
   /** Null shows a check mark. */
   readonly amount: number | null;
   readonly label: string;
-  readonly detail: string;
+  readonly details: readonly string[];
   /** Sits at the foot of the tile. */
   readonly children: ReactNode;
 }
 
-export function Tile({ amount, label, detail, children }: TileProps): ReactNode {
+export function Tile({ amount, label, details, children }: TileProps): ReactNode {
   const { colors, typography, isLargeText } = useTheme();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const fitsTitleSize = String(amount).length * SCREEN_WIDTH_PER_DIGIT <= width;
   return (
     <View style={[styles.tile, isLargeText && styles.fullWidth]}>
       <View accessible>
@@ -27,17 +29,17 @@ export function Tile({ amount, label, detail, children }: TileProps): ReactNode 
           {amount === null ? (
             <Icon name="checkmark-circle" size={30} color={colors.primary} />
           ) : (
-            <Text variant={amount < MIN_WIDE_AMOUNT ? "title" : "heading"}>
-              {formatNumber(amount)}
-            </Text>
+            <Text variant={fitsTitleSize ? "title" : "heading"}>{formatNumber(amount)}</Text>
           )}
         </View>
         <Text variant="secondary" color="textSecondary">
           {label}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        ))}
       </View>
       <View style={styles.footer}>{children}</View>
     </View>

@@ -1,5 +1,6 @@
 export default {
   title: "Study",
+  duration: "about {{duration}}",
   documents: {
     label: "Text",
     withDue: "{{count, number}} due · {{title}}",
@@ -48,7 +49,6 @@ export default {
   cards: {
     due_one: "card due",
     due_other: "cards due",
-    duration: "about {{duration}}",
     none: "No cards yet",
     noneScheduled: "None scheduled",
     next_one: "Next review tomorrow",
