@@ -2,7 +2,7 @@ import { createYieldPoint } from "@/domain/createYieldPoint";
 
 import type { ImportOptions, ImportProgress } from "./types";
 
-const ITEMS_PER_BATCH = 32;
+const ITEMS_PER_BATCH = 16;
 
 /** Shared by all steps of one import, so that they count towards the same time between yields. */
 export interface ParseContext {

@@ -1,5 +1,5 @@
 import type { BlockWriter } from "../blocks/BlockWriter";
-import type { MarkupElement } from "../markup/tree";
+import { isElement, type MarkupElement } from "../markup/tree";
 import { walkTree } from "../markup/walkTree";
 import type { ParseContext } from "../parseContext";
 import { HtmlVisitor, type HtmlOptions } from "./HtmlVisitor";
@@ -11,7 +11,10 @@ export async function writeHtml(
   context: ParseContext,
   options: HtmlOptions = {},
 ): Promise<void> {
-  await walkTree(root, new HtmlVisitor(writer, options), context);
+  // HTML parsing leaves the end of a DOCTYPE with entity declarations as text before `html`.
+  const start = root.children.findIndex((node) => isElement(node) && node.name === "html");
+  const content = { ...root, children: root.children.slice(Math.max(0, start)) };
+  await walkTree(content, new HtmlVisitor(writer, options), context);
   writer.breakBlock();
   writer.writeDeferredBlocks();
 }

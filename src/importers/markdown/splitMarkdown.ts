@@ -2,18 +2,20 @@ import { findSplitOffset } from "../blocks/splitLongText";
 
 const MIN_PART_LENGTH = 2000;
 const CODE_FENCE = /^ {0,3}(?:```|~~~)/gm;
+const TABLE_DELIMITER_ROW = /^\|[ :|-]{3,500}\r?\n/gm;
 /** A blank line before a line that continues no list, quotation or indented code. */
 const BLOCK_BOUNDARY = /\n\r?\n(?=[^\s>*+\d-])/g;
 
 /** Splits `text` between top-level blocks, because marked cannot yield while it parses. */
 export function* splitMarkdown(text: string): Generator<string> {
-  let openingFence = "";
+  /** The lines that reopen a code block or a table that was too long for one part. */
+  let reopening = "";
   for (let start = 0; start < text.length;) {
-    const candidate = openingFence + text.slice(start, findSplitOffset(text, start));
+    const candidate = reopening + text.slice(start, findSplitOffset(text, start));
     const part = candidate.slice(0, findBoundary(candidate));
     yield part;
-    start += part.length - openingFence.length;
-    openingFence = findOpenFence(part);
+    start += part.length - reopening.length;
+    reopening = findOpenFence(part) || (text.charAt(start) === "|" ? findTableOpening(part) : "");
   }
 }
 
@@ -29,4 +31,11 @@ function findBoundary(text: string): number {
 function findOpenFence(text: string): string {
   const fences = (text.match(CODE_FENCE) ?? []).map((fence) => `${fence.trim()}\n`);
   return fences.reduce((open, fence) => (open === fence ? "" : open || fence), "");
+}
+
+/** Returns an empty header for the table in which `text` ends, or "" outside of one. */
+function findTableOpening(text: string): string {
+  if (!/\|\r?\n$/.test(text.slice(-3))) return "";
+  const delimiterRow = text.match(TABLE_DELIMITER_ROW)?.at(-1) ?? "";
+  return delimiterRow.replace(/[:-]/g, " ") + delimiterRow;
 }

@@ -61,7 +61,7 @@ function createTreeHandler(root: MarkupElement, options: MarkupOptions): Partial
     onopentag(qualifiedName, attributes) {
       const name = qualifiedName.slice(qualifiedName.indexOf(":") + 1);
       const element: MarkupElement = { name, attributes, children: [] };
-      const isLeaf = options.syntax === "html" && isHtmlLeaf(qualifiedName, current);
+      const isLeaf = options.syntax === "html" && isHtmlLeaf(element, current);
       openTags.push(isLeaf ? null : nodeCount);
       nodeCount += 1;
       checkLimit("itemCount", nodeCount);
@@ -90,10 +90,10 @@ function createTreeHandler(root: MarkupElement, options: MarkupOptions): Partial
 }
 
 /** Tags that are often unclosed become empty elements before their content, and add no depth. */
-function isHtmlLeaf(qualifiedName: string, parent: MarkupElement): boolean {
+function isHtmlLeaf({ name, attributes }: MarkupElement, parent: MarkupElement): boolean {
   return (
-    PRESENTATIONAL_TAGS.has(qualifiedName) ||
-    qualifiedName === "mbp:pagebreak" ||
-    (qualifiedName === "p" && parent.name === "p")
+    (PRESENTATIONAL_TAGS.has(name) && attributes.class === undefined) ||
+    name === "pagebreak" ||
+    (name === "p" && parent.name === "p")
   );
 }

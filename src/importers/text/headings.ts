@@ -1,5 +1,4 @@
 import { endsSentence, getInitialCase, type Line } from "./lines";
-import { parseListItem } from "./listItems";
 
 const MAX_HEADING_WIDTH = 80;
 const MAX_UNMARKED_HEADING_WIDTH = 50;
@@ -105,7 +104,7 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
   const isAfterProse =
     !previousLine ||
     isBodyText(previousLine) ||
-    (precedingBlankCount > 0 && parseListItem(previousLine.text) !== null);
+    (precedingBlankCount > 0 && previousLine.listItem !== null);
   const isSetOffAbove =
     precedingBlankCount >= 2 ||
     (precedingBlankCount === 1 && nextLine.precedingBlankCount === 0) ||
@@ -113,16 +112,16 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
   if (!isSetOffAbove) return false;
 
   if (BARE_NUMBER.test(text)) return isAlone || isBodyText(nextLine);
-  if (parseListItem(text)) return isAlone && isBodyText(nextLine) && !parseListItem(nextLine.text);
+  if (line.listItem) return isAlone && isBodyText(nextLine) && !nextLine.listItem;
   // The first line of a couplet is also short and unpunctuated.
   if (
     nextLine.precedingBlankCount === 0 &&
     nextLine.width < MIN_BODY_WIDTH &&
     text.length * 2 > nextLine.text.length &&
-    !parseListItem(nextLine.text)
+    !nextLine.listItem
   )
     return false;
-  return isBodyText(nextLine) || parseListItem(nextLine.text) !== null;
+  return isBodyText(nextLine) || nextLine.listItem !== null;
 }
 
 function isTitleLike(text: string): boolean {

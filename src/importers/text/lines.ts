@@ -1,6 +1,7 @@
 import { findSplitOffset } from "../blocks/splitLongText";
 import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
+import { createListItemParser, type ListItem } from "./listItems";
 
 /** "\r\r\n" is what a Windows program makes of "\r\n" when it writes in text mode. */
 const LINE_BREAK = /\r{0,2}\n|[\r\v\f\x85\u2028\u2029]/;
@@ -15,10 +16,12 @@ export interface Line {
   /** Width in columns, including the indentation. */
   readonly width: number;
   readonly precedingBlankCount: number;
+  readonly listItem: ListItem | null;
 }
 
 /** Returns the lines of `text` that are not blank. A line is never longer than a block. */
 export async function splitLines(text: string, context: ParseContext): Promise<Line[]> {
+  const parseListItem = createListItemParser(text);
   const lines: Line[] = [];
   let precedingBlankCount = 0;
   for (let start = 0; start < text.length;) {
@@ -26,9 +29,16 @@ export async function splitLines(text: string, context: ParseContext): Promise<L
     const rawLines = text.slice(start, end).split(LINE_BREAK);
     if (rawLines.at(-1) === "") rawLines.pop();
     for (const rawLine of rawLines) {
-      const line = createLine(rawLine.trimEnd(), precedingBlankCount);
-      if (line.text !== "") lines.push(line);
-      precedingBlankCount = line.text === "" ? precedingBlankCount + 1 : 0;
+      const lineText = rawLine.trim();
+      if (lineText === "") {
+        precedingBlankCount += 1;
+        continue;
+      }
+      const indentWidth = measureIndent(rawLine);
+      const width = indentWidth + lineText.length + (lineText.match(WIDE_CHARACTERS)?.length ?? 0);
+      const listItem = parseListItem(lineText);
+      lines.push({ text: lineText, indentWidth, width, precedingBlankCount, listItem });
+      precedingBlankCount = 0;
     }
     checkLimit("itemCount", lines.length);
     start = end;
@@ -37,12 +47,9 @@ export async function splitLines(text: string, context: ParseContext): Promise<L
   return lines;
 }
 
-function createLine(rawLine: string, precedingBlankCount: number): Line {
-  const text = rawLine.trimStart();
-  const indentation = rawLine.slice(0, rawLine.length - text.length);
-  const indentWidth = indentation === "" ? 0 : indentation.replace(/\t/g, "    ").length;
-  const width = indentWidth + text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0);
-  return { text, indentWidth, width, precedingBlankCount };
+function measureIndent(rawLine: string): number {
+  const length = rawLine.length - rawLine.trimStart().length;
+  return length === 0 ? 0 : rawLine.slice(0, length).replace(/\t/g, "    ").length;
 }
 
 export function endsSentence(text: string): boolean {

@@ -1,14 +1,23 @@
 const LIST_ITEM =
   /^(?:[-*+]\s+|[•◦▪▫‣●○■·\uf0b7\uf0a7]\s*|(\d{1,3}[.)]|[a-z]\)|\((?:\d{1,3}|[a-z])\))\s+)(?=[^\s*-])/;
+const HYPHEN_AS_DIALOGUE_DASH = /[,!?] - /g;
+const MIN_DIALOGUE_DASH_COUNT = 3;
+const SAMPLE_LENGTH = 32 * 1024;
 
-interface ListItem {
+export interface ListItem {
   /** Absent for a bullet. */
   readonly marker: string | undefined;
-  readonly text: string;
+  /** Length of the bullet or number and the space after it. */
+  readonly prefixLength: number;
 }
 
-/** Splits a line that starts with a typed bullet or number. */
-export function parseListItem(lineText: string): ListItem | null {
-  const match = LIST_ITEM.exec(lineText.slice(0, 16));
-  return match && { marker: match[1], text: lineText.slice(match[0].length) };
+/** Returns a function that finds the typed bullet or number at the start of a line of `text`. */
+export function createListItemParser(text: string): (lineText: string) => ListItem | null {
+  const dashCount = text.slice(0, SAMPLE_LENGTH).match(HYPHEN_AS_DIALOGUE_DASH)?.length ?? 0;
+  const isHyphenBullet = dashCount < MIN_DIALOGUE_DASH_COUNT;
+  return (lineText) => {
+    if (!isHyphenBullet && lineText.startsWith("-")) return null;
+    const match = LIST_ITEM.exec(lineText.slice(0, 16));
+    return match && { marker: match[1], prefixLength: match[0].length };
+  };
 }

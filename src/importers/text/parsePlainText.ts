@@ -5,7 +5,6 @@ import type { ParsedDocument } from "../types";
 import { detectConventions, parseIllustration } from "./conventions";
 import { findHeading, isRuleLine } from "./headings";
 import { endsSentence, splitLines, type Line } from "./lines";
-import { parseListItem } from "./listItems";
 import { unwrapLines } from "./unwrapLines";
 
 const MAX_VERSE_LINE_WIDTH = 72;
@@ -46,11 +45,15 @@ function readBlock(line: Line, lines: readonly Line[], index: number): LineBlock
   if (illustrationCaption !== null) {
     return { style: { kind: "figure" }, text: illustrationCaption, lineCount: 1 };
   }
-  const listItem = parseListItem(text);
+  const { listItem } = line;
   if (listItem) {
     const style: BlockStyle = { kind: "listItem", level: getListLevel(lines, index) };
     const { marker } = listItem;
-    return { style: marker ? { ...style, marker } : style, text: listItem.text, lineCount: 1 };
+    return {
+      style: marker ? { ...style, marker } : style,
+      text: text.slice(listItem.prefixLength),
+      lineCount: 1,
+    };
   }
   if (isTableRow(lines, index)) return { style: { kind: "tableRow" }, text, lineCount: 1 };
 
@@ -64,7 +67,7 @@ function getListLevel(lines: readonly Line[], index: number): number {
   let level = 1;
   let indentWidth = lines[index]?.indentWidth ?? 0;
   for (const line of lines.slice(Math.max(0, index - 30), index).reverse()) {
-    if (indentWidth === 0 || !parseListItem(line.text)) break;
+    if (indentWidth === 0 || !line.listItem) break;
     if (line.indentWidth < indentWidth - 1) {
       indentWidth = line.indentWidth;
       level += 1;
@@ -90,7 +93,7 @@ function readVerseLines(lines: readonly Line[], start: number): string[] {
       index > start &&
       (line.precedingBlankCount > 0 ||
         isRuleLine(line.text) ||
-        parseListItem(line.text) ||
+        line.listItem ||
         findHeading(lines, index));
     if (isInterrupted) break;
     texts.push(line.text);

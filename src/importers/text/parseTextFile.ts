@@ -14,12 +14,14 @@ export async function parseTextFile(
   fileName: string,
   context: ParseContext,
 ): Promise<ParsedFile> {
-  const encoding = findDeclaredEncoding(bytes) ?? (await detectEncoding(bytes, context));
+  const declaredEncoding = findDeclaredEncoding(bytes);
+  const encoding = declaredEncoding ?? (await detectEncoding(bytes, context));
   await context.yieldPoint();
   const text = decodeText(bytes, encoding);
   await context.yieldPoint();
   if (isBinaryText(text)) {
-    throw new ImportError("unsupportedFormat", `"${fileName}" is not text in "${encoding}".`);
+    const reason = declaredEncoding ? "damaged" : "unsupportedFormat";
+    throw new ImportError(reason, `"${fileName}" is not text in "${encoding}".`);
   }
   switch (detectTextSyntax(text, fileName)) {
     case "fb2":

@@ -1,0 +1,212 @@
+import { buildDocx, createParagraph as paragraph, createRun as run } from "../testing/buildDocx";
+import { describeBlocks, importFixture } from "../testing/importFixture";
+
+type Parts = Omit<Parameters<typeof buildDocx>[0], "body">;
+
+const importDocx = (body: string, parts: Parts = {}) =>
+  importFixture(buildDocx({ body, ...parts }), "essay.docx");
+const readBlocks = async (body: string, parts?: Parts) =>
+  describeBlocks(await importDocx(body, parts));
+
+const styled = (text: string, id: string) => paragraph(text, `<w:pStyle w:val="${id}"/>`);
+const defineStyle = (id: string, name: string, content = "") =>
+  `<w:style w:styleId="${id}"><w:name w:val="${name}"/>${content}</w:style>`;
+const fieldMark = (type: string) => `<w:r><w:fldChar w:fldCharType="${type}"/></w:r>`;
+const row = (cells: string[], properties = "") =>
+  `<w:tr><w:trPr>${properties}</w:trPr>${cells.map((cell) => `<w:tc>${cell}</w:tc>`).join("")}</w:tr>`;
+const picture = (description: string) =>
+  paragraph(`<w:r><w:drawing><wp:docPr descr="${description}"/><a:blip/></w:drawing></w:r>`);
+
+describe("runs", () => {
+  it.each([
+    [
+      "split words",
+      run("Sa") + run("nd ") + `<w:hyperlink>${run("settles")}</w:hyperlink>`,
+      "Sand settles",
+    ],
+    [
+      "tracked changes",
+      `<w:del><w:r><w:delText>Clay</w:delText></w:r></w:del><w:moveFrom>${run("Silt")}</w:moveFrom><w:ins>${run("Sand")}</w:ins>`,
+      "Sand",
+    ],
+    [
+      "a citation field",
+      `${fieldMark("begin")}<w:r><w:instrText>ADDIN {"id":1}</w:instrText></w:r>${fieldMark("separate")}${run("(Lee, 2020)")}${fieldMark("end")}`,
+      "(Lee, 2020)",
+    ],
+    [
+      "hidden text",
+      run("Sand") + run("!", "<w:vanish/>") + run("?", '<w:vanish w:val="0"/>'),
+      "Sand?",
+    ],
+    [
+      "tabs and hyphens",
+      "<w:r><w:t>a</w:t><w:tab/><w:t>b</w:t><w:noBreakHyphen/><w:t>c</w:t></w:r>",
+      "a b-c",
+    ],
+    [
+      "symbols",
+      '<w:r><w:sym w:font="Symbol" w:char="F061"/><w:sym w:font="Wingdings" w:char="F0E0"/></w:r>',
+      "α→",
+    ],
+    [
+      "ruby",
+      `<w:r><w:ruby><w:rt>${run("かわ")}</w:rt><w:rubyBase>${run("川")}</w:rubyBase></w:ruby></w:r>`,
+      "川",
+    ],
+    ["an exponent", run("10") + run("-6", '<w:vertAlign w:val="superscript"/>'), "10⁻⁶"],
+    [
+      "an equation",
+      "<m:oMath><m:sSup><m:sSupPr/><m:e><m:r><m:t>x</m:t></m:r></m:e><m:sup><m:r><m:t>2</m:t></m:r></m:sup></m:sSup></m:oMath>",
+      "x^2",
+    ],
+  ])("reads %s", async (_, content, expectedText) => {
+    expect(await readBlocks(paragraph(content))).toEqual([`paragraph: ${expectedText}`]);
+  });
+
+  it("goes on after a field that never ends", async () => {
+    expect(await readBlocks(paragraph(fieldMark("begin")) + paragraph("Sand."))).toEqual([
+      "paragraph: Sand.",
+    ]);
+  });
+});
+
+describe("paragraphs", () => {
+  it("finds headings by style name, inheritance and outline level", async () => {
+    const styles =
+      defineStyle("berschrift2", "heading 2") +
+      defineStyle("Mine", "Mine", '<w:basedOn w:val="berschrift2"/>');
+    const body =
+      styled("Sand", "berschrift2") +
+      styled("Clay", "Mine") +
+      paragraph("Silt", '<w:outlineLvl w:val="0"/>');
+    expect(await readBlocks(body, { styles })).toEqual([
+      "heading2: Sand",
+      "heading2: Clay",
+      "heading1: Silt",
+    ]);
+  });
+
+  it("takes short bold paragraphs as the headings of a file without styles", async () => {
+    const body =
+      paragraph(run("Sand", "<w:b/>")) + paragraph(run("Silt:", "<w:b/>") + run(" fine"));
+    expect(await readBlocks(body)).toEqual(["heading2: Sand", "paragraph: Silt: fine"]);
+  });
+
+  it.each([
+    ["a deleted paragraph mark", "<w:rPr><w:del/></w:rPr>"],
+    ["a drop capital", '<w:framePr w:dropCap="drop"/>'],
+  ])("joins paragraphs at %s", async (_, properties) => {
+    expect(await readBlocks(paragraph("S", properties) + paragraph("and."))).toEqual([
+      "paragraph: Sand.",
+    ]);
+  });
+
+  it("does not give the style of a moved heading to the next paragraph", async () => {
+    const moved = paragraph(
+      `<w:moveFrom>${run("Clay")}</w:moveFrom>`,
+      '<w:pStyle w:val="Heading1"/><w:rPr><w:moveFrom/></w:rPr>',
+    );
+    expect(await readBlocks(moved + paragraph("Sand."))).toEqual(["paragraph: Sand."]);
+  });
+
+  it("joins the lines of a code listing", async () => {
+    const body = styled("if wet:", "C") + styled("  wait()", "C") + paragraph("Done.");
+    expect(await readBlocks(body, { styles: defineStyle("C", "Source Code") })).toEqual([
+      "preformatted: if wet:\n  wait()",
+      "paragraph: Done.",
+    ]);
+  });
+
+  it("starts the body after a table of contents, which loses its page numbers", async () => {
+    const body =
+      styled(`${run("Sand")}<w:r><w:tab/></w:r>${run("3")}`, "TOC1") + styled("Sand", "Heading1");
+    const document = await importDocx(body);
+    expect([document.bodyStartBlockIndex, document.blocks[0]?.text]).toEqual([1, "Sand"]);
+  });
+});
+
+describe("numbering", () => {
+  const numbering = `<w:abstractNum w:abstractNumId="0">
+    <w:lvl w:ilvl="0"><w:start w:val="1"/><w:numFmt w:val="upperRoman"/><w:lvlText w:val="%1."/></w:lvl>
+    <w:lvl w:ilvl="1"><w:start w:val="1"/><w:numFmt w:val="lowerLetter"/><w:lvlText w:val="%1.%2)"/></w:lvl>
+    <w:lvl w:ilvl="2"><w:numFmt w:val="bullet"/><w:lvlText w:val="o"/></w:lvl></w:abstractNum>
+    <w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num>
+    <w:num w:numId="2"><w:abstractNumId w:val="0"/><w:lvlOverride w:ilvl="0"><w:startOverride w:val="4"/></w:lvlOverride></w:num>`;
+  const item = (listId: number, level: number, properties = "") =>
+    paragraph(
+      "Sand",
+      `${properties}<w:numPr><w:ilvl w:val="${level}"/><w:numId w:val="${listId}"/></w:numPr>`,
+    );
+
+  it("counts each level and restarts the deeper ones", async () => {
+    const body = [0, 1, 2, 0, 1].map((level) => item(1, level)).join("");
+    expect(await readBlocks(body, { numbering })).toEqual([
+      "listItem1: I. Sand",
+      "listItem2: I.a) Sand",
+      "listItem3: Sand",
+      "listItem1: II. Sand",
+      "listItem2: II.a) Sand",
+    ]);
+  });
+
+  it("restarts a list at its override", async () => {
+    const { blocks } = await importDocx(item(1, 0) + item(2, 0) + item(2, 0), { numbering });
+    expect(blocks.map(({ marker }) => marker)).toEqual(["I.", "IV.", "V."]);
+  });
+
+  it("puts the number of a heading into its text", async () => {
+    expect(await readBlocks(item(1, 0, '<w:pStyle w:val="Heading1"/>'), { numbering })).toEqual([
+      "heading1: I. Sand",
+    ]);
+  });
+});
+
+describe("content outside the sentence", () => {
+  const footnotes = `<w:footnote w:id="2">${paragraph("Quartz.")}</w:footnote>`;
+  const reference = '<w:r><w:footnoteReference w:id="2"/></w:r>';
+
+  it("puts a note after its paragraph", async () => {
+    expect(
+      await readBlocks(paragraph(run("Sand") + reference + run(" settles.")), { footnotes }),
+    ).toEqual(["paragraph: Sand settles.", "note: Quartz."]);
+  });
+
+  it("reads a table row by row, without deleted rows, and then its notes", async () => {
+    const rows = [
+      row([paragraph(run("Sand") + reference), paragraph("1") + paragraph("2")]),
+      row([paragraph("Silt"), paragraph("3")], "<w:del/>"),
+      row([paragraph("Clay"), paragraph("4")]),
+    ];
+    expect(await readBlocks(`<w:tbl>${rows.join("")}</w:tbl>`, { footnotes })).toEqual([
+      "tableRow: Sand\t1 2",
+      "tableRow: Clay\t4",
+      "note: Quartz.",
+    ]);
+  });
+
+  it("reads a text box once, after its paragraph", async () => {
+    const content = `<w:txbxContent>${paragraph("Boxed.")}</w:txbxContent>`;
+    const textBox = `<w:r><mc:AlternateContent><mc:Choice Requires="wps"><w:drawing>${content}</w:drawing></mc:Choice>
+      <mc:Fallback><w:pict>${content}</w:pict></mc:Fallback></mc:AlternateContent></w:r>`;
+    expect(await readBlocks(paragraph(run("Sand") + textBox + run(" settles.")))).toEqual([
+      "paragraph: Sand settles.",
+      "paragraph: Boxed.",
+    ]);
+  });
+
+  it("gives a picture its caption, or else its description", async () => {
+    const body = `${picture("A bank Description automatically generated")}${paragraph("Sand.")}${picture("A bay")}${styled("Figure 2", "Caption")}`;
+    expect(await readBlocks(body)).toEqual([
+      "figure: A bank",
+      "paragraph: Sand.",
+      "caption: Figure 2",
+    ]);
+  });
+});
+
+it("finds a main part that is not called document.xml", async () => {
+  expect(await readBlocks(paragraph("Sand."), { documentName: "document2.xml" })).toEqual([
+    "paragraph: Sand.",
+  ]);
+});
