@@ -2,6 +2,8 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { createId } from "@/domain/createId";
 
+import { sanitizeFileName } from "./sanitizeFileName";
+
 // Paths are rebuilt on each use, because the iOS container moves when the app is updated.
 
 export function getTextsDirectory(): Directory {
@@ -20,7 +22,7 @@ function getTransferDirectory(): Directory {
 export function createTransferPath(fileName: string): File {
   const directory = new Directory(getTransferDirectory(), createId());
   directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, fileName.replaceAll("/", "_"));
+  return new File(directory, sanitizeFileName(fileName));
 }
 
 export function deleteIfExists(entry: File | Directory): void {

@@ -98,12 +98,12 @@ describe("sharing", () => {
     }
 
     await createDeviceSharing().shareTextFile({
-      fileName: "Cells #1.csv",
+      fileName: "Cell notes.csv",
       mimeType: "text/csv",
       content: createParts(),
     });
 
-    expect(getSharedFile().name).toBe("Cells #1.csv");
+    expect(getSharedFile().name).toBe("Cell notes.csv");
     expect(await getSharedFile().text()).toBe("one\ntwo\n");
     expect(shareAsync).toHaveBeenCalledWith(expect.any(String), { mimeType: "text/csv" });
   });
@@ -135,7 +135,7 @@ describe("sharing", () => {
     });
 
     expect(listFiles(Paths.cache)).toEqual([getSharedFile().uri]);
-    expect(getSharedFile().name).toBe(".._.._notes.pdf");
+    expect(getSharedFile().name).toBe("_._.._notes.pdf");
     expect(await getSharedFile().text()).toBe("content");
   });
 });
