@@ -44,7 +44,7 @@ test("dragging a sheet down closes it", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "Shelf" })).toBeVisible();
 });
 
-for (const format of ["pdf", "epub", "fb2", "mobi", "docx", "txt"]) {
+for (const format of ["epub", "fb2", "mobi", "docx", "txt"]) {
   test(`an imported ${format} file opens in the Reader`, async ({ page }) => {
     const { fileName, bytes } = await buildSampleFile(format, 600);
     await openScenario(page, "shelf-empty");

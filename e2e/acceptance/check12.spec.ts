@@ -1,4 +1,4 @@
-import { buildSampleFile } from "../../src/importers/testing/buildSampleFile";
+import { buildSamplePdf } from "../../src/importers/pdf/testing/buildSamplePdf";
 import { pickFile } from "../support/import";
 import { expect, openScenario, openTab, tapButton, test } from "../support/test";
 
@@ -6,7 +6,6 @@ test("check 12: offline, import, reading and review work without a request, and 
   page,
   context,
 }) => {
-  const { fileName, bytes } = await buildSampleFile("pdf", 600);
   await openScenario(page, "shelf-empty");
   await page.waitForLoadState("networkidle");
   const requestedUrls: string[] = [];
@@ -14,7 +13,7 @@ test("check 12: offline, import, reading and review work without a request, and 
   await context.setOffline(true);
   await page.evaluate(() => (stillpage.services.billingStore.answer = "unavailable"));
 
-  await pickFile(page, "Import a file", fileName, bytes);
+  await pickFile(page, "Import a file", "Lecture.pdf", buildSamplePdf(600));
   await tapButton(page, "Start reading");
   await tapButton(page, "Start");
   await tapButton(page, /^Skip/);
