@@ -52,7 +52,7 @@ test("the reminder is scheduled at the chosen time and opens Study", async ({ pa
   await openScenario(page, "settings-free");
 
   await page.getByRole("switch", { name: "Daily reminder" }).tap();
-  await tapButton(page, /^Time, 6:00\sPM$/);
+  await tapButton(page, "Time, 18:00");
   await tapButton(page, "Increase Minute");
   await tapButton(page, "Save");
   await expect

@@ -4,7 +4,7 @@ export default {
     mode: "Default mode",
     font: "Default font",
     theme: "Theme",
-    fontSample: "Stay with the page, one sentence at a time.",
+    fontSample: "Stay with the page.",
   },
   reminder: {
     title: "Reminder",
@@ -32,6 +32,7 @@ export default {
     highlightCount_one: "{{count, number}} highlight",
     highlightCount_other: "{{count, number}} highlights",
     ok: "OK",
+    keepOpen: "Keep Stillpage open until this is done.",
   },
   backup: {
     action: "Save a backup",

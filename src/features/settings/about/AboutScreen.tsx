@@ -43,7 +43,7 @@ export function AboutScreen(): ReactNode {
       </View>
       <View style={styles.section}>
         <SectionLabel>{t("settings.about.privacyTitle")}</SectionLabel>
-        <Text>{t("settings.about.privacy")}</Text>
+        <Text variant="secondary">{t("settings.about.privacy")}</Text>
       </View>
       <ListGroup title={t("settings.about.fonts")}>
         {licenses.fonts.map(({ name, copyright }) => (

@@ -17,7 +17,11 @@ export function BackupTaskSheet({ task }: { readonly task: BackupTask | null }):
       isDraggable={false}
     >
       {task && (
-        <Message picture={<IconCircle icon="archive-outline" />} title={task.title}>
+        <Message
+          picture={<IconCircle icon="archive-outline" />}
+          title={task.title}
+          message={t("settings.data.keepOpen")}
+        >
           <ProgressBar fraction={task.fraction} label={task.title} />
           <Button label={t("common.cancel")} variant="plain" onPress={task.cancel} />
         </Message>
