@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { IconButton, Sheet, Text } from "@/components/primitives";
 import { spacing } from "@/theme";
@@ -33,6 +33,14 @@ export function ListSheet({ isOpen, onClose, title, header, children }: ListShee
       </View>
     </Sheet>
   );
+}
+
+/**
+ * Returns the `drawDistance` for a `FlashList` in a `ListSheet`. The list chooses its first rows
+ * while the sheet is still growing, so the default distance would leave its lower part blank.
+ */
+export function useListDrawDistance(): number {
+  return useWindowDimensions().height;
 }
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ export default {
     sourcePage: "Original p. {{label}}",
     sourcePages: "Original pp. {{first}}–{{last}}",
   },
-  dragHint: "Drag across words to highlight them",
+  dragHint: "Drag over words to highlight",
   sentences: {
     title: "Highlight a sentence",
     description: "Tap a sentence, then say what it is.",
@@ -25,7 +25,7 @@ export default {
     title: "Contents",
     current: "You are here",
     read: "Read",
-    percentRead: "{{percent}}% read",
+    started: "{{percent}}% read · {{duration}} left",
     readToggle: "Mark “{{title}}” as read",
     markedRead: "Marked as read.",
     markedUnread: "Marked as unread.",

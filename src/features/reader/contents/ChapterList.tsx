@@ -16,6 +16,7 @@ import type { Progress } from "@/domain/progress/types";
 import { usePreferences, useProgress, useStores, useToday } from "@/stores";
 import { spacing } from "@/theme";
 
+import { useListDrawDistance } from "../ListSheet";
 import { ChapterRow } from "./ChapterRow";
 
 /** Rows shown above the current chapter when the list opens. */
@@ -41,6 +42,7 @@ export function ChapterList({
 }: ChapterListProps): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
+  const drawDistance = useListDrawDistance();
   const today = useToday();
   const { wpm } = usePreferences();
   const progress = useProgress(documentId);
@@ -67,6 +69,7 @@ export function ChapterList({
       <FlashList
         data={index.chapters}
         extraData={progress}
+        drawDistance={drawDistance}
         keyExtractor={(chapter) => String(chapter.startWordIndex)}
         initialScrollIndex={Math.max(0, currentChapterIndex - LEADING_ROW_COUNT)}
         keyboardShouldPersistTaps="handled"
@@ -80,7 +83,7 @@ export function ChapterList({
               chapter={chapter}
               depth={chapter.level - topLevel}
               readFraction={readWordCount / wordCount}
-              minuteCount={wordCount / wpm}
+              unreadMinuteCount={(wordCount - readWordCount) / wpm}
               isCurrent={chapterIndex === currentChapterIndex}
               onPress={() => onSelect(chapter.startWordIndex)}
               onReadToggle={() => setRangeRead(range, readWordCount < wordCount)}

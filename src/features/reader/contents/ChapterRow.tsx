@@ -14,7 +14,7 @@ interface ChapterRowProps {
   /** 0 for a top-level chapter. */
   readonly depth: number;
   readonly readFraction: number;
-  readonly minuteCount: number;
+  readonly unreadMinuteCount: number;
   readonly isCurrent: boolean;
   readonly onPress: () => void;
   readonly onReadToggle: () => void;
@@ -24,7 +24,7 @@ export function ChapterRow({
   chapter,
   depth,
   readFraction,
-  minuteCount,
+  unreadMinuteCount,
   isCurrent,
   onPress,
   onReadToggle,
@@ -35,10 +35,11 @@ export function ChapterRow({
   const isRead = readFraction === 1;
   const isStarted = readFraction > 0 && !isRead;
   const percent = Math.max(1, Math.floor(readFraction * 100));
+  const duration = formatMinutes(unreadMinuteCount);
+  const status = isStarted ? t("page.contents.started", { percent, duration }) : duration;
   const details = joinDetails([
     ...(isCurrent ? [t("page.contents.current")] : []),
-    ...(isStarted ? [t("page.contents.percentRead", { percent })] : []),
-    isRead ? t("page.contents.read") : formatMinutes(minuteCount),
+    isRead ? t("page.contents.read") : status,
   ]);
 
   return (

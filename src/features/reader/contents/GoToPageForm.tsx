@@ -8,7 +8,7 @@ import {
   findWordIndexOfPageLabel,
   getPageLabelBounds,
 } from "@/domain/document";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 const MAX_LABEL_LENGTH = 20;
 
@@ -19,6 +19,7 @@ interface GoToPageFormProps {
 
 export function GoToPageForm({ index, onSelect }: GoToPageFormProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [label, setLabel] = useState("");
   const [isNotFound, setIsNotFound] = useState(false);
   const bounds = getPageLabelBounds(index);
@@ -35,7 +36,11 @@ export function GoToPageForm({ index, onSelect }: GoToPageFormProps): ReactNode 
       label={t("page.contents.goToPage.label")}
       isLabelHidden
       icon="document-outline"
-      placeholder={t("page.contents.goToPage.placeholder", bounds)}
+      placeholder={
+        isLargeText
+          ? t("page.contents.goToPage.label")
+          : t("page.contents.goToPage.placeholder", bounds)
+      }
       value={label}
       onChangeText={(value) => {
         setLabel(value);

@@ -90,8 +90,9 @@ export class PageScroller {
     const visibleHeight = this.viewportHeight - coveredHeight;
     const top = this.surface.measureWord(range.start).y - REVEAL_MARGIN;
     const last = this.surface.measureWord(range.end - 1);
-    const offset = Math.min(top, last.y + last.height + REVEAL_MARGIN - visibleHeight);
-    if (offset > this.offset) this.scrollTo(offset, isAnimated);
+    const minOffset = last.y + last.height + REVEAL_MARGIN - visibleHeight;
+    const offset = Math.max(0, Math.min(top, Math.max(minOffset, this.offset)));
+    if (offset !== this.offset) this.scrollTo(offset, isAnimated);
   }
 
   /** Scrolls on the user's behalf, and returns the offset that was reached. */

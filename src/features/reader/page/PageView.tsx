@@ -15,6 +15,7 @@ import type { TagTarget } from "@/features/highlights";
 import { useStudy } from "@/stores";
 import { createStylesHook, spacing } from "@/theme";
 
+import { useIsLandscapePhone } from "../layoutHooks";
 import { PageLayer } from "./PageLayer";
 import { PageNavigation } from "./PageNavigation";
 import { SentenceSheet } from "./SentenceSheet";
@@ -68,6 +69,7 @@ export function PageView({
   const viewportRef = useRef<View>(null);
   const mountedPages = useMountedPages(text, page);
   const hasNoHighlights = useStudy(documentId)?.highlights.length === 0;
+  const isLandscapePhone = useIsLandscapePhone();
   const [sentenceScope, setSentenceScope] = useState<WordRange | null>(null);
   const [sheetSubject, setSheetSubject] = useState<SheetSubject | null>(null);
   const openSubject = sheetHeight > 0 ? sheetSubject : null;
@@ -125,7 +127,7 @@ export function PageView({
           />
         ))}
       </View>
-      {hasNoHighlights && (
+      {hasNoHighlights && !isLandscapePhone && (
         <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
           {t("page.dragHint")}
         </Text>

@@ -8,6 +8,7 @@ import { Banner, Message } from "@/components/shared";
 import { type DocumentIndex, MAX_MATCH_COUNT, type WordRange } from "@/domain/document";
 import { spacing, useTheme } from "@/theme";
 
+import { useListDrawDistance } from "../ListSheet";
 import { MatchRow } from "./MatchRow";
 import type { TextSearch } from "./useTextSearch";
 
@@ -19,6 +20,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ index, search, onSelect }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
+  const drawDistance = useListDrawDistance();
   const { status, matches } = search;
 
   if (status === "idle" || (status === "done" && matches.length === 0)) {
@@ -40,6 +42,7 @@ export function SearchResults({ index, search, onSelect }: SearchResultsProps): 
   return (
     <FlashList
       data={matches}
+      drawDistance={drawDistance}
       keyExtractor={(match) => String(match.range.start)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

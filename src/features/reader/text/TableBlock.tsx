@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getTextDirection, joinWords, type PageBlock } from "@/domain/document";
 import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
+import { useFontWidthScale } from "../layoutHooks";
 import { getColumnWidths } from "./getColumnWidths";
 import { ReadableBlock } from "./ReadableBlock";
 import type { ReadingTypography } from "./readingTypography";
@@ -28,11 +29,12 @@ export const TableBlock = memo(function TableBlock({
 }: TableBlockProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const fontWidthScale = useFontWidthScale();
   const cellsByRow = rows.map((row) => splitSpans(row, "\t"));
   const direction = getTextDirection(rows.map((row) => joinWords(row.words)).join(" "));
   const columnWidths = getColumnWidths(cellsByRow, {
     tableWidth: Math.min(width, sizes.maxColumnWidth) - 2 * spacing.xl,
-    fontSize: typography.small.fontSize,
+    emWidth: typography.small.fontSize * fontWidthScale,
     cellPadding: 2 * spacing.sm,
   });
 

@@ -28,7 +28,7 @@ it("keeps each cell in its column when others are empty", async () => {
 });
 
 describe("getColumnWidths", () => {
-  const metrics = { tableWidth: 340, fontSize: 15, cellPadding: 16 };
+  const metrics = { tableWidth: 340, emWidth: 15, cellPadding: 16 };
 
   it("fills the table and gives more width to the column with more text", async () => {
     const rows = [await getCells("Part\tJob"), await getCells("Wall\tIt holds the cell in shape")];
