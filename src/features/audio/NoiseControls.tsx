@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton, Stepper, Switch } from "@/components/primitives";
 import { ListRow } from "@/components/shared";
 import { usePreferences, useStores } from "@/stores";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 const VOLUME_RANGE = { min: 0.1, max: 1, step: 0.1 };
 
@@ -14,6 +14,17 @@ export function NoiseControls({ onOpenNote }: { readonly onOpenNote: () => void 
   const { t } = useTranslation();
   const stores = useStores();
   const { isNoiseOn, noiseVolume } = usePreferences();
+  const { isLargeText } = useTheme();
+
+  const volumeStepper = (
+    <Stepper
+      label={t("audio.noise.volumeLabel")}
+      value={noiseVolume}
+      range={VOLUME_RANGE}
+      formatValue={(volume) => t("audio.noise.volumeValue", { percent: Math.round(volume * 100) })}
+      onChange={(volume) => stores.updatePreferences({ noiseVolume: volume })}
+    />
+  );
 
   return (
     <View>
@@ -40,23 +51,15 @@ export function NoiseControls({ onOpenNote }: { readonly onOpenNote: () => void 
         <ListRow
           icon="volume-low-outline"
           title={t("audio.noise.volume")}
-          trailing={
-            <Stepper
-              label={t("audio.noise.volumeLabel")}
-              value={noiseVolume}
-              range={VOLUME_RANGE}
-              formatValue={(volume) =>
-                t("audio.noise.volumeValue", { percent: Math.round(volume * 100) })
-              }
-              onChange={(volume) => stores.updatePreferences({ noiseVolume: volume })}
-            />
-          }
+          trailing={isLargeText ? null : volumeStepper}
         />
       )}
+      {isNoiseOn && isLargeText && <View style={styles.stackedStepper}>{volumeStepper}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  stackedStepper: { alignItems: "center" },
 });

@@ -29,11 +29,11 @@ export default {
     sourcesTitle: "Sources",
     sources: {
       nigg2024:
-        "Nigg, Bruton, Kozlowski, Johnstone & Karalunas (2024). Systematic review and meta-analysis: Do white noise or pink noise help with task performance in youth with attention-deficit/hyperactivity disorder or with elevated attention problems? Journal of the American Academy of Child & Adolescent Psychiatry, 63(8).",
+        "Nigg et al. (2024), Journal of the American Academy of Child & Adolescent Psychiatry, 63(8).",
       soderlund2007:
-        "Söderlund, Sikström & Smart (2007). Listen to the noise: Noise is beneficial for cognitive performance in ADHD. Journal of Child Psychology and Psychiatry, 48(8).",
+        "Söderlund, Sikström & Smart (2007), Journal of Child Psychology and Psychiatry, 48(8).",
       soderlund2024:
-        "Söderlund, Hadjikhani, Thorsson et al. (2024). Sensory white noise in clinical ADHD: Who benefits from noise, and who performs worse? Scandinavian Journal of Child and Adolescent Psychiatry and Psychology, 12(1).",
+        "Söderlund et al. (2024), Scandinavian Journal of Child and Adolescent Psychiatry and Psychology, 12(1).",
     },
     close: "Got it",
   },
