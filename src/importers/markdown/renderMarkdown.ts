@@ -7,13 +7,15 @@ const NOTE_REFERENCE = /^\[\^[^\]\s]{1,40}\]/;
 const UNKNOWN_TAG_START =
   /<(?!!--|\/?(?:a|abbr|b|big|blockquote|br|caption|center|code|d[dlt]|del|details|div|em|figcaption|figure|font|h[1-6r]|i|img|ins|kbd|li|mark|[ou]l|p|picture|pre|r[pt]|ruby|s|small|source|span|strong|su[bp]|summary|table|tbody|t[dhrt]|thead|u)[\s/>])/gi;
 const NEARBY_EMPHASIS_END = /^[*_][^]{0,2000}?\S[*_]/;
+const LINK_END = /^!?\[[^)]*\)/;
 const EMBEDDED_CODE = /^\s*<(script|style|svg|iframe|video)[\s>]/i;
 
 const marked = new Marked({
   tokenizer: {
-    // marked searches the whole paragraph for each opening mark, which takes quadratic time.
+    // marked searches the whole paragraph for each opening mark, which is slow when none closes.
     // Returning false runs its tokenizer, and undefined leaves the mark as text.
     emStrong: (source) => (NEARBY_EMPHASIS_END.test(source) ? false : undefined),
+    link: (source) => (LINK_END.test(source) ? false : undefined),
   },
   renderer: {
     html: ({ text, block }) =>
