@@ -58,7 +58,7 @@ export default {
         open: "Use my own list",
         edit: "Change my list",
         label: "Your list",
-        help: "From {{minCount}} to {{maxCount}} items, one on each line.",
+        help: "From {{minCount}} to {{maxCount}} items, one on each line. The list isn’t saved afterwards.",
         empty: "Type or paste your list first, one item on each line.",
         tooFew: "This technique needs at least {{minCount}} items. Put each on its own line.",
         tooMany:
@@ -70,7 +70,7 @@ export default {
         open: "Use my own passage",
         edit: "Change my passage",
         label: "Your passage",
-        help: "From {{minCount}} to {{maxCount}} words, such as a definition or a verse.",
+        help: "From {{minCount}} to {{maxCount}} words, such as a definition or a verse. It isn’t saved afterwards.",
         empty: "Type or paste your passage first.",
         tooFew: "That’s too short to fade. Use at least {{minCount}} words.",
         tooMany:
@@ -125,6 +125,7 @@ export default {
       mismatch: "“{{word}}” should start with {{initial}}, for “{{item}}”.",
       tooManyWords: "Every letter has its word now. Take out “{{word}}” and anything after it.",
       incomplete: "Add a word that starts with {{initial}}, for “{{item}}”.",
+      reminder: "Your reminder: {{phrase}}",
       question: "What does “{{cue}}” stand for?",
     },
     chunking: {

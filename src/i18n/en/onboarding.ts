@@ -23,7 +23,7 @@ export default {
       title: "Find a way to start",
       message:
         "A true story appears one word at a time, at {{wpm}} words a minute. Keep your eyes on the red letter. Three questions follow.",
-      reassurance: "It isn’t graded, and you can leave whenever you like.",
+      reassurance: "It isn’t graded, and you can leave at any time.",
       start: "Start",
     },
     countIn: "Starting in {{seconds}}",

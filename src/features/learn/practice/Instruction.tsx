@@ -1,11 +1,15 @@
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/components/primitives";
+import { useIsKeyboardOpen } from "@/components/shared";
 import { joinDetails } from "@/i18n/format";
 import { spacing } from "@/theme";
 
 import { usePractice } from "./PracticeContext";
+
+/** In a shorter window, the keyboard leaves room for only the title and the field below it. */
+const MIN_HEIGHT_FOR_HELP = 700;
 
 interface InstructionProps {
   readonly title: string;
@@ -18,6 +22,8 @@ interface InstructionProps {
 /** What to do now. A screen reader announces it each time it changes. */
 export function Instruction({ title, help, position, picture }: InstructionProps): ReactNode {
   const { technique, isSample } = usePractice();
+  const { height } = useWindowDimensions();
+  const isCompact = useIsKeyboardOpen() && height < MIN_HEIGHT_FOR_HELP;
   const details = [position, isSample ? technique.sample.title : undefined].filter(
     (detail) => detail !== undefined,
   );
@@ -28,7 +34,7 @@ export function Instruction({ title, help, position, picture }: InstructionProps
 
   return (
     <View style={styles.container}>
-      {details.length > 0 && (
+      {!isCompact && details.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {joinDetails(details)}
         </Text>
@@ -38,11 +44,13 @@ export function Instruction({ title, help, position, picture }: InstructionProps
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          <Text variant="secondary" color="textSecondary">
-            {help}
-          </Text>
+          {!isCompact && (
+            <Text variant="secondary" color="textSecondary">
+              {help}
+            </Text>
+          )}
         </View>
-        {picture}
+        {!isCompact && picture}
       </View>
     </View>
   );

@@ -40,7 +40,7 @@ export function PracticeFrame({
   const confirmDiscard = useConfirmDiscard();
   const isKeyboardOpen = useIsKeyboardOpen();
   const stageIndex = STAGES.indexOf(stage);
-  useDiscardGuard(stage !== "result" && (hasTypedText || !isSample));
+  useDiscardGuard(hasTypedText || !isSample);
 
   async function editMaterial(): Promise<void> {
     if (!hasTypedText || (await confirmDiscard())) onEditMaterial();

@@ -20,7 +20,7 @@ interface ResultFrameProps {
 
 export function ResultFrame({ score, isComplete, onRetry, children }: ResultFrameProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<"Technique">["navigation"]>();
   const { technique, isSample, onEditMaterial } = usePractice();
   const { kind } = MATERIAL_RULES[technique.id];
 
@@ -29,7 +29,8 @@ export function ResultFrame({ score, isComplete, onRetry, children }: ResultFram
   }, [score]);
 
   const retry = { label: t("learn.practice.result.retry"), onPress: onRetry };
-  const finish = { label: t("common.done"), onPress: () => navigation.goBack() };
+  // The discard guard lets `popTo` through: Done is the user's answer to its question.
+  const finish = { label: t("common.done"), onPress: () => navigation.popTo("Tabs") };
   const footer = (
     <>
       <Button {...(isComplete ? finish : retry)} />

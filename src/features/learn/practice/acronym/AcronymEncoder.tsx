@@ -34,10 +34,11 @@ export function AcronymEncoder({ items, onComplete }: ListEncoderProps): ReactNo
   function submitPhrase(): void {
     setHasSubmitted(true);
     if (errorMessage !== null) return;
+    const help = t("acronym.reminder", { phrase: phrase.trim() });
     onComplete(
       items.map((item, index) => {
         const cue = cues[index] ?? "";
-        return { item, cue, question: t("acronym.question", { cue }), help: phrase.trim() };
+        return { item, cue, question: t("acronym.question", { cue }), help };
       }),
     );
   }
