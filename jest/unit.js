@@ -6,7 +6,8 @@ module.exports = {
   testEnvironment: "node",
   testMatch: ["<rootDir>/{src,dev,scripts}/**/*.test.ts"],
   testPathIgnorePatterns: ["\\.device\\.test\\.ts$"],
-  transform: { "\\.m?[jt]sx?$": "babel-jest" },
+  // The caller gives pdf.js a working `import.meta.url`.
+  transform: { "\\.m?[jt]sx?$": ["babel-jest", { caller: { bundler: "jest" } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
   moduleNameMapper: PATH_ALIASES,
   setupFilesAfterEnv: ["<rootDir>/jest/failOnConsole.js"],

@@ -46,7 +46,9 @@ export function isLineFull(lines: readonly Line[], index: number): boolean {
   const columnRight = Math.max(...neighbors.map(({ right }) => right));
   // Among short, complete sentences the longest one says nothing about the column.
   const isNarrow = columnRight - line.left < line.fontSize * MIN_WIDE_COLUMN_WIDTH;
-  if (isNarrow && neighbors.every(({ text }) => endsSentence(text))) return false;
+  const isListed = ({ text, left }: Line): boolean =>
+    endsSentence(text) && Math.abs(left - line.left) < 1;
+  if (isNarrow && neighbors.every(isListed)) return false;
   const spareWidth = columnRight - line.right - line.fontSize * MIN_SPARE_WIDTH;
   if (spareWidth <= 0) return true;
   // The first word of the next page is not known here, so a word of average width stands in.

@@ -1,0 +1,65 @@
+import { createLineJoiner } from "./createLineJoiner";
+
+const HYPHENATED_TEXT = ["the river car-", "ries what it carries"];
+
+function joinLines(before, after, otherLines = HYPHENATED_TEXT) {
+  const joiner = createLineJoiner();
+  joiner.addLines(otherLines.map((text) => ({ text })));
+  joiner.addLines([{ text: before }, { text: after }]);
+  const { trimCount, separator } = joiner.getJoint(before, after);
+  return before.slice(0, before.length - trimCount) + separator + after;
+}
+
+it.each([
+  ["two words", "the old", "bridge", "the old bridge"],
+  ["a split word", "the sedi-", "ment sinks", "the sediment sinks"],
+  ["a split Cyrillic word", "тече-", "ние реки", "течение реки"],
+  ["a split word in capitals", "SEDI-", "MENT", "SEDIMENT"],
+  ["a soft hyphen", "sedi\u00ad", "ment", "sediment"],
+  ["a blackletter hyphen that OCR misread", "er=", "halten", "erhalten"],
+  ["an equation", "so that x =", "y holds", "so that x = y holds"],
+  ["a double name", "the Navier-", "Stokes model", "the Navier-Stokes model"],
+  ["a number", "a 12-", "metre span", "a 12-metre span"],
+  ["a single letter", "an n-", "sided pier", "an n-sided pier"],
+  ["a usual prefix", "a self-", "cleaning weir", "a self-cleaning weir"],
+  ["a usual suffix", "a gravel-", "based filter", "a gravel-based filter"],
+  ["a suspended hyphen", "the up-", "and downstream", "the up- and downstream"],
+  ["a closed dash at the end", "the bank—", "all of it", "the bank—all of it"],
+  ["a closed dash at the start", "the bank", "—all of it", "the bank—all of it"],
+  ["an open dash", "the bank –", "all of it", "the bank – all of it"],
+  [
+    "an address",
+    "see https://example.org/",
+    "maps/east.html",
+    "see https://example.org/maps/east.html",
+  ],
+  [
+    "an address that ends",
+    "see https://example.org/",
+    "for maps",
+    "see https://example.org/ for maps",
+  ],
+  ["Japanese", "川は山", "から", "川は山から"],
+])("joins %s", (_, before, after, expected) => {
+  expect(joinLines(before, after)).toBe(expected);
+});
+
+it("keeps the hyphen of a compound that the text spells with one elsewhere", () => {
+  expect(joinLines("the flood-", "plain", ["a flood-plain"])).toBe("the flood-plain");
+});
+
+it("drops the hyphen of a word that the text spells whole elsewhere", () => {
+  expect(joinLines("the flood-", "plain", ["a floodplain, flood or plain"])).toBe("the floodplain");
+});
+
+it("drops the hyphen between two words by chance when the text is hyphenated", () => {
+  expect(joinLines("to under-", "stand", [...HYPHENATED_TEXT, "stand under it"])).toBe(
+    "to understand",
+  );
+});
+
+it("keeps every hyphen in a long text that never splits a word", () => {
+  expect(joinLines("a red-", "hot poker", Array(200).fill("the river runs"))).toBe(
+    "a red-hot poker",
+  );
+});

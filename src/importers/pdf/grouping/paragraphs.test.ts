@@ -1,0 +1,143 @@
+import { analyzeRuns, createFiller, describePages, stackLines } from "../testing/analyzeRuns";
+
+const OPENING = [
+  "A river carries sand from the hills and then",
+  "drops it where the current slows, which is in",
+];
+const UNFINISHED = `paragraph: ${OPENING.join(" ")}`;
+const FINISHED = [
+  "Over many years the sand builds a bank, and",
+  "grass takes root on it as soon as it is dry.",
+];
+
+describe("on one page", () => {
+  it.each([
+    ["a gap", { text: "Floods move it.", x: 72, y: 232 }],
+    ["an indent", { text: "Floods move it.", x: 87, y: 224 }],
+  ])("starts a paragraph at %s", async (_, line) => {
+    expect(await describePages([...stackLines(FINISHED), line])).toEqual([
+      `paragraph: ${FINISHED.join(" ")}`,
+      "paragraph: Floods move it.",
+    ]);
+  });
+
+  it("starts a paragraph after a line that ends early", async () => {
+    expect(await describePages(stackLines([...OPENING, "the plain.", "Floods move it."]))).toEqual([
+      `${UNFINISHED} the plain.`,
+      "paragraph: Floods move it.",
+    ]);
+  });
+
+  it("keeps short, complete lines apart", async () => {
+    expect(
+      await describePages(stackLines(["Sand sinks.", "Silt drifts.", "Clay floats."])),
+    ).toHaveLength(3);
+  });
+
+  it("joins double-spaced lines", async () => {
+    expect(await describePages(stackLines([...OPENING, "Holland."], { pitch: 24 }))).toEqual([
+      `${UNFINISHED} Holland.`,
+    ]);
+  });
+
+  it("joins the hanging lines of a bibliography entry", async () => {
+    const blocks = await describePages([
+      { text: "Ann Miller and Ben Carter, editors. 1921.", x: 72, y: 200 },
+      { text: "Gauges of the Plain. Leiden.", x: 84, y: 212 },
+      { text: "Cy Dunn. 1930. Silt.", x: 72, y: 224 },
+    ]);
+    expect(blocks).toEqual([
+      "paragraph: Ann Miller and Ben Carter, editors. 1921. Gauges of the Plain. Leiden.",
+      "paragraph: Cy Dunn. 1930. Silt.",
+    ]);
+  });
+
+  it("reads a term and the definition beside it as one paragraph", async () => {
+    const blocks = await describePages([
+      { text: "weir:", x: 72, y: 200 },
+      ...stackLines(
+        ["A low wall that is built across a river", "in order to raise the water behind it"],
+        { x: 150 },
+      ),
+      { text: "ford:", x: 72, y: 224 },
+      { text: "A shallow place.", x: 150, y: 224 },
+    ]);
+    expect(blocks).toEqual([
+      "paragraph: weir: A low wall that is built across a river in order to raise the water behind it",
+      "paragraph: ford: A shallow place.",
+    ]);
+  });
+
+  it("ignores the varying font sizes of an OCR layer", async () => {
+    const lines = stackLines([...OPENING, "Holland."]).map((line, index) => ({
+      ...line,
+      size: [10, 10, 12][index],
+    }));
+    expect(await describePages([{ x: 0, y: 0, width: 612, height: 792 }, ...lines])).toEqual([
+      `${UNFINISHED} Holland.`,
+    ]);
+  });
+
+  it("splits an endless paragraph into blocks of bounded length", async () => {
+    const page = stackLines(Array(50).fill("the river runs on and on and"), { y: 100 });
+    const { blocks } = await analyzeRuns(Array(12).fill(page));
+    expect(blocks.map(({ text }) => text.match(/river/g).length)).toEqual([300, 300]);
+  });
+});
+
+describe("across pages", () => {
+  it.each(["the plain.", "Holland."])("goes on with %s", async (text) => {
+    expect(await describePages(stackLines(OPENING), stackLines([text]))).toEqual([
+      `${UNFINISHED} ${text}`,
+    ]);
+  });
+
+  it("joins a word that the page break splits, and records where the page starts", async () => {
+    const { blocks } = await analyzeRuns([
+      stackLines(["The river drops all of its sedi-"]),
+      stackLines(["ment."]),
+    ]);
+    const sourcePageStarts = [
+      { label: "1", offset: 0 },
+      { label: "2", offset: 31 },
+    ];
+    expect(blocks).toEqual([
+      { kind: "paragraph", text: "The river drops all of its sediment.", sourcePageStarts },
+    ]);
+  });
+
+  it("ends at a full stop", async () => {
+    expect(await describePages(stackLines(FINISHED), stackLines(OPENING))).toHaveLength(2);
+  });
+
+  it("moves a figure out of the sentence that it interrupts", async () => {
+    const blocks = await describePages(stackLines(OPENING), [
+      { text: "Figure 2: The bank in May.", x: 72, y: 300 },
+      { text: "the plain.", x: 72, y: 340 },
+    ]);
+    expect(blocks).toEqual([`${UNFINISHED} the plain.`, "caption: Figure 2: The bank in May."]);
+  });
+
+  it("moves small print out of the sentence that it interrupts", async () => {
+    const smallPrint = { text: "Printed by the survey.", x: 72, y: 700, size: 7 };
+    const blocks = await describePages(
+      [...stackLines(OPENING), smallPrint],
+      stackLines(["the plain."]),
+    );
+    expect(blocks).toEqual([`${UNFINISHED} the plain.`, "paragraph: Printed by the survey."]);
+  });
+
+  it("does not go on past a heading", async () => {
+    const blocks = await describePages(stackLines(OPENING), [
+      { text: "Floods", x: 72, y: 100, size: 18 },
+      ...createFiller(0),
+    ]);
+    expect(blocks).toEqual([UNFINISHED, "heading1: Floods"]);
+  });
+
+  it("shows only the last step of a slide that is revealed in steps", async () => {
+    const bullets = stackLines(["• Sand", "• Silt", "• Clay"], { y: 300 });
+    const { blocks } = await analyzeRuns([bullets.slice(0, 2), bullets], { pageWidth: 1000 });
+    expect(blocks.map(({ text }) => text)).toEqual(["Sand", "Silt", "Clay"]);
+  });
+});

@@ -1,0 +1,138 @@
+import { createFiller, describePages, stackLines } from "../testing/analyzeRuns";
+
+const describeLine = async (...runs) =>
+  (await describePages(runs.map((run) => ({ y: 100, ...run }))))[0];
+
+describe("characters", () => {
+  it.each([
+    ["expands ligatures", "the ﬁrst ﬂood", "the first flood"],
+    ["reads the ligature codes of old TeX fonts", "the \u001crst \u001dood", "the first flood"],
+    ["drops glyphs without a Unicode value", "sand\ufffd and\ue000 silt", "sand and silt"],
+    ["closes up letter-spaced capitals", "R I V E R S", "RIVERS"],
+    ["replaces vertical punctuation", "︵川︑山︶", "（川、山）"],
+    ["replaces radicals with ideographs", "\u2f2dと\u2f2e", "山と巛"],
+  ])("%s", async (_, text, expected) => {
+    expect(await describeLine({ text, x: 72 })).toBe(`paragraph: ${expected}`);
+  });
+
+  it("combines an accent with the letter that is drawn under it next", async () => {
+    const line = await describeLine({ text: "die Br¨", x: 72 }, { text: "ucke", x: 102 });
+    expect(line).toBe("paragraph: die Brücke");
+  });
+
+  it("combines a cedilla with the letter that was drawn over it before", async () => {
+    const line = await describeLine({ text: "la fac", x: 72 }, { text: "¸ade", x: 97 });
+    expect(line).toBe("paragraph: la façade");
+  });
+
+  it("keeps a raised number apart from the number before it", async () => {
+    const line = await describeLine(
+      { text: "about 10", x: 72 },
+      { text: "6", x: 112, y: 96, size: 7 },
+    );
+    expect(line).toBe("paragraph: about 10⁶");
+  });
+});
+
+describe("lines", () => {
+  it("separates spans at a word gap and joins those that touch", async () => {
+    const line = await describeLine(
+      { text: "sand", x: 72 },
+      { text: "bank", x: 92, font: "Bold" },
+      { text: "grows", x: 115 },
+    );
+    expect(line).toBe("paragraph: sandbank grows");
+  });
+
+  it("reads text once when it is drawn twice to look bold", async () => {
+    expect(await describeLine({ text: "Silt", x: 72 }, { text: "Silt", x: 72.3 })).toBe(
+      "paragraph: Silt",
+    );
+  });
+
+  it("puts a word that is drawn last back into its line", async () => {
+    const blocks = await describePages([
+      { text: "The slow", x: 72, y: 100 },
+      { text: "drops its sand on the", x: 143, y: 100 },
+      { text: "bank.", x: 72, y: 112 },
+      { text: "river", x: 115, y: 100 },
+    ]);
+    expect(blocks).toEqual(["paragraph: The slow river drops its sand on the bank."]);
+  });
+
+  it("joins a drop cap to its word", async () => {
+    const blocks = await describePages([
+      { text: "R", x: 72, y: 212, size: 30 },
+      ...stackLines(
+        ["ivers carry sand from the hills and", "drop it where the current slows, in"],
+        { x: 88 },
+      ),
+      { text: "the plain.", x: 72, y: 224 },
+    ]);
+    expect(blocks).toEqual([
+      "paragraph: Rivers carry sand from the hills and drop it where the current slows, in the plain.",
+    ]);
+  });
+
+  it("drops the line numbers of a manuscript", async () => {
+    const texts = Array(20).fill("the river runs on and");
+    const numbers = stackLines(
+      texts.map((_, index) => String(index + 1)),
+      { x: 40 },
+    );
+    const page = stackLines(texts).flatMap((line, index) => [numbers[index], line]);
+    expect(await describePages(page)).toEqual([`paragraph: ${texts.join(" ")}`]);
+  });
+
+  it("drops ruby", async () => {
+    const blocks = await describePages([
+      { text: "かわ", x: 72, y: 91, size: 5 },
+      { text: "川は山から砂を運ぶ。", x: 72, y: 100 },
+    ]);
+    expect(blocks).toEqual(["paragraph: 川は山から砂を運ぶ。"]);
+  });
+});
+
+describe("directions", () => {
+  it.each([
+    ["a rotated stamp", 90],
+    ["a diagonal watermark", 45],
+  ])("drops %s", async (_, angle) => {
+    expect(
+      await describePages([...createFiller(0), { text: "Draft copy", x: 30, y: 500, angle }]),
+    ).toEqual([]);
+  });
+
+  it("reads a page that is set sideways", async () => {
+    const blocks = await describePages([
+      { text: "The gauge stands under the", x: 200, y: 700, angle: 90 },
+      { text: "old bridge.", x: 212, y: 700, angle: 90 },
+    ]);
+    expect(blocks).toEqual(["paragraph: The gauge stands under the old bridge."]);
+  });
+
+  it("reads columns of upright glyphs from right to left", async () => {
+    const drawColumn = (text, x) => stackLines([...text], { x, pitch: 10, width: 10 });
+    const blocks = await describePages([
+      ...drawColumn("川は山から砂を", 500),
+      ...drawColumn("運ぶ。", 486),
+    ]);
+    expect(blocks).toEqual(["paragraph: 川は山から砂を運ぶ。"]);
+  });
+
+  it("orders right-to-left spans around left-to-right ones", async () => {
+    const line = await describeLine(
+      { text: "זורם אל הים", x: 300 },
+      { text: "Blue", x: 358 },
+      { text: "Nile", x: 381 },
+      { text: "הנהר הגדול", x: 404 },
+    );
+    expect(line).toBe("paragraph: הנהר הגדול Blue Nile זורם אל הים");
+  });
+
+  it("restores brackets that are reported mirrored", async () => {
+    expect(await describeLine({ text: "הנהר )הגדול( זורם", x: 300 })).toBe(
+      "paragraph: הנהר (הגדול) זורם",
+    );
+  });
+});

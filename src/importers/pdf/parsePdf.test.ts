@@ -1,0 +1,158 @@
+import fc from "fast-check";
+
+import { loadCMap } from "../../../scripts/loadCMap";
+import { ImportError } from "../ImportError";
+import { createSampleChapters } from "../testing/sampleText";
+import { parsePdf } from "./parsePdf";
+import { buildPdf, drawImage, drawText, toUtf16Hex } from "./testing/buildPdf";
+import { buildSamplePdf, buildVerticalPdf, VERTICAL_SAMPLE_TEXT } from "./testing/buildSamplePdf";
+
+const SENTENCE = "The river carries sand.";
+const TEXT_PAGE = drawText({ text: SENTENCE, x: 72, y: 200 });
+const SCANNED_PAGE = drawImage(0, 0, 612, 792);
+
+const parse = (bytes, options = {}) => parsePdf(bytes, { loadCMap, ...options });
+const parseTexts = async (bytes) => (await parse(bytes)).blocks.map(({ text }) => text);
+
+describe("text", () => {
+  it("is rebuilt exactly from a book with headers, page numbers and hyphenation", async () => {
+    const chapters = createSampleChapters(6000);
+    const document = await parse(buildSamplePdf(6000));
+    expect(document.blocks.map(({ text }) => text)).toEqual(
+      chapters.flatMap(({ title, paragraphs }) => [title, ...paragraphs]),
+    );
+    expect(document.chapters.map(({ title }) => title)).toEqual(chapters.map(({ title }) => title));
+  });
+
+  it("is read through the CMaps when its font is not embedded", async () => {
+    expect(await parseTexts(buildVerticalPdf())).toEqual([VERTICAL_SAMPLE_TEXT]);
+  });
+
+  it("keeps the letter order of an Arabic ligature", async () => {
+    const unicodeMap = { 61: toUtf16Hex("م"), 62: toUtf16Hex("لا"), 63: toUtf16Hex("س") };
+    const pages = [drawText({ text: "abc", x: 400, y: 200 })];
+    expect(await parseTexts(buildPdf({ pages, unicodeMap }))).toEqual(["سلام"]);
+  });
+
+  it("is classified by the names of its fonts", async () => {
+    const page =
+      drawText({ text: "Sand", x: 72, y: 170, font: "Bold" }) +
+      TEXT_PAGE +
+      drawText({ text: "read()", x: 72, y: 230, font: "Code" });
+    const { blocks } = await parse(buildPdf({ pages: [page] }));
+    expect(blocks.map(({ kind }) => kind)).toEqual(["heading", "paragraph", "preformatted"]);
+  });
+});
+
+describe("metadata", () => {
+  it("gives a UTF-16 title", async () => {
+    expect((await parse(buildPdf({ pages: [TEXT_PAGE], title: "Река" }))).title).toBe("Река");
+  });
+
+  it("gives the declared page labels and the start of the body", async () => {
+    const pages = ["Preface.", "Sand.", "Silt."].map((text) => drawText({ text, x: 72, y: 300 }));
+    const { blocks, bodyStartBlockIndex } = await parse(buildPdf({ pages, frontPageCount: 1 }));
+    expect(blocks.map((block) => block.sourcePageStarts[0].label)).toEqual(["i", "1", "2"]);
+    expect(bodyStartBlockIndex).toBe(1);
+  });
+});
+
+describe("scans", () => {
+  it("are counted when other pages have text, and blank pages are not", async () => {
+    const document = await parse(buildPdf({ pages: [TEXT_PAGE, SCANNED_PAGE, "", SCANNED_PAGE] }));
+    expect(document.textlessPageCount).toBe(2);
+  });
+
+  it("are refused when only a scanner's stamp is text", async () => {
+    const page = SCANNED_PAGE + drawText({ text: "Scanned with a phone", x: 400, y: 780 });
+    await expect(parse(buildPdf({ pages: [page, page] }))).rejects.toMatchObject({
+      reason: "scanned",
+    });
+  });
+});
+
+describe("refusals", () => {
+  it.each([
+    ["scanned", () => ({ pages: [SCANNED_PAGE] })],
+    ["empty", () => ({ pages: [""] })],
+    ["password", () => ({ pages: [TEXT_PAGE], userPassword: "sand" })],
+    ["wordCount", () => ({ pages: Array(25_001).fill("") })],
+    ["unpackedSize", () => ({ pages: [new Uint8Array(65 * 2 ** 20).fill(0x20)] })],
+  ])("name the reason %s", async (reason, getOptions) => {
+    await expect(parse(buildPdf(getOptions()))).rejects.toMatchObject({ reason });
+  });
+
+  it("spare a file with only an owner password", async () => {
+    expect(await parseTexts(buildPdf({ pages: [TEXT_PAGE], userPassword: "" }))).toEqual([
+      SENTENCE,
+    ]);
+  });
+});
+
+describe("while it runs", () => {
+  const bytes = buildPdf({ pages: [TEXT_PAGE, "", ""] });
+
+  it("reports each page", async () => {
+    const onProgress = jest.fn();
+    await parse(bytes, { onProgress });
+    expect(onProgress.mock.calls.flat()).toEqual(
+      [1, 2, 3].map((completedCount) => ({ unit: "page", completedCount, totalCount: 3 })),
+    );
+  });
+
+  it("stops at the page on which it is cancelled", async () => {
+    const controller = new AbortController();
+    const onProgress = jest.fn(() => controller.abort());
+    await expect(parse(bytes, { onProgress, signal: controller.signal })).rejects.toMatchObject({
+      name: "AbortError",
+    });
+    expect(onProgress).toHaveBeenCalledTimes(1);
+  });
+
+  it("stops in the middle of a dense page", async () => {
+    const page = Array.from({ length: 2000 }, (_, index) =>
+      drawText({
+        text: "sand",
+        x: 72,
+        y: 20 + (index % 60) * 12,
+        font: index % 2 ? "Bold" : "Regular",
+      }),
+    ).join("");
+    const onProgress = jest.fn();
+    await expect(
+      parse(buildPdf({ pages: [page] }), { onProgress, signal: AbortSignal.abort() }),
+    ).rejects.toMatchObject({ name: "AbortError" });
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  it("leaves the bytes intact, because they are stored as the original", async () => {
+    const copy = bytes.slice();
+    await parse(bytes);
+    expect(bytes).toEqual(copy);
+  });
+});
+
+it.each([
+  ["a book", buildSamplePdf(700)],
+  ["a file that needs CMaps", buildVerticalPdf()],
+  [
+    "an encrypted file",
+    buildPdf({ pages: [TEXT_PAGE, SCANNED_PAGE], userPassword: "", frontPageCount: 1 }),
+  ],
+])("returns a document or an ImportError when %s is truncated or corrupted", async (_, bytes) => {
+  const index = fc.nat(bytes.length - 1);
+  const edits = fc.array(fc.tuple(index, fc.nat(255)), { maxLength: 12 });
+  const property = fc.asyncProperty(
+    fc.option(index, { freq: 2 }),
+    edits,
+    async (length, changes) => {
+      const damagedBytes = bytes.slice();
+      for (const [offset, value] of changes) damagedBytes[offset] = value;
+      const outcome = await parse(damagedBytes.slice(0, length ?? bytes.length)).catch(
+        (error) => error,
+      );
+      return outcome instanceof ImportError || outcome.blocks.length > 0;
+    },
+  );
+  await fc.assert(property, { seed: 3, numRuns: 150 });
+});
