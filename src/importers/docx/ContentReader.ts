@@ -17,7 +17,7 @@ import { chooseAlternative, RunReader } from "./RunReader";
 const MAX_BOLD_HEADING_LENGTH = 80;
 
 /** The parts of the file that the content refers to. */
-export interface DocxResources {
+interface DocxResources {
   readonly styles: ParagraphStyles;
   readonly numbering: Numbering;
   /** Keyed by the name of the referring element and the id, as in "footnoteReference:2". */

@@ -13,7 +13,7 @@ import { resolveHref } from "../zip/resolveHref";
 const CONTAINER_PATH = /(^|\/)META-INF\/container\.xml$/i;
 const NCX_MEDIA_TYPE = "application/x-dtbncx+xml";
 
-export interface ManifestItem {
+interface ManifestItem {
   readonly path: string;
   readonly mediaType: string;
 }

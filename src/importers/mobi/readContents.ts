@@ -12,7 +12,7 @@ const TAGS = { offset: 1, label: 3, depth: 4, fragmentPosition: 6 };
 const GUIDE_SEARCH_LENGTH = 2048;
 const MAX_CONTENTS_PAGE_LENGTH = 128 * 1024;
 
-export interface ContentsEntry {
+interface ContentsEntry {
   readonly title: string;
   readonly level: number;
   /** Byte offset into the assembled text. */

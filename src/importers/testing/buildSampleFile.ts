@@ -68,7 +68,7 @@ const BUILDERS = {
     }),
 } satisfies Record<string, FileBuilder>;
 
-export type SampleFormat = keyof typeof BUILDERS;
+type SampleFormat = keyof typeof BUILDERS;
 
 /** File extensions. "mobi" is MOBI 6 with PalmDOC compression, and "azw3" is KF8 with HUFF/CDIC. */
 export const SAMPLE_FORMATS = Object.keys(BUILDERS) as SampleFormat[];

@@ -27,7 +27,7 @@ const SECTION_NUMBER = /^\d{1,2}(?:\.\d{1,2})+(?=\.? )/;
 const HASH_PREFIX = /^(#{1,6}) +(?=\S)/;
 const RULE_LINE = /^(?:[-=_~*] *){3,}$/;
 
-export interface Heading {
+interface Heading {
   readonly text: string;
   readonly level: number;
   /** 2 when the heading includes an underline or a title on the next line. */
