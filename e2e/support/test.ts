@@ -10,8 +10,11 @@ declare global {
 /** Sunday 10 January 2027, in the time zone of the Playwright config. */
 const START_TIME = "2027-01-10T09:41:00";
 
-/** Deprecation notices of react-native-web about props that React Navigation and others pass. */
-const LIBRARY_NOTICES = [/^props\.pointerEvents is deprecated/];
+/** Notices about a prop that React Navigation passes, and about the emulated motion setting. */
+const LIBRARY_NOTICES = [
+  /^props\.pointerEvents is deprecated/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+];
 
 /** Playwright's `test`, failing on any console error, console warning or uncaught exception. */
 export const test = baseTest.extend({
