@@ -1,14 +1,19 @@
 import { useState } from "react";
-import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions, type ViewStyle } from "react-native";
 
 import type { ReadingFont } from "@/domain/library/types";
 import { useLibrary } from "@/stores";
 import { sizes, spacing } from "@/theme";
 
+import { isReversed } from "./text";
+
 const MAX_SHORT_WINDOW_HEIGHT = 600;
 
 /** Each font's width against the Book font, for which `estimateWidthEm` is calibrated. */
 const FONT_WIDTH_SCALES: Record<ReadingFont, number> = { book: 1, system: 1, dyslexic: 1.3 };
+
+/** For views that position their children from the left, also on a right-to-left system. */
+export const LEFT_TO_RIGHT_STYLE: ViewStyle = isReversed("ltr") ? { direction: "ltr" } : {};
 
 interface Size {
   readonly width: number;

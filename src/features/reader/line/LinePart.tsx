@@ -1,10 +1,10 @@
 import { type ReactNode, useLayoutEffect, useMemo, useRef } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { joinWords, type Page, type WordRange } from "@/domain/document";
 
-import { useMeasuredSize } from "../layoutHooks";
+import { LEFT_TO_RIGHT_STYLE, useMeasuredSize } from "../layoutHooks";
 import type { Player } from "../playback/Player";
 import { getWords } from "../playback/playerState";
 import { type ReadingTextStyle, WordRow, type WordRowHandle } from "../text";
@@ -52,7 +52,13 @@ export function LinePart({
         textStyle={textStyle}
         onWordPress={onWordPress}
       />
-      <LinePointer player={player} wpm={wpm} layout={layout} fontSize={textStyle.fontSize} />
+      <View style={styles.overlay}>
+        <LinePointer player={player} wpm={wpm} layout={layout} fontSize={textStyle.fontSize} />
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { ...LEFT_TO_RIGHT_STYLE, position: "absolute", inset: 0, pointerEvents: "none" },
+});

@@ -70,6 +70,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     height: THICKNESS,
     borderRadius: THICKNESS / 2,
     backgroundColor: colors.primary,
-    pointerEvents: "none",
   },
 }));

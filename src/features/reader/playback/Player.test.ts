@@ -141,6 +141,17 @@ describe("blocks that are not prose", () => {
     ]);
   });
 
+  it("anchors Page mode at the table that speech pauses for", async () => {
+    const { player, getState } = await createPlayer([
+      "Look here.",
+      { kind: "tableRow", text: "a" },
+    ]);
+
+    playWords(player);
+
+    expect(getState().anchor.wordIndex).toBe(2);
+  });
+
   it("leaves no unread words behind", async () => {
     const { player, getState, environment } = await createPlayer(MIXED_BLOCKS);
 

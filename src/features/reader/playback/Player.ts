@@ -165,7 +165,8 @@ export class Player {
       this.passGap(page, gap.range);
     } else {
       const indexOnPage = Math.min(wordIndex, page.range.end - 1);
-      this.moveTo(page, indexOnPage, { isPlaying: false, stop: { kind: "gap", gap } });
+      const anchor = { wordIndex: indexOnPage };
+      this.moveTo(page, indexOnPage, { anchor, isPlaying: false, stop: { kind: "gap", gap } });
     }
   }
 

@@ -25,7 +25,7 @@ export interface PlayerState {
   readonly wordIndex: number;
   /** Counts word changes and seeks, so that a clock's late report can be recognised. */
   readonly stepId: number;
-  /** Where Page mode scrolls to. Replaced by every seek and page change. */
+  /** Where Page mode scrolls to. Replaced by every seek, page change and gap. */
   readonly anchor: { readonly wordIndex: number; readonly endWordIndex?: number };
   /** What speech says. Replaced by every seek, start of playback and new sentence. */
   readonly passage: Passage;

@@ -16,6 +16,8 @@ export function useSessionNoise(player: Player, isSpeechOn: boolean): SessionNoi
   const { isNoiseOn, noiseVolume } = usePreferences();
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const [isSuspended, setIsSuspended] = useState(false);
+  // Switching the noise on again must play it, and that switch is in a sheet outside the screen.
+  if (isSuspended && !isNoiseOn) setIsSuspended(false);
 
   function handleInterruption(): void {
     player.pause();

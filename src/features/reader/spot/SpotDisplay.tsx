@@ -4,7 +4,12 @@ import { View } from "react-native";
 import { PIVOT_POSITION } from "@/domain/pacing";
 import { createStylesHook, spacing } from "@/theme";
 
-import { useFontWidthScale, useIsShortWindow, useMeasuredSize } from "../layoutHooks";
+import {
+  LEFT_TO_RIGHT_STYLE,
+  useFontWidthScale,
+  useIsShortWindow,
+  useMeasuredSize,
+} from "../layoutHooks";
 import type { Player } from "../playback/Player";
 import { useReadingTextStyle } from "../text";
 import { SpotWord } from "./SpotWord";
@@ -50,6 +55,7 @@ export function SpotDisplay({ player, wpm }: SpotDisplayProps): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   guides: {
+    ...LEFT_TO_RIGHT_STYLE,
     overflow: "hidden",
     borderTopWidth: 1,
     borderBottomWidth: 1,
