@@ -1,12 +1,13 @@
 import { getTier, startTrial } from "@/domain/entitlement";
 import { INITIAL_LIBRARY } from "@/domain/library/library";
 import { recordGrade } from "@/domain/study";
+import { TODAY } from "@/domain/study/testing/builders";
 import type { Session } from "@/domain/study/types";
 
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import { createStores } from "./createStores";
 import { launchStores } from "./testing/launchStores";
-import { addStudiedDocument, TODAY } from "./testing/sampleData";
+import { addStudiedDocument } from "./testing/sampleData";
 
 async function launchWithDocument() {
   const launch = await launchStores();

@@ -1,10 +1,11 @@
 import { recordGrade } from "@/domain/study";
+import { TODAY } from "@/domain/study/testing/builders";
 
 import { createFakeServices, type FakeDisk } from "../../dev/fakes/createFakeServices";
 import { createFakeFile } from "../../dev/fakes/fakeFileExchange";
 import { createStores, type Stores } from "./createStores";
 import { launchStores } from "./testing/launchStores";
-import { addStudiedDocument, TODAY } from "./testing/sampleData";
+import { addStudiedDocument } from "./testing/sampleData";
 
 const MAX_VALUE_BYTES = 512 * 1024;
 

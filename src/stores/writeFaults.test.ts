@@ -1,12 +1,13 @@
 import { createProse, createTestSource } from "@/domain/document/testing/createTestDocument";
 import { addHighlight, recordGrade } from "@/domain/study";
+import { TODAY } from "@/domain/study/testing/builders";
 
 import type { WriteFaultKind } from "../../dev/fakes/addStorageFaults";
 import type { FakeDisk } from "../../dev/fakes/createFakeServices";
 import { createFakeFile } from "../../dev/fakes/fakeFileExchange";
 import type { Stores } from "./createStores";
 import { launchStores } from "./testing/launchStores";
-import { addStudiedDocument, createSampleBackup, readUserData, TODAY } from "./testing/sampleData";
+import { addStudiedDocument, createSampleBackup, readUserData } from "./testing/sampleData";
 
 type Action = (stores: Stores) => Promise<unknown>;
 

@@ -2,8 +2,6 @@ export { canChooseFreeDocument, canUseFeature, type FeatureRequest } from "./fea
 export {
   countTrialDaysLeft,
   getTier,
-  getTrialEndAt,
-  hasFullAccess,
   recordPurchase,
   recordTrialExpiry,
   startTrial,

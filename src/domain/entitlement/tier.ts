@@ -8,7 +8,7 @@ export const TRIAL_DAY_COUNT = 7;
 export type Tier = "free" | "trial" | "trialEnded" | "purchased";
 
 /** Null until the trial starts. Counted in milliseconds, so daylight saving does not change it. */
-export function getTrialEndAt(entitlement: Entitlement): Timestamp | null {
+function getTrialEndAt(entitlement: Entitlement): Timestamp | null {
   if (entitlement.trialStartedAt === null) return null;
   return entitlement.trialStartedAt + TRIAL_DAY_COUNT * millisecondsInDay;
 }

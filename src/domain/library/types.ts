@@ -47,7 +47,7 @@ export interface Preferences {
   readonly isSpeechOn: boolean;
 }
 
-export interface ReadingTest {
+interface ReadingTest {
   readonly id: string;
   readonly takenAt: Timestamp;
   readonly wpm: number;

@@ -1,38 +1,19 @@
 import { createProse, createTestSource } from "@/domain/document/testing/createTestDocument";
 import { markRangeRead } from "@/domain/progress";
-import { type Card, EMPTY_STUDY, type Highlight, type Study } from "@/domain/study/types";
+import { buildCard, buildHighlight, TODAY } from "@/domain/study/testing/builders";
+import { EMPTY_STUDY, type Study } from "@/domain/study/types";
 
 import type { Stores } from "../createStores";
 import { launchStores } from "./launchStores";
 
-export const TODAY = "2027-03-01";
-
 /** Returns a study with `cardCount` highlights of a typical length, each with a new card. */
-export function createSampleStudy(documentId: string, cardCount: number): Study {
-  const answer = "the movement of water across a membrane toward the side with more solute";
-  const highlights = Array.from({ length: cardCount }, (_, index): Highlight => ({
-    id: `highlight-${index}`,
-    documentId,
-    startWord: index % 10,
-    endWord: 10,
-    text: `Osmosis ${index} is ${answer}.`,
-    sentenceText: null,
-    tag: "definition",
-    createdAt: 1_800_000_000_000 + index,
-  }));
-  const cards = highlights.map((highlight, index): Card => ({
-    id: `card-${index}`,
-    highlightId: highlight.id,
-    question: `What is osmosis ${index}?`,
-    answer,
-    dueAt: TODAY,
-    intervalDays: 0,
-    ease: 2.5,
-    reps: 0,
-    state: "new",
-    lastReviewedAt: null,
-    isEdited: false,
-  }));
+function createSampleStudy(documentId: string, cardCount: number): Study {
+  const highlights = Array.from({ length: cardCount }, (_, index) =>
+    buildHighlight({ id: `highlight-${index}`, documentId, startWord: index % 10, endWord: 10 }),
+  );
+  const cards = highlights.map(({ id }, index) =>
+    buildCard({ id: `card-${index}`, highlightId: id }),
+  );
   return { ...EMPTY_STUDY, highlights, cards };
 }
 
