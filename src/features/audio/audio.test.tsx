@@ -6,6 +6,7 @@ import type { SourceBlock } from "@/domain/document";
 import { createTestSource } from "@/domain/document/testing/createTestDocument";
 
 import type { FakeServices } from "../../../dev/fakes/createFakeServices";
+import { AUDIO_SCENARIOS } from "../../../dev/scenarios/audio";
 import { createReaderScenario } from "../../../dev/scenarios/reader";
 
 const SENTENCES = "Cells divide by mitosis. Neurons rarely do.";
@@ -41,6 +42,17 @@ async function loadDocumentState(services: FakeServices) {
 const getSpokenTexts = ({ speech }: FakeServices) => speech.requests.map(({ text }) => text);
 
 describe("reading aloud", () => {
+  it("is switched on in Session setup", async () => {
+    const { services } = await renderApp(AUDIO_SCENARIOS["audio-setup"]);
+    await pressControl("Breathe first", "switch");
+
+    await pressControl("Read aloud", "switch");
+    await pressControl("Start");
+    await pressControl("Play");
+
+    expect(getSpokenTexts(services)).toEqual(["The plasma membrane"]);
+  });
+
   it.each([
     ["spot", "spot-word"],
     ["line", "line-pointer"],

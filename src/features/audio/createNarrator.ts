@@ -10,7 +10,7 @@ const SPEED_DEBOUNCE_MS = 400;
 
 export type SpeechFailure = "noEngine" | "noVoice" | "engineError";
 
-export interface NarratorListener {
+interface NarratorListener {
   onWord(wordIndex: number): void;
   /** Every word of the passage has been spoken. */
   onDone(): void;
