@@ -5,14 +5,14 @@ function createWordSet(words: string): ReadonlySet<string> {
 /** Lower-case abbreviations, without their last full stop, that always precede more of a sentence. */
 export const LEADING_ABBREVIATIONS = createWordSet(`
   mr mrs messrs dr drs prof rev fr hon capt lt sgt cmdr adm gov pres supt insp mt
-  e.g i.e cf viz vs v approx ca esp incl resp
+  e.g i.e cf viz vs approx ca esp incl resp
   mme mlle mm sra srta dra sig dott hr frau bzw vgl ggf evtl sog z.b d.h u.a
   проф акад ул им св тов напр т.е т.к т.н
 `);
 
 /** Abbreviations that may also be the last word of a sentence. */
 export const AMBIGUOUS_ABBREVIATIONS = createWordSet(`
-  ms st jr sr gen col maj sen rep inc ltd co corp bros dept univ assn ave blvd rd al ph.d
+  v ms st jr sr gen col maj sen rep inc ltd co corp bros dept univ assn ave blvd rd al ph.d
   г гг см
 `);
 

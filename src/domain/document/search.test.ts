@@ -37,6 +37,12 @@ it("returns the word range and the surrounding text of a match in a later chunk"
   ]);
 });
 
+it("takes the surrounding text from the block of the match only", async () => {
+  expect(await findMatches(["Before.", "The cell wall", "After."], "cell")).toMatchObject([
+    { before: "The ", text: "cell", after: " wall" },
+  ]);
+});
+
 it("reports a word once when it contains the query twice", async () => {
   expect(await findMatches(["A banana."], "an")).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { createYieldPoint } from "../createYieldPoint";
 import { decodePage, type StoredPage } from "./chunkFormat";
 import { findLastIndexAtOrBefore } from "./findLastIndexAtOrBefore";
-import { getPageRange, getRangeText, getWord } from "./lookups";
+import { findBlock, getPageRange, getRangeText, getWord } from "./lookups";
 import type { DocumentIndex, Page, SearchMatch, SearchOptions, WordRange } from "./types";
 
 /** A search stops after this many matches. */
@@ -104,11 +104,14 @@ function findRanges(page: Page, pattern: RegExp): WordRange[] {
 }
 
 function createMatch(page: Page, range: WordRange): SearchMatch {
-  const start = Math.max(page.range.start, range.start - CONTEXT_WORD_COUNT.before);
-  const end = Math.min(page.range.end, range.end + CONTEXT_WORD_COUNT.after);
+  const blockStart = findBlock(page, range.start).startWordIndex;
+  const lastBlock = findBlock(page, range.end - 1);
+  const blockEnd = lastBlock.startWordIndex + lastBlock.words.length;
+  const start = Math.max(blockStart, range.start - CONTEXT_WORD_COUNT.before);
+  const end = Math.min(blockEnd, range.end + CONTEXT_WORD_COUNT.after);
   const text = getRangeText(page, range);
   const textThroughMatch = getRangeText(page, { start, end: range.end });
-  const isMidSentence = start > page.range.start && !getWord(page, start - 1).isSentenceEnd;
+  const isMidSentence = start > blockStart && !getWord(page, start - 1).isSentenceEnd;
   return {
     range,
     before: (isMidSentence ? "…" : "") + textThroughMatch.slice(0, -text.length),

@@ -38,6 +38,7 @@ it.each([
   ["Take vitamin C.", "It helps."],
   ["They moved to the U.S.", "The war had ended."],
   ["The answer was no.", "Nobody argued."],
+  ["Call the value v.", "It never changes."],
   ["It is 5 mm.", "Cells are smaller."],
   ["Cells divide.[12]", "Tissues grow."],
   ["It is read by a cell.", "mRNA carries it."],

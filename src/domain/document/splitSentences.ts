@@ -95,9 +95,8 @@ function isSentenceEnd(
 function isFullStop(stem: string, nextWord: string, languageCode: string | null): boolean {
   const lowerCaseStem = stem.toLowerCase();
   const isInitial = stem.length === 1 && startsWithUpperCase(stem);
-  // "mm" and "V" are units too; only "MM." (Messieurs) and "v." (versus) are abbreviations.
-  const isUnit = stem === "mm" || stem === "V";
-  if (LEADING_ABBREVIATIONS.has(lowerCaseStem) && !isUnit) return false;
+  // "MM." stands for Messieurs, but "mm." is a unit at the end of a sentence.
+  if (LEADING_ABBREVIATIONS.has(lowerCaseStem) && stem !== "mm") return false;
   if (NUMBERING_ABBREVIATIONS.has(lowerCaseStem) && /^(?:\d|[IVX]{2})/.test(nextWord)) return false;
   if (isInitial || AMBIGUOUS_ABBREVIATIONS.has(lowerCaseStem) || DOTTED_ACRONYM.test(stem)) {
     return SENTENCE_STARTERS.has(nextWord.replace(/,$/, ""));

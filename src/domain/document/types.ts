@@ -62,7 +62,7 @@ export interface DocumentIndex {
   readonly sourcePages: readonly SourcePage[];
 }
 
-/** The words that match a query, with the text around them on the same page. */
+/** The words that match a query, with the text around them in the same block. */
 export interface SearchMatch {
   readonly range: WordRange;
   readonly before: string;

@@ -16,6 +16,7 @@ interface HighlightOverlayProps {
 }
 
 interface HighlightLine {
+  readonly key: string;
   readonly highlight: PageHighlight;
   readonly box: WordBox;
 }
@@ -35,7 +36,7 @@ export const HighlightOverlay = memo(function HighlightOverlay({
   const measureLines = useCallback(() => {
     setLines(
       highlights.flatMap((highlight) =>
-        mergeLineBoxes(surface.measureRange(highlight.range)).map((box) => ({ highlight, box })),
+        mergeLineBoxes(surface.measureRange(highlight.range)).map((box, lineIndex) => ({ key: `${highlight.id}-${lineIndex}`, highlight, box })),
       ),
     );
   }, [highlights, surface]);
@@ -44,9 +45,9 @@ export const HighlightOverlay = memo(function HighlightOverlay({
 
   return (
     <View aria-hidden onLayout={measureLines} style={styles.overlay}>
-      {lines.map(({ highlight, box }, index) => (
+      {lines.map(({ key, highlight, box }) => (
         <Pressable
-          key={index}
+          key={key}
           testID={`highlight-${highlight.tag}`}
           tabIndex={-1}
           hitSlop={Math.max(0, (sizes.touchTarget - Math.min(box.width, box.height)) / 2)}
