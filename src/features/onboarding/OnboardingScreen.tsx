@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, Text } from "@/components/primitives";
 import { OpenBookIllustration, Screen } from "@/components/shared";
@@ -9,8 +9,11 @@ import { spacing } from "@/theme";
 
 import { PromiseList } from "./PromiseList";
 
+const MIN_HEIGHT_FOR_PICTURE = 660;
+
 export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const stores = useStores();
 
   function completeOnboarding(routeNames: readonly ("Tabs" | "ReadingTest")[]): void {
@@ -21,45 +24,44 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">): Rea
     });
   }
 
-  const footer = (
-    <>
-      <Button
-        label={t("onboarding.takeTest")}
-        // The Shelf lies under the test, so leaving the test at any point leads there.
-        onPress={() => completeOnboarding(["Tabs", "ReadingTest"])}
-      />
-      <Button
-        label={t("onboarding.goToShelf")}
-        variant="plain"
-        size="compact"
-        onPress={() => completeOnboarding(["Tabs"])}
-      />
-    </>
-  );
-
+  // The buttons scroll with the statement, so that they never cover it.
   return (
-    <Screen footer={footer} contentStyle={styles.content}>
-      <View style={styles.picture}>
-        <OpenBookIllustration />
+    <Screen contentStyle={styles.content}>
+      <View style={styles.statement}>
+        {height >= MIN_HEIGHT_FOR_PICTURE && (
+          <View style={styles.picture}>
+            <OpenBookIllustration />
+          </View>
+        )}
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            {t("onboarding.title")}
+          </Text>
+          <Text color="textSecondary">{t("onboarding.introduction")}</Text>
+        </View>
+        <PromiseList />
       </View>
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {t("onboarding.title")}
-        </Text>
-        <Text color="textSecondary">{t("onboarding.introduction")}</Text>
+      <View style={styles.actions}>
+        <Button
+          label={t("onboarding.takeTest")}
+          // The Shelf lies under the test, so leaving the test at any point leads there.
+          onPress={() => completeOnboarding(["Tabs", "ReadingTest"])}
+        />
+        <Button
+          label={t("onboarding.goToShelf")}
+          variant="plain"
+          size="compact"
+          onPress={() => completeOnboarding(["Tabs"])}
+        />
       </View>
-      <PromiseList />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    justifyContent: "center",
-    gap: spacing.xl,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.xl,
-  },
-  picture: { alignItems: "center" },
+  content: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  statement: { flexGrow: 1, justifyContent: "center", gap: spacing.screen },
+  picture: { alignItems: "center", marginBottom: spacing.sm },
   heading: { gap: spacing.sm },
+  actions: { gap: spacing.xs },
 });

@@ -1,15 +1,13 @@
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives";
 import { useIsKeyboardOpen } from "@/components/shared";
 import { joinDetails } from "@/i18n/format";
 import { spacing } from "@/theme";
 
+import { useIsCompactWindow } from "../useIsCompactWindow";
 import { usePractice } from "./PracticeContext";
-
-/** In a shorter window, the keyboard leaves room for only the title and the field below it. */
-const MIN_HEIGHT_FOR_HELP = 700;
 
 interface InstructionProps {
   readonly title: string;
@@ -22,8 +20,9 @@ interface InstructionProps {
 /** What to do now. A screen reader announces it each time it changes. */
 export function Instruction({ title, help, position, picture }: InstructionProps): ReactNode {
   const { technique, isSample } = usePractice();
-  const { height } = useWindowDimensions();
-  const isCompact = useIsKeyboardOpen() && height < MIN_HEIGHT_FOR_HELP;
+  const isCompactWindow = useIsCompactWindow();
+  // Above the keyboard, a compact window has room for only the title and the field below it.
+  const isTitleOnly = useIsKeyboardOpen() && isCompactWindow;
   const details = [position, isSample ? technique.sample.title : undefined].filter(
     (detail) => detail !== undefined,
   );
@@ -34,7 +33,7 @@ export function Instruction({ title, help, position, picture }: InstructionProps
 
   return (
     <View style={styles.container}>
-      {!isCompact && details.length > 0 && (
+      {!isTitleOnly && details.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {joinDetails(details)}
         </Text>
@@ -44,13 +43,13 @@ export function Instruction({ title, help, position, picture }: InstructionProps
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {!isCompact && (
+          {!isTitleOnly && (
             <Text variant="secondary" color="textSecondary">
               {help}
             </Text>
           )}
         </View>
-        {!isCompact && picture}
+        {!isTitleOnly && picture}
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type ScrollView, StyleSheet, View } from "react-native";
 
 import { IconButton, ProgressBar, Text } from "@/components/primitives";
 import {
@@ -11,7 +11,7 @@ import {
   useIsKeyboardOpen,
 } from "@/components/shared";
 import { MATERIAL_RULES } from "@/domain/practice/material";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 import { usePractice } from "./PracticeContext";
 
@@ -23,6 +23,8 @@ interface PracticeFrameProps {
   readonly fraction: number;
   /** Whether the user has typed anything in this practice, apart from their own material. */
   readonly hasTypedText?: boolean;
+  /** The content scrolls back to its instruction whenever this changes. */
+  readonly stepIndex?: number;
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
@@ -32,6 +34,7 @@ export function PracticeFrame({
   stage,
   fraction,
   hasTypedText = false,
+  stepIndex,
   footer,
   children,
 }: PracticeFrameProps): ReactNode {
@@ -39,8 +42,14 @@ export function PracticeFrame({
   const { technique, isSample, onEditMaterial } = usePractice();
   const confirmDiscard = useConfirmDiscard();
   const isKeyboardOpen = useIsKeyboardOpen();
+  const { isLargeText } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
   const stageIndex = STAGES.indexOf(stage);
   useDiscardGuard(hasTypedText || !isSample);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [stepIndex]);
 
   async function editMaterial(): Promise<void> {
     if (!hasTypedText || (await confirmDiscard())) onEditMaterial();
@@ -69,7 +78,7 @@ export function PracticeFrame({
         {STAGES.map((name, index) => (
           <View key={name} style={styles.stage}>
             <ProgressBar fraction={stageIndex + fraction - index} />
-            {!isKeyboardOpen && (
+            {!isKeyboardOpen && !isLargeText && (
               <Text
                 variant="caption"
                 color={name === stage ? "primary" : "textSecondary"}
@@ -85,7 +94,7 @@ export function PracticeFrame({
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef} contentStyle={styles.content}>
       {children}
     </Screen>
   );

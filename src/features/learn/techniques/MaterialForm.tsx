@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button, Text, TextField } from "@/components/primitives";
 import { Screen, ScreenHeader, useDiscardGuard } from "@/components/shared";
@@ -11,7 +10,7 @@ import {
   validateMaterial,
 } from "@/domain/practice/material";
 import type { Technique } from "@/domain/practice/techniques";
-import { spacing } from "@/theme";
+import { createStylesHook } from "@/theme";
 
 interface MaterialFormProps {
   readonly technique: Technique;
@@ -22,6 +21,7 @@ interface MaterialFormProps {
 /** Takes the user's own list or passage. */
 export function MaterialForm({ technique, initialText, onSubmit }: MaterialFormProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<MaterialError | null>(null);
   const rules = MATERIAL_RULES[technique.id];
@@ -55,8 +55,6 @@ export function MaterialForm({ technique, initialText, onSubmit }: MaterialFormP
     <Screen
       header={<ScreenHeader title={technique.title} leading="close" />}
       footer={<Button label={t("learn.practice.input.start")} onPress={submitText} />}
-      isScrollable={false}
-      contentStyle={styles.content}
     >
       <Text variant="secondary" color="textSecondary">
         {t(`learn.practice.input.${kind}.help`, { minCount, maxCount })}
@@ -78,7 +76,6 @@ export function MaterialForm({ technique, initialText, onSubmit }: MaterialFormP
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
-  field: { flex: 1, maxHeight: 360 },
-});
+const useStyles = createStylesHook(({ fontScale }) => ({
+  field: { flex: 1, minHeight: 120 * fontScale, maxHeight: 360 * fontScale },
+}));

@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/shared";
 import { spacing } from "@/theme";
 
 import { Drawing } from "../Drawing";
+import { useIsCompactWindow } from "../useIsCompactWindow";
 import { CHECKLIST_DRAWING } from "./drawings";
 
 const USES = [
@@ -20,9 +21,10 @@ export function TechniqueDisclaimer({
   readonly onContinue: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isCompactWindow = useIsCompactWindow();
   return (
     <EmptyState
-      picture={<Drawing paths={CHECKLIST_DRAWING} />}
+      picture={!isCompactWindow && <Drawing paths={CHECKLIST_DRAWING} />}
       title={t("learn.techniques.openingTitle")}
       message={t("learn.techniques.openingMessage")}
     >

@@ -88,6 +88,7 @@ export function ChunkingEncoder({ items, onComplete }: ListEncoderProps): ReactN
       stage="prepare"
       fraction={1 - ungroupedIndexes.length / items.length}
       hasTypedText={draft.name !== "" || chunks.length > 0}
+      stepIndex={chunks.length}
       footer={footer}
     >
       <Instruction

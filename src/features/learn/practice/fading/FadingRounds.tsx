@@ -46,7 +46,12 @@ export function FadingRounds({ words, onComplete }: FadingRoundsProps): ReactNod
     );
 
   return (
-    <PracticeFrame stage="prepare" fraction={roundIndex / FADING_ROUND_COUNT} footer={footer}>
+    <PracticeFrame
+      stage="prepare"
+      fraction={roundIndex / FADING_ROUND_COUNT}
+      stepIndex={roundIndex}
+      footer={footer}
+    >
       <Instruction
         title={t(isFirstRound ? "fading.read" : "fading.recite")}
         help={t(isFirstRound ? "fading.readHelp" : "fading.reciteHelp")}

@@ -20,6 +20,7 @@ export function LociEncoder({ items, onComplete }: ListEncoderProps): ReactNode 
   const item = items[placements.length];
   const frameProps = {
     stage: "prepare",
+    stepIndex: placements.length,
     fraction: placements.length / items.length,
     hasTypedText: scene !== "" || placements.some((placement) => placement.scene !== ""),
   } as const;

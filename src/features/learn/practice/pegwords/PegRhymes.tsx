@@ -67,7 +67,12 @@ export function PegRhymes({ pegIds, currentId, fraction, onMatch }: PegRhymesPro
   );
 
   return (
-    <PracticeFrame stage="prepare" fraction={fraction} footer={footer}>
+    <PracticeFrame
+      stage="prepare"
+      fraction={fraction}
+      stepIndex={pegIds.indexOf(currentId)}
+      footer={footer}
+    >
       <Instruction title={t("rhyme", { numberWord })} help={t("rhymeHelp")} />
       <View style={styles.tiles}>{permuteItems(pegIds).map(renderPeg)}</View>
     </PracticeFrame>
