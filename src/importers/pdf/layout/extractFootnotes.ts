@@ -11,13 +11,13 @@ const PLAIN_MARKER = /^\d{1,3}(?=\.? ?[^\d\s.])/;
 const REFERENCE = /(?<=\p{L}{2}|[\u3040-\u9fff]|[.,;:!?"'’”»)\]。，]|\d{3}) ?([⁰¹²³⁴-⁹]+)/gu;
 const SUPERSCRIPT = /[⁰¹²³⁴-⁹]/;
 
-export interface Footnote {
+interface Footnote {
   readonly group: LineGroup;
   /** The body line that refers to the note; null when none was found. */
   readonly anchor: Line | null;
 }
 
-export interface PageText {
+interface PageText {
   readonly bodyLines: readonly Line[];
   readonly footnotes: readonly Footnote[];
   /** The rest of a note that began on the previous page. */

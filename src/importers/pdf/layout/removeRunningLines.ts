@@ -1,4 +1,4 @@
-import type { ParseContext } from "../../parseContext";
+import { forEachInBatches, type ParseContext } from "../../parseContext";
 import { addToTally, findMode } from "../tally";
 import type { BodyStyle, Line, PageLayout } from "../types";
 import { findMarginRows, type Edge, type MarginRow } from "./marginRows";
@@ -131,18 +131,19 @@ async function findRunningRows(
   context: ParseContext,
 ): Promise<MarginRow[]> {
   const rowsByPage: MarginRow[][] = [];
-  for (const page of pages) {
-    rowsByPage.push(findMarginRows(page, edge, body));
-    await context.yieldPoint();
-  }
+  await forEachInBatches(pages, context, (page) =>
+    rowsByPage.push(findMarginRows(page, edge, body)),
+  );
   const repeatedRows = new Set<MarginRow>();
-  for (const rows of rowsByPage) {
+  await forEachInBatches(rowsByPage, context, (rows) => {
     for (const row of rows) if (isRepeated(row, rowsByPage)) repeatedRows.add(row);
-    await context.yieldPoint();
-  }
+  });
   const classifyRow = createRowClassifier(rowsByPage, repeatedRows, body);
-  await context.yieldPoint();
-  return rowsByPage.flatMap((rows) => takeRunningRows(rows, classifyRow));
+  const runningRows: MarginRow[] = [];
+  await forEachInBatches(rowsByPage, context, (rows) =>
+    runningRows.push(...takeRunningRows(rows, classifyRow)),
+  );
+  return runningRows;
 }
 
 /** Returns the number printed on the first page, when most pages agree on one numbering. */
@@ -155,7 +156,7 @@ function findFirstPageNumber(rows: readonly MarginRow[], pageCount: number): num
   return (tally.get(firstNumber) ?? 0) >= Math.max(2, pageCount / 2) ? firstNumber : 1;
 }
 
-export interface PagesWithoutRunningLines {
+interface PagesWithoutRunningLines {
   readonly pages: PageLayout[];
   /** Zero or less when front matter precedes the page that is numbered 1. */
   readonly firstPageNumber: number;
@@ -172,9 +173,8 @@ export async function removeRunningLines(
   const rows = headerRows.concat(footerRows);
   const runningLines = new Set<Line>(rows.flatMap(({ lines }) => lines));
   const bodyPages: PageLayout[] = [];
-  for (const page of pages) {
+  await forEachInBatches(pages, context, (page) => {
     bodyPages.push({ ...page, lines: page.lines.filter((line) => !runningLines.has(line)) });
-    await context.yieldPoint();
-  }
+  });
   return { pages: bodyPages, firstPageNumber: findFirstPageNumber(rows, pages.length) };
 }
