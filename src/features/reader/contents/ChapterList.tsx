@@ -1,15 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { playHaptic } from "@/components/primitives";
 import { Banner } from "@/components/shared";
 import {
+  type Chapter,
   type DocumentIndex,
   findChapterIndex,
   getSectionRange,
-  type WordRange,
 } from "@/domain/document";
 import { countWordsInRanges, markRangeRead, markRangeUnread } from "@/domain/progress";
 import type { Progress } from "@/domain/progress/types";
@@ -50,14 +50,18 @@ export function ChapterList({
   const currentChapterIndex = findChapterIndex(index, currentWordIndex);
   const topLevel = Math.min(...index.chapters.map((chapter) => chapter.level));
 
-  function setRangeRead(range: WordRange, isRead: boolean): void {
-    if (!progress) return;
-    const { readRanges, dayStart } = progress;
-    const markRange = isRead ? markRangeRead : markRangeUnread;
-    playHaptic();
-    stores.updateProgress(documentId, (current) => markRange(current, range, today));
-    setLastMark({ isRead, readRanges, dayStart });
-  }
+  const markChapter = useCallback(
+    (chapter: Chapter, isRead: boolean) => {
+      const previous = stores.getProgress(documentId);
+      if (!previous) return;
+      const range = getSectionRange(index, index.chapters.indexOf(chapter));
+      const markRange = isRead ? markRangeRead : markRangeUnread;
+      playHaptic();
+      stores.updateProgress(documentId, (current) => markRange(current, range, today));
+      setLastMark({ isRead, readRanges: previous.readRanges, dayStart: previous.dayStart });
+    },
+    [documentId, index, stores, today],
+  );
 
   function undoMark({ readRanges, dayStart }: Mark): void {
     stores.updateProgress(documentId, (current) => ({ ...current, readRanges, dayStart }));
@@ -85,8 +89,8 @@ export function ChapterList({
               readFraction={readWordCount / wordCount}
               unreadMinuteCount={(wordCount - readWordCount) / wpm}
               isCurrent={chapterIndex === currentChapterIndex}
-              onPress={() => onSelect(chapter.startWordIndex)}
-              onReadToggle={() => setRangeRead(range, readWordCount < wordCount)}
+              onSelect={onSelect}
+              onReadChange={markChapter}
             />
           );
         }}

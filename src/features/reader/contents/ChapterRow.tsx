@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,18 +16,18 @@ interface ChapterRowProps {
   readonly readFraction: number;
   readonly unreadMinuteCount: number;
   readonly isCurrent: boolean;
-  readonly onPress: () => void;
-  readonly onReadToggle: () => void;
+  readonly onSelect: (wordIndex: number) => void;
+  readonly onReadChange: (chapter: Chapter, isRead: boolean) => void;
 }
 
-export function ChapterRow({
+export const ChapterRow = memo(function ChapterRow({
   chapter,
   depth,
   readFraction,
   unreadMinuteCount,
   isCurrent,
-  onPress,
-  onReadToggle,
+  onSelect,
+  onReadChange,
 }: ChapterRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -46,7 +46,7 @@ export function ChapterRow({
     <View style={[styles.row, isCurrent && styles.currentRow]}>
       <Touchable
         aria-label={`${chapter.title}, ${details}`}
-        onPress={onPress}
+        onPress={() => onSelect(chapter.startWordIndex)}
         style={[styles.link, { marginStart: Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg }]}
       >
         <Text variant={depth === 0 ? "rowTitle" : "body"} numberOfLines={3}>
@@ -61,7 +61,7 @@ export function ChapterRow({
         role="checkbox"
         aria-checked={isRead}
         aria-label={t("page.contents.readToggle", { title: chapter.title })}
-        onPress={onReadToggle}
+        onPress={() => onReadChange(chapter, !isRead)}
         style={styles.toggle}
       >
         <Icon
@@ -72,7 +72,7 @@ export function ChapterRow({
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: {

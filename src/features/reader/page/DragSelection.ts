@@ -105,6 +105,8 @@ export class DragSelection {
     };
     const previous = this.surface.markStore.getState().dragMark?.range;
     if (previous?.start === range.start && previous.end === range.end) return;
-    this.surface.markStore.setState({ dragMark: { range, color: drag.color } });
+    this.surface.markStore.setState({
+      dragMark: { range, color: drag.color, coversTrailingSpace: true },
+    });
   }
 }

@@ -36,7 +36,11 @@ export const HighlightOverlay = memo(function HighlightOverlay({
   const measureLines = useCallback(() => {
     setLines(
       highlights.flatMap((highlight) =>
-        mergeLineBoxes(surface.measureRange(highlight.range)).map((box, lineIndex) => ({ key: `${highlight.id}-${lineIndex}`, highlight, box })),
+        mergeLineBoxes(surface.measureRange(highlight.range)).map((box, lineIndex) => ({
+          key: `${highlight.id}-${lineIndex}`,
+          highlight,
+          box,
+        })),
       ),
     );
   }, [highlights, surface]);

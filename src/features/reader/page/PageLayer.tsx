@@ -14,6 +14,7 @@ import type { PageAnchor, PageHighlight } from "./types";
 import { usePageHighlights } from "./usePageHighlights";
 import { usePageMarks } from "./usePageMarks";
 import { useSelectionGesture } from "./useSelectionGesture";
+import { useStagedBlocks } from "./useStagedBlocks";
 
 /** Lines shown above a search match or a highlight that is opened in the text. */
 const MATCH_CONTEXT_LINE_COUNT = 2;
@@ -45,6 +46,7 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
   const { setScrollView } = scroller;
   const textStyle = useReadingTextStyle();
   const isAnimated = !useReducedMotion();
+  const blocks = useStagedBlocks(page, anchor);
   const highlights = usePageHighlights(documentId, page);
   const gesture = useSelectionGesture(selection, page, props.onSelect);
   usePageMarks(surface, { page, highlights, anchor, spokenWordIndex, selectedRange });
@@ -99,7 +101,7 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
           >
             <WordSurfaceContext value={surface}>
               <BlockList
-                blocks={page.blocks}
+                blocks={blocks}
                 onOpenOriginal={props.onOpenOriginal}
                 onHighlightAction={props.onHighlightAction}
               />

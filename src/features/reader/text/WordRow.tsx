@@ -70,18 +70,18 @@ export const WordRow = memo(function WordRow({
   }, [direction, words]);
   const rowStyles = getWordStyles(textStyle, rowDirection);
 
-  function findColor(wordIndex: number): string | undefined {
-    if (wordIndex === markedWordIndex) return colors.primaryTint;
-    return marks.find(({ range }) => wordIndex >= range.start && wordIndex < range.end)?.color;
+  function findMark(wordIndex: number): Omit<WordMark, "range"> | undefined {
+    if (wordIndex === markedWordIndex) return { color: colors.primaryTint };
+    return marks.find(({ range }) => wordIndex >= range.start && wordIndex < range.end);
   }
 
   function getSpacing(run: DirectionRun, offset: number): "joined" | "spaced" | "spacedOutside" {
     // An opposite run supplies the space after its last word, on the other side.
     const endsOppositeRun = run.direction !== rowDirection && offset === run.end - 1;
     if (endsOppositeRun || words[offset]?.separator === "") return "joined";
-    const color = findColor(startWordIndex + offset);
-    const endsMark = color !== undefined && color !== findColor(startWordIndex + offset + 1);
-    return endsMark ? "spacedOutside" : "spaced";
+    const mark = findMark(startWordIndex + offset);
+    if (!mark || mark.coversTrailingSpace) return "spaced";
+    return mark.color === findMark(startWordIndex + offset + 1)?.color ? "spaced" : "spacedOutside";
   }
 
   function renderWords(run: DirectionRun): ReactNode[] {
@@ -94,7 +94,7 @@ export const WordRow = memo(function WordRow({
           text={word.text}
           wordIndex={wordIndex}
           style={wordStyles[getSpacing(run, run.start + index)]}
-          backgroundColor={findColor(wordIndex)}
+          backgroundColor={findMark(wordIndex)?.color}
           surface={surface}
           onPress={onWordPress}
         />

@@ -9,6 +9,8 @@ import type { WordBox } from "@/domain/pacing";
 export interface WordMark {
   readonly range: WordRange;
   readonly color: string;
+  /** Also colours the space after the last word, so that moving the end needs no new layout. */
+  readonly coversTrailingSpace?: boolean;
 }
 
 interface MarkState {
