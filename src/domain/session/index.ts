@@ -1,7 +1,2 @@
-export {
-  closeSession,
-  type NewSession,
-  type SessionSettings,
-  startSession,
-} from "./sessionRecords";
+export { closeSession, type SessionSettings, startSession } from "./sessionRecords";
 export { getSessionTarget, getTargetProgress, type SessionTarget } from "./sessionTarget";

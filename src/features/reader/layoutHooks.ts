@@ -5,7 +5,7 @@ import type { ReadingFont } from "@/domain/library/types";
 import { useLibrary } from "@/stores";
 import { sizes, spacing } from "@/theme";
 
-import { isReversed } from "./text";
+import { isReversed } from "./text/wordStyles";
 
 const MAX_SHORT_WINDOW_HEIGHT = 600;
 
