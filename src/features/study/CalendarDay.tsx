@@ -1,11 +1,9 @@
-import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text, Touchable } from "@/components/primitives";
 import type { CalendarDate } from "@/domain/calendar/calendarDate";
 import type { PlanDayKind } from "@/domain/plan";
-import { formatCalendarDate } from "@/i18n/formatCalendarDate";
 import { fontFamilies, useTheme } from "@/theme";
 
 import { getPlanDayColors } from "./planDayColors";
@@ -14,19 +12,20 @@ interface CalendarDayProps {
   readonly date: CalendarDate;
   readonly kind: PlanDayKind | null;
   readonly today: CalendarDate;
-  /** Names the month above the number, where a page runs into the next month. */
-  readonly showsMonth: boolean;
+  readonly label: string;
+  /** Shown above the number, where a page runs into the next month. */
+  readonly monthName: string | null;
   readonly onSelect?: (date: CalendarDate) => void;
 }
 
-export const CalendarDay = memo(function CalendarDay({
+export function CalendarDay({
   date,
   kind,
   today,
-  showsMonth,
+  label,
+  monthName,
   onSelect,
 }: CalendarDayProps): ReactNode {
-  const { t } = useTranslation();
   const theme = useTheme();
   const { colors, isLargeText } = theme;
   const isToday = date === today;
@@ -34,21 +33,14 @@ export const CalendarDay = memo(function CalendarDay({
   const { fill, text } = kind
     ? getPlanDayColors(theme, kind)
     : { fill: "transparent", text: isAvailable ? colors.text : colors.textSecondary };
-  const label = [
-    formatCalendarDate(date, t("study.calendar.dayFormat")),
-    isToday && t("study.calendar.today"),
-    kind && t(`study.calendar.kinds.${kind}`),
-  ]
-    .filter(Boolean)
-    .join(", ");
 
   const content = (
     <View
       style={[styles.day, { backgroundColor: fill, borderColor: isToday ? colors.primary : fill }]}
     >
-      {showsMonth && (
+      {monthName !== null && (
         <Text variant="badge" style={[styles.month, { color: text }]}>
-          {formatCalendarDate(date, t("study.calendar.shortMonthFormat"))}
+          {monthName}
         </Text>
       )}
       <Text
@@ -61,7 +53,7 @@ export const CalendarDay = memo(function CalendarDay({
           onSelect && date < today && styles.past,
         ]}
       >
-        {formatCalendarDate(date, "d")}
+        {Number(date.slice(-2))}
       </Text>
     </View>
   );
@@ -81,7 +73,7 @@ export const CalendarDay = memo(function CalendarDay({
       {content}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },

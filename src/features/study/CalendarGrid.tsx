@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -22,40 +22,55 @@ interface CalendarGridProps {
   readonly onSelect?: (date: CalendarDate) => void;
 }
 
-export function CalendarGrid({ page, exam, onSelect }: CalendarGridProps): ReactNode {
+export const CalendarGrid = memo(function CalendarGrid({
+  page,
+  exam,
+  onSelect,
+}: CalendarGridProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const spansMonths = countMonthsBetween(page.firstDate, page.lastDate) > 0;
+  const calendarText = t("study.calendar", { returnObjects: true });
+
+  function renderDay(date: CalendarDate | null, dayIndex: number): ReactNode {
+    if (date === null) return <View key={dayIndex} style={styles.cell} />;
+    const kind = exam && getPlanDayKind(exam, date, today);
+    const labelParts = [
+      formatCalendarDate(date, calendarText.dayFormat),
+      date === today && calendarText.today,
+      kind && calendarText.kinds[kind],
+    ];
+    const startsMonth = spansMonths && date.endsWith("-01");
+    return (
+      <CalendarDay
+        key={dayIndex}
+        date={date}
+        kind={kind}
+        today={today}
+        label={labelParts.filter(Boolean).join(", ")}
+        monthName={startsMonth ? formatCalendarDate(date, calendarText.shortMonthFormat) : null}
+        onSelect={onSelect}
+      />
+    );
+  }
+
   return (
     <View>
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAY_DATES.map((date) => (
           <Text key={date} variant="caption" color="textSecondary" isCentered style={styles.cell}>
-            {formatCalendarDate(date, t("study.calendar.weekdayFormat"))}
+            {formatCalendarDate(date, calendarText.weekdayFormat)}
           </Text>
         ))}
       </View>
       {page.weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
-          {week.map((date, dayIndex) =>
-            date === null ? (
-              <View key={dayIndex} style={styles.cell} />
-            ) : (
-              <CalendarDay
-                key={dayIndex}
-                date={date}
-                kind={exam && getPlanDayKind(exam, date, today)}
-                today={today}
-                showsMonth={spansMonths && date.endsWith("-01")}
-                onSelect={onSelect}
-              />
-            ),
-          )}
+          {week.map(renderDay)}
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: "row", paddingBottom: spacing.sm },
