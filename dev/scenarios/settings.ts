@@ -1,4 +1,5 @@
 import { createSampleDocument } from "../samples/createSampleDocument";
+import { createStudyScenario } from "./study";
 import type { ScenarioContext, ScenarioRoute, Scenarios } from "./types";
 
 async function seedSettings({ stores }: ScenarioContext): Promise<readonly ScenarioRoute[]> {
@@ -11,9 +12,15 @@ function seedReminder(context: ScenarioContext): Promise<readonly ScenarioRoute[
   return seedSettings(context);
 }
 
+const LECTURE = { document: { title: "Lecture", wordCount: 200 }, cards: 50 };
+
 export const SETTINGS_SCENARIOS: Scenarios = {
   "settings-free": { tier: "free", seed: seedSettings },
   "settings-reminder": { tier: "trial", seed: seedReminder },
   "settings-purchased": { tier: "purchased", seed: seedSettings },
+  "storage-200-documents": createStudyScenario(
+    LECTURE,
+    ...Array.from({ length: 199 }, () => LECTURE),
+  ),
   "settings-about": { tier: "free", seed: async () => [{ name: "Settings" }, { name: "About" }] },
 };

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { Services } from "@/services/types";
 
 import type { Stores } from "./createStores";
+import { runAfterPaint } from "./runAfterPaint";
 
 const StoresContext = createContext<Stores | null>(null);
 
@@ -22,7 +23,7 @@ export function StoresProvider({ stores, children }: StoresProviderProps): React
   }, [stores]);
 
   useEffect(() => {
-    if (isReady) void stores.removeOrphans();
+    if (isReady) return runAfterPaint(stores.removeOrphans);
   }, [stores, isReady]);
 
   return <StoresContext value={stores}>{children}</StoresContext>;

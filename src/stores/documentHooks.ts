@@ -7,6 +7,7 @@ import type { Study } from "@/domain/study/types";
 
 import { useLibrary } from "./appHooks";
 import type { ByDocumentId, DocumentStore } from "./persistence/createDocumentStore";
+import { runAfterPaint } from "./runAfterPaint";
 import { useStores } from "./StoresProvider";
 
 /** Failures are published in the store's `loadErrors`, so the rejections are not needed here. */
@@ -22,15 +23,6 @@ function useDocumentValue<Value>(
   return useStore(store.state, ({ values }) => values[documentId]);
 }
 
-function useAllDocumentValues<Value>(store: DocumentStore<Value>): ByDocumentId<Value> {
-  const documents = useLibrary((library) => library.documents);
-  useEffect(() => {
-    const documentIds = documents.map(({ id }) => id);
-    requestValues(store, documentIds);
-  }, [store, documents]);
-  return useStore(store.state, ({ values }) => values);
-}
-
 /** Undefined until loaded; `useDocumentLoadError` reports a failure. */
 export function useStudy(documentId: string): Study | undefined {
   return useDocumentValue(useStores().state.study, documentId);
@@ -43,7 +35,13 @@ export function useProgress(documentId: string): Progress | undefined {
 
 /** Loads every study in one batch. An entry is undefined until then, or when its load failed. */
 export function useAllStudies(): ByDocumentId<Study> {
-  return useAllDocumentValues(useStores().state.study);
+  const { study } = useStores().state;
+  const documents = useLibrary((library) => library.documents);
+  useEffect(() => {
+    const documentIds = documents.map(({ id }) => id);
+    return runAfterPaint(() => requestValues(study, documentIds));
+  }, [study, documents]);
+  return useStore(study.state, ({ values }) => values);
 }
 
 /** Non-null while the study or the progress of the document cannot be read. */
