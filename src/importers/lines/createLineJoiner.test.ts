@@ -39,6 +39,19 @@ it.each([
     "for maps",
     "see https://example.org/ for maps",
   ],
+  [
+    "an address after a dot",
+    "see http://example.",
+    "org for maps",
+    "see http://example.org for maps",
+  ],
+  [
+    "an address before a dot",
+    "see http://example",
+    ".org for maps",
+    "see http://example.org for maps",
+  ],
+  ["an address with a hyphen", "http://example.org/east-", "bank", "http://example.org/east-bank"],
   ["Japanese", "川は山", "から", "川は山から"],
 ])("joins %s", (_, before, after, expected) => {
   expect(joinLines(before, after)).toBe(expected);

@@ -7,6 +7,8 @@ const SOFT_HYPHENS = "\u00ad¬⸗";
 /** What OCR makes of the double hyphen of blackletter type. */
 const MISREAD_HYPHEN = /(?<=\p{Ll}{2})=-?$/u;
 
+const ADDRESS = /https?:|www\.|\w\/\w.*\/|\.\w+\/\w/;
+
 const createWordSet = (words: string): Set<string> => new Set(words.split(" "));
 
 /** After a suspended hyphen, as in "pre- and postwar". */
@@ -35,11 +37,16 @@ const SPACE: Joint = { trimCount: 0, separator: " " };
 const DIRECT: Joint = { trimCount: 0, separator: "" };
 const WITHOUT_HYPHEN: Joint = { trimCount: 1, separator: "" };
 
+function endsInAddress(text: string): boolean {
+  return ADDRESS.test(text.slice(text.lastIndexOf(" ") + 1));
+}
+
 function isSplitAddress(before: string, after: string): boolean {
   if (before.endsWith("@")) return true;
-  if (!"/._=:".includes(before.slice(-1))) return false;
-  const lastWord = before.slice(before.lastIndexOf(" ") + 1);
-  return /https?:|www\./.test(lastWord) && /^[a-z0-9/][^ ]*[/.][^ ]/.test(after);
+  if (!endsInAddress(before)) return false;
+  // After the full stop of a sentence, the next word would be capitalised.
+  if (/[._=]$/.test(before)) return /^[a-z0-9]/.test(after);
+  return /^[./][a-z/]/.test(after) || (before.endsWith("/") && /^[^ ]*[/._][^ ]/.test(after));
 }
 
 function getUnhyphenatedJoint(before: string, after: string): Joint {
@@ -102,6 +109,7 @@ export function createLineJoiner(): LineJoiner {
 
     const { head, tail, isInCompound } = wordBreak;
     if (vocabulary.words.has(head + tail)) return WITHOUT_HYPHEN;
+    if (endsInAddress(before)) return DIRECT;
     if (vocabulary.compoundPairs.has(`${head}-${tail}`)) return DIRECT;
     if (CONJUNCTIONS.has(tail) && !isInCompound) return SPACE;
     const isUnsplittable = head.length === 1 || /\d$/.test(head) || /^\d/.test(tail);

@@ -26,6 +26,14 @@ describe("headings", () => {
     expect(await describePages(page)).toEqual(["heading1: Chapter 2 Lakes"]);
   });
 
+  it("end before a paragraph that starts in lower case", async () => {
+    const page = [
+      ...createPage(0, "USAGE", { font: "Bold", y: 100 }),
+      { text: "gauge read [name]", x: 90, y: 112 },
+    ];
+    expect(await describePages(page)).toEqual(["heading1: USAGE", "paragraph: gauge read [name]"]);
+  });
+
   it("do not include a bold sentence", async () => {
     expect(await describePages(createPage(0, "Never wade in a flood.", { font: "Bold" }))).toEqual([
       "paragraph: Never wade in a flood.",

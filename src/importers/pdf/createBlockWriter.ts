@@ -9,12 +9,16 @@ import type { Cell, Line, LineGroup } from "./types";
 const MAX_LIST_LEVEL = 4;
 const MAX_CODE_INDENT = 40;
 
+// A nested list is indented by this many times the font size; further right is another column.
+const MIN_LIST_INDENT = 0.8;
+const MAX_LIST_INDENT = 12;
+
 /** A step of this many times the font size between lines of code is a blank line. */
 const MIN_BLANK_LINE_STEP = 1.9;
 
-function joinLines(texts: readonly string[], joiner: LineJoiner): string[] {
-  return texts.map((text, index) => {
-    const next = texts[index + 1];
+function joinLines(lines: readonly Pick<Line, "text">[], joiner: LineJoiner): string[] {
+  return lines.map(({ text }, index) => {
+    const next = lines[index + 1]?.text;
     if (next === undefined) return normalizeText(text);
     const { trimCount, separator } = joiner.getJoint(text, next);
     return normalizeText(text.slice(0, text.length - trimCount)) + separator;
@@ -23,8 +27,9 @@ function joinLines(texts: readonly string[], joiner: LineJoiner): string[] {
 
 function formatCode(lines: readonly Line[]): string[] {
   const leftByPage = new Map<number, number>();
-  for (const { pageIndex, left } of lines)
+  for (const { pageIndex, left } of lines) {
     leftByPage.set(pageIndex, Math.min(left, leftByPage.get(pageIndex) ?? left));
+  }
   return lines.map((line, index) => {
     let position = leftByPage.get(line.pageIndex) ?? line.left;
     const characterWidth =
@@ -46,11 +51,7 @@ function formatCode(lines: readonly Line[]): string[] {
 
 function formatTableRow(lines: readonly Line[], joiner: LineJoiner): string {
   if (lines.some(({ text }) => hasDotLeader(text))) {
-    const entry = joinLines(
-      lines.map(({ text }) => text),
-      joiner,
-    ).join("");
-    return entry.replace(DOT_LEADER, "\t").trim();
+    return joinLines(lines, joiner).join("").replace(DOT_LEADER, "\t").trim();
   }
   const columns: [Cell, ...Cell[]][] = [];
   for (const line of lines) {
@@ -61,17 +62,22 @@ function formatTableRow(lines: readonly Line[], joiner: LineJoiner): string {
       else columns.push([cell]);
     }
   }
-  return columns
-    .map((cells) =>
-      joinLines(
-        cells.map(({ text }) => text),
-        joiner,
-      ).join(""),
-    )
-    .join("\t");
+  return columns.map((cells) => joinLines(cells, joiner).join("")).join("\t");
 }
 
-export interface BlockWriterOptions {
+/** Returns the text of each line with its separator or, for a table row, the whole text. */
+function formatGroup(
+  { kind, lines }: LineGroup,
+  markerLength: number,
+  joiner: LineJoiner,
+): string[] {
+  if (kind === "preformatted") return formatCode(lines);
+  if (kind === "tableRow") return [formatTableRow(lines, joiner)];
+  const [firstLine, ...otherLines] = lines;
+  return joinLines([{ text: firstLine.text.slice(markerLength) }, ...otherLines], joiner);
+}
+
+interface BlockWriterOptions {
   readonly joiner: LineJoiner;
   readonly getPageLabel: (pageIndex: number) => string;
   readonly getHeadingLevel: (group: LineGroup) => number;
@@ -88,12 +94,13 @@ export function createBlockWriter({
 
   function getListLevel({ left, fontSize }: Line): number {
     listLefts = listLefts.filter(
-      (outerLeft) => outerLeft < left - fontSize * 0.8 && outerLeft > left - fontSize * 12,
+      (outerLeft) =>
+        outerLeft < left - fontSize * MIN_LIST_INDENT &&
+        outerLeft > left - fontSize * MAX_LIST_INDENT,
     );
     return Math.min(MAX_LIST_LEVEL, listLefts.push(left));
   }
 
-  /** `pieces` holds the text of each line, or of the whole block. */
   function findPageStarts(lines: readonly Line[], pieces: readonly string[]): SourcePageStart[] {
     const starts: SourcePageStart[] = [];
     let offset = 0;
@@ -109,15 +116,7 @@ export function createBlockWriter({
   return (group) => {
     const { kind, lines } = group;
     const marker = kind === "listItem" ? findListMarker(lines[0].text) : null;
-    const texts = lines.map(({ text }, index) =>
-      index === 0 && marker ? text.slice(marker.length) : text,
-    );
-    const pieces =
-      kind === "preformatted"
-        ? formatCode(lines)
-        : kind === "tableRow"
-          ? [formatTableRow(lines, joiner)]
-          : joinLines(texts, joiner);
+    const pieces = formatGroup(group, marker?.length ?? 0, joiner);
     const text = pieces.join("");
     const sourcePageStarts = findPageStarts(lines, pieces);
     if (kind === "heading" || kind === "paragraph") listLefts = [];

@@ -34,6 +34,14 @@ describe("text", () => {
     expect(await parseTexts(buildPdf({ pages, unicodeMap }))).toEqual(["سلام"]);
   });
 
+  it("keeps a drawn hyphen that is mapped to U+00AD, and joins the word that it splits", async () => {
+    const page = ["The sea-level is read from the sedi-", "ment."].map((text, index) =>
+      drawText({ text, x: 72, y: 200 + index * 12 }),
+    );
+    const bytes = buildPdf({ pages: [page.join("")], unicodeMap: { "2d": "00ad" } });
+    expect(await parseTexts(bytes)).toEqual(["The sea-level is read from the sediment."]);
+  });
+
   it("is classified by the names of its fonts", async () => {
     const page =
       drawText({ text: "Sand", x: 72, y: 170, font: "Bold" }) +

@@ -13,17 +13,11 @@ import { mergeTableCells } from "./mergeTableCells";
 
 /** True when `page` is a step of a slide that `nextPage` shows again with more on it. */
 function isPartialSlide(page: PageLayout, nextPage: PageLayout | undefined): boolean {
-  if (
-    !nextPage ||
-    page.width <= page.height ||
-    page.lines.length < 2 ||
-    page.images.length > nextPage.images.length
-  )
-    return false;
-  return (
-    page.lines.length < nextPage.lines.length &&
-    page.lines.every(({ text }) => nextPage.lines.some((line) => line.text === text))
-  );
+  const { width, height, lines, images } = page;
+  if (!nextPage || width <= height || images.length > nextPage.images.length) return false;
+  if (lines.length < 2 || lines.length >= nextPage.lines.length) return false;
+  const nextTexts = new Set(nextPage.lines.map(({ text }) => text));
+  return lines.every(({ text }) => nextTexts.has(text));
 }
 
 function findPageGroups(
@@ -57,8 +51,9 @@ export async function collectGroups(
       lastNote ? getLastLine(lastNote) : null,
     );
     const groups = findPageGroups(bodyLines, page, body, isDecoration);
+    groups.forEach(joiner.addGroup);
     if (lastNote) lastNote.lines.push(...continuationLines);
-    groups.concat(lastNote ? [] : groupLines(continuationLines, body)).forEach(joiner.addGroup);
+    else groupLines(continuationLines, body).forEach(joiner.addGroup);
     for (const { group, anchor } of footnotes) {
       const line = anchor ?? bodyLines[bodyLines.length - 1];
       if (line) notesByAnchor.set(line, [...(notesByAnchor.get(line) ?? []), group]);

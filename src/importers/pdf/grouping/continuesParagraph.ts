@@ -1,6 +1,6 @@
 import { startsLowercase } from "../../lines/characters";
 import { endsSentence } from "../characters";
-import { getCenter, getSizeRatio, MIN_INDENT } from "../geometry";
+import { getCenter, getSizeRatio, getWidth, MIN_INDENT } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 import { getLastLine } from "./lineGroups";
 import { findListMarker, isCaption } from "./linePatterns";
@@ -9,7 +9,10 @@ import { findListMarker, isCaption } from "./linePatterns";
 // bracket lie between the two.
 const MIN_FORMULA_STEP = -1.5;
 const MIN_LINE_STEP = 0.8;
+
+// Widths are in multiples of the font size too.
 const MAX_FORMULA_GAP = 2;
+const MAX_LABEL_WIDTH = 10;
 
 // The limits are looser where a sentence evidently goes on.
 const MAX_PITCH_RATIO = 1.2;
@@ -58,6 +61,12 @@ function startsGlossaryEntry(previous: Line, line: Line): boolean {
   );
 }
 
+/** True for one bold line that is too short to have wrapped in any column. */
+function isBoldLabel({ lines }: LineGroup): boolean {
+  const [line] = lines;
+  return lines.length === 1 && line.isBold && getWidth(line) < line.fontSize * MAX_LABEL_WIDTH;
+}
+
 /** True when a bold title ends at `line`, or one begins there. */
 function crossesBoldTitle(group: LineGroup, line: Line): boolean {
   const previous = getLastLine(group);
@@ -92,6 +101,7 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
     );
   }
   if (line.left > previous.right || startsGlossaryEntry(previous, line)) return false;
+  if (isBoldLabel(group) && !line.isBold) return false;
 
   const pitchRatio = step / body.getLinePitch(fontSize);
   const sizeRatio = getSizeRatio(line.fontSize, previous.fontSize);

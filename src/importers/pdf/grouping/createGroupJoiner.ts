@@ -14,6 +14,7 @@ const MAX_OPEN_PARAGRAPH_COUNT = 4;
 const MIN_PROSE_WIDTH = 10;
 const MIN_SINGLE_LINE_WIDTH = 17;
 
+const MIN_STRAY_LINE_DISTANCE = 2.5;
 const MAX_MID_SENTENCE_SIZE_RATIO = 1.14;
 
 /** A paragraph that may go on, and the groups that have come after it. */
@@ -56,6 +57,18 @@ function isFloat(group: LineGroup, fontSize: number): boolean {
   return !isProse(group) || !isSameSize(group.lines[0].fontSize, fontSize);
 }
 
+/** True for a single line well below or above a page's text: a header that never repeats. */
+function isStrayLine({ kind, lines }: LineGroup, previous: Line, next: Line): boolean {
+  const [{ pageIndex, baseline }] = lines;
+  const distance =
+    pageIndex === previous.pageIndex ? baseline - previous.baseline : next.baseline - baseline;
+  return (
+    kind !== "preformatted" &&
+    lines.length === 1 &&
+    distance > next.fontSize * MIN_STRAY_LINE_DISTANCE
+  );
+}
+
 /** True when `next` follows a break of column or page, or a figure or table with a caption. */
 function followsInterruption({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
   const previous = getLastLine(group);
@@ -63,7 +76,11 @@ function followsInterruption({ group, skippedGroups }: OpenParagraph, next: Line
   const isLabel = next.lines.length === 1 && countWords(line.text) < 4 && !endsSentence(line.text);
   if (skippedGroups.length > 0 && (isLabel || !group.isLastLineFull)) return false;
   const skipsCaption = skippedGroups.some(({ lines }) => isCaption(lines[0].text));
-  if (skipsCaption && continuesSentence(previous, line)) return true;
+  const skipsOnlyStrayLines =
+    line.pageIndex > previous.pageIndex &&
+    skippedGroups.length <= 2 &&
+    skippedGroups.every((skipped) => isStrayLine(skipped, previous, line));
+  if ((skipsCaption || skipsOnlyStrayLines) && continuesSentence(previous, line)) return true;
   const skipsOnlyFloats = skippedGroups.every((skipped) => isFloat(skipped, previous.fontSize));
   return skipsOnlyFloats && (skipsCaption || startsNewColumn(previous, line));
 }
@@ -81,10 +98,9 @@ function resumesParagraph(open: OpenParagraph, next: LineGroup): boolean {
   const isSameStyle =
     isSameSize(line.fontSize, previous.fontSize) && line.isBold === previous.isBold;
   if (!isWrapped || !isSameStyle || isIndented(next)) return false;
-  if (!endsSentence(previous.text))
-    return (
-      isWrappedProse(next) || endsSentence(getLastLine(next).text) || skippedGroups.length === 0
-    );
+  if (!endsSentence(previous.text)) {
+    return isWrappedProse(next) || endsSentence(getLastLine(next).text);
+  }
   // After a full stop, only the missing indent shows that the paragraph goes on.
   return skippedGroups.length === 0 && isIndented(group) && isWrappedProse(next);
 }

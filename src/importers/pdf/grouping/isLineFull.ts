@@ -33,6 +33,11 @@ function findColumnNeighbors(lines: readonly Line[], index: number, line: Line):
   return neighbors;
 }
 
+/** Among short, complete sentences the longest one says nothing about the column. */
+function areSeparateSentences(lines: readonly Line[], columnLeft: number): boolean {
+  return lines.every(({ text, left }) => endsSentence(text) && Math.abs(left - columnLeft) < 1);
+}
+
 function estimateFirstWordWidth(line: Line): number {
   if (UNSPACED_CHARACTER.test(line.text.charAt(0))) return line.fontSize;
   return (getWidth(line) * `${line.text} `.indexOf(" ")) / line.text.length;
@@ -43,12 +48,9 @@ export function isLineFull(lines: readonly Line[], index: number): boolean {
   const line = lines[index];
   if (!line) return false;
   const neighbors = findColumnNeighbors(lines, index, line);
-  const columnRight = Math.max(...neighbors.map(({ right }) => right));
-  // Among short, complete sentences the longest one says nothing about the column.
+  const columnRight = neighbors.reduce((maxRight, { right }) => Math.max(maxRight, right), 0);
   const isNarrow = columnRight - line.left < line.fontSize * MIN_WIDE_COLUMN_WIDTH;
-  const isListed = ({ text, left }: Line): boolean =>
-    endsSentence(text) && Math.abs(left - line.left) < 1;
-  if (isNarrow && neighbors.every(isListed)) return false;
+  if (isNarrow && areSeparateSentences(neighbors, line.left)) return false;
   const spareWidth = columnRight - line.right - line.fontSize * MIN_SPARE_WIDTH;
   if (spareWidth <= 0) return true;
   // The first word of the next page is not known here, so a word of average width stands in.

@@ -1,12 +1,14 @@
 import { countWords, endsSentence } from "../characters";
 import { isSameSize, sharesColumn } from "../geometry";
 import type { BodyStyle, Box, Line, LineGroup } from "../types";
-import { getGroupText, getLastLine } from "./lineGroups";
+import { getGroupText, getLastLine, isOverlong } from "./lineGroups";
 import { isCaption } from "./linePatterns";
 
 /** The rows of a displayed formula are at most this many times the body size apart. */
 const MAX_FORMULA_STEP = 2.6;
-const MAX_LABEL_WORD_COUNT = 8;
+
+const MAX_LABEL_WORD_COUNT = 16;
+const MAX_BODY_SIZE_LABEL_WORD_COUNT = 4;
 const MIN_LABEL_COUNT = 3;
 
 /** Two ordinary words in a row, which a formula does not have. */
@@ -22,12 +24,8 @@ function continuesFormula(previous: LineGroup, group: LineGroup, body: BodyStyle
   const [line] = group.lines;
   const step = Math.abs(line.baseline - getLastLine(previous).baseline) / body.fontSize;
   const isAligned = Math.abs(line.left - previous.lines[0].left) < 1;
-  if (
-    step > MAX_FORMULA_STEP ||
-    isAligned ||
-    (group.kind === "listItem" && previous.kind === "listItem")
-  )
-    return false;
+  const areListItems = group.kind === "listItem" && previous.kind === "listItem";
+  if (step > MAX_FORMULA_STEP || isAligned || areListItems || isOverlong(previous)) return false;
   if (!isFormulaPart(group) || !isFormulaPart(previous)) return false;
   return MATH_SYMBOL.test(line.text) || MATH_SYMBOL.test(getLastLine(previous).text);
 }
@@ -49,9 +47,8 @@ function isDiagramLabel(group: LineGroup, body: BodyStyle): boolean {
   const isBodySize = isSameSize(group.lines[0].fontSize, body.fontSize);
   const isTitle = /^\d+[. ]/.test(text) || group.lines[0].fontSize >= body.minHeadingSize;
   if (group.kind === "heading" && isTitle) return false;
-  const hasShortLines = group.lines.every(
-    (line) => countWords(line.text) <= MAX_LABEL_WORD_COUNT * (isBodySize ? 0.5 : 2),
-  );
+  const maxWordCount = isBodySize ? MAX_BODY_SIZE_LABEL_WORD_COUNT : MAX_LABEL_WORD_COUNT;
+  const hasShortLines = group.lines.every((line) => countWords(line.text) <= maxWordCount);
   return hasShortLines && !endsSentence(text);
 }
 
@@ -60,6 +57,14 @@ function isUnderImage(line: Line, images: readonly Box[]): boolean {
     (image) =>
       sharesColumn(image, line) && Math.abs(line.baseline - image.bottom) < line.fontSize * 3,
   );
+}
+
+/** Removes the labels at the end of `groups`, if there are enough, and returns their lines. */
+function takeTrailingLabels(groups: LineGroup[], body: BodyStyle): Line[] {
+  const startIndex =
+    groups.findLastIndex((group) => group.kind === "note" || !isDiagramLabel(group, body)) + 1;
+  if (groups.length - startIndex < MIN_LABEL_COUNT) return [];
+  return groups.splice(startIndex).flatMap(({ lines }) => lines);
 }
 
 /**
@@ -73,18 +78,11 @@ export function foldDiagramLabels(
 ): LineGroup[] {
   const folded: LineGroup[] = [];
   for (const group of groups) {
-    const labelStartIndex =
-      group.kind === "figure" && !isUnderImage(group.lines[0], images)
-        ? folded.findLastIndex((other) => other.kind === "note" || !isDiagramLabel(other, body)) + 1
-        : folded.length;
-    const labelCount = folded.length - labelStartIndex;
-    const [firstLine, ...otherLines] =
-      labelCount >= MIN_LABEL_COUNT
-        ? folded.splice(labelStartIndex).flatMap(({ lines }) => lines)
-        : [];
+    const isChart = group.kind === "figure" && !isUnderImage(group.lines[0], images);
+    const [firstLine, ...otherLines] = isChart ? takeTrailingLabels(folded, body) : [];
     folded.push(group);
-    if (firstLine)
-      folded.push({ kind: "note", lines: [firstLine, ...otherLines], isLastLineFull: false });
+    if (!firstLine) continue;
+    folded.push({ kind: "note", lines: [firstLine, ...otherLines], isLastLineFull: false });
   }
   return folded;
 }

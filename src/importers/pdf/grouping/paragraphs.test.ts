@@ -127,6 +127,14 @@ describe("across pages", () => {
     expect(blocks).toEqual([`${UNFINISHED} the plain.`, "paragraph: Printed by the survey."]);
   });
 
+  it("moves a header that never repeats out of the sentence that it interrupts", async () => {
+    const blocks = await describePages(stackLines(OPENING), [
+      { text: "Survey Notes", x: 72, y: 60 },
+      { text: "the plain.", x: 72, y: 100 },
+    ]);
+    expect(blocks).toEqual([`${UNFINISHED} the plain.`, "paragraph: Survey Notes"]);
+  });
+
   it("does not go on past a heading", async () => {
     const blocks = await describePages(stackLines(OPENING), [
       { text: "Floods", x: 72, y: 100, size: 18 },

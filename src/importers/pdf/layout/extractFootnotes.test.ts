@@ -34,6 +34,18 @@ it("joins a note that goes on at the foot of the next page", async () => {
   expect(blocks).toEqual([PARAGRAPH, "note: 1. A painted post with a mark for each foot."]);
 });
 
+it("does not take small print on the next page for more of a finished note", async () => {
+  const blocks = await describePages(
+    [...BODY, ...createNote("See example.org/post")],
+    [...NEXT_PAGE, { text: "Printed in Leiden.", x: 72, y: 700, size: 8 }],
+  );
+  expect(blocks).toEqual([
+    PARAGRAPH,
+    "note: 1. See example.org/post",
+    "paragraph: Printed in Leiden.",
+  ]);
+});
+
 it("keeps a number at the start of a note's second line in the note", async () => {
   const note = [...createNote("It is as deep as"), { text: "1 fathom.", x: 72, y: 710, size: 8 }];
   expect(await describePages([...BODY, ...note], NEXT_PAGE)).toEqual([

@@ -1,14 +1,19 @@
-import { endsSentence, fromSuperscript, toSuperscript } from "../characters";
+import { fromSuperscript, toSuperscript } from "../characters";
 import { isSameSize, sharesColumn } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 
 const MAX_NOTE_SIZE_RATIO = 0.94;
+
+/** A page with more lines is a chart or a map, on which the search would only be slow. */
+const MAX_TEXT_LINE_COUNT = 1000;
 
 const RAISED_MARKER = /^(?:[⁰¹²³⁴-⁹]+|[*∗†‡§¶]{1,3})(?=.*\S)/;
 const PLAIN_MARKER = /^\d{1,3}(?=\.? ?[^\d\s.])/;
 
 /** A raised number after a word or punctuation. After one letter or a digit it may be a power. */
 const REFERENCE = /(?<=\p{L}{2}|[\u3040-\u9fff]|[.,;:!?"'’”»)\]。，]|\d{3}) ?([⁰¹²³⁴-⁹]+)/gu;
+/** A word in lower case, as opposed to a full stop, a name, a number or an address. */
+const UNFINISHED_ENDING = / \p{Ll}+[-,;]?$|\p{L}-$/u;
 const SUPERSCRIPT = /[⁰¹²³⁴-⁹]/;
 
 interface Footnote {
@@ -33,8 +38,10 @@ function findReferences(lines: readonly Line[]): Set<string> {
 function findMarker(line: Line, references: ReadonlySet<string>, body: BodyStyle): string | null {
   const isSmall = line.fontSize <= body.fontSize * MAX_NOTE_SIZE_RATIO;
   const raisedMarker = RAISED_MARKER.exec(line.text)?.[0];
-  if (raisedMarker)
-    return (!line.isMonospace && isSmall) || references.has(raisedMarker) ? raisedMarker : null;
+  if (raisedMarker) {
+    const isNote = references.has(raisedMarker) || (isSmall && !line.isMonospace);
+    return isNote ? raisedMarker : null;
+  }
   if (!isSmall || references.size === 0) return null;
   const plainMarker = toSuperscript(PLAIN_MARKER.exec(line.text)?.[0] ?? "");
   return references.has(plainMarker) ? plainMarker : null;
@@ -44,9 +51,25 @@ function findMarker(line: Line, references: ReadonlySet<string>, body: BodyStyle
 function findNoteArea(start: Line, lines: readonly Line[]): Line[] {
   const column = lines.filter((line) => sharesColumn(line, start));
   const area = column.filter(({ baseline }) => baseline >= start.baseline);
-  const isAtFoot =
-    area.length < column.length && area.every(({ fontSize }) => fontSize <= start.fontSize * 1.07);
+  const isLarger = ({ fontSize }: Line): boolean =>
+    fontSize > start.fontSize && !isSameSize(fontSize, start.fontSize);
+  const isAtFoot = area.length < column.length && !area.some(isLarger);
   return isAtFoot ? area : [];
+}
+
+/** Returns the last line of a column's notes, on this page or the last, that ends mid-sentence. */
+function findUnfinishedLine(
+  noteLines: readonly Line[],
+  previousNoteLine: Line | null,
+  body: BodyStyle,
+): Line | undefined {
+  const lastLines = noteLines.filter(
+    (line, index) => line.baseline > (noteLines[index + 1]?.baseline ?? 0),
+  );
+  return [...(previousNoteLine ? [previousNoteLine] : []), ...lastLines].find(
+    ({ text, fontSize }) =>
+      fontSize <= body.fontSize * MAX_NOTE_SIZE_RATIO && UNFINISHED_ENDING.test(text),
+  );
 }
 
 /** Returns the small lines that end a column of body text, above any notes that start there. */
@@ -87,6 +110,8 @@ export function extractFootnotes(
   body: BodyStyle,
   previousNoteLine: Line | null,
 ): PageText {
+  const bodyOnly = { bodyLines: lines, footnotes: [], continuationLines: [] };
+  if (lines.length > MAX_TEXT_LINE_COUNT) return bodyOnly;
   const references = findReferences(lines);
   const markersByLine = new Map<Line, string>();
   const noteLines = new Set<Line>();
@@ -96,16 +121,13 @@ export function extractFootnotes(
     if (!noteLines.has(line)) findNoteArea(line, lines).forEach((member) => noteLines.add(member));
     if (noteLines.has(line)) markersByLine.set(line, marker);
   }
-  const unfinishedLine = [previousNoteLine, ...noteLines].find(
-    (line) =>
-      line && !endsSentence(line.text) && line.fontSize <= body.fontSize * MAX_NOTE_SIZE_RATIO,
-  );
+  const unfinishedLine = findUnfinishedLine([...noteLines], previousNoteLine, body);
   if (unfinishedLine) {
     findContinuation(lines, noteLines, unfinishedLine.fontSize).forEach((line) =>
       noteLines.add(line),
     );
   }
-  if (noteLines.size === 0) return { bodyLines: lines, footnotes: [], continuationLines: [] };
+  if (noteLines.size === 0) return bodyOnly;
 
   const markers = new Set(markersByLine.values());
   const markedLines = lines.filter((line) => !noteLines.has(line));

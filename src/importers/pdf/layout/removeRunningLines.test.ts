@@ -46,6 +46,13 @@ describe("removes", () => {
     ).toEqual([]);
   });
 
+  it("a numbered header that is only on the second of two pages", async () => {
+    const pages = createPages(2, (index) =>
+      index === 0 ? [] : [{ text: "Miller 2", x: 480, y: 48 }],
+    );
+    expect(await describePages(...pages)).toEqual([]);
+  });
+
   it("a header with no gap under it", async () => {
     const pages = [0, 1, 2].map((index) => [
       { text: `Miller ${index + 1}`, x: 72, y: 80 },

@@ -86,6 +86,15 @@ function createRowClassifier(
     if (row.fontSize > body.fontSize * MAX_RUNNING_SIZE_RATIO) return isLargeRowRunning(row);
     const isRepeatedRow = repeatedRows.has(row);
     if (row.isBarePageNumber && (row.isSetApart || isRepeatedRow)) return true;
+    // In a paper of two pages, the header is often only on the second.
+    const isOwnNumber = row.pageIndex > 0 && row.pageNumbers.includes(row.pageIndex + 1);
+    if (
+      isOwnNumber &&
+      row.isSetApart &&
+      !row.resemblesContent &&
+      row.insetShare < OUTER_MARGIN_SHARE
+    )
+      return true;
     const isAtEdge = row.insetShare < (isRepeatedRow ? OUTER_MARGIN_SHARE : PRINT_STAMP_SHARE);
     if (
       isAtEdge &&

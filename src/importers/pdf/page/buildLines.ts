@@ -1,3 +1,4 @@
+import { normalizeText } from "../../normalizeText";
 import { addToTally, findMode } from "../tally";
 import type { Line, Span } from "../types";
 import { createLine } from "./createLine";
@@ -8,6 +9,8 @@ const MAX_FRAGMENT_GAP = 0.5;
 const MAX_MARKER_GAP = 3;
 const MIN_DROP_CAP_SIZE = 1.8;
 const MAX_RUBY_SIZE = 0.62;
+
+const MAX_ROW_FRAGMENT_COUNT = 40;
 
 const KANA = /^[\u3041-\u30ff ]+$/;
 
@@ -87,7 +90,9 @@ function mergeFragments(fragments: readonly Fragment[]): Fragment[] {
     const baseline = Math.round(fragment.baseline);
     const row = fragmentsByBaseline.get(baseline) ?? [];
     fragmentsByBaseline.set(baseline, row);
-    const target = row.find((candidate) => isAdjacent(candidate, fragment));
+    const target = row
+      .slice(-MAX_ROW_FRAGMENT_COUNT)
+      .find((candidate) => isAdjacent(candidate, fragment));
     if (target) fragment.spans.forEach((span) => addSpan(target, span));
     else row.push(fragment);
     return !target;
@@ -98,5 +103,5 @@ function mergeFragments(fragments: readonly Fragment[]): Fragment[] {
 export function buildLines(spans: readonly Span[], pageIndex: number, isRtlPage: boolean): Line[] {
   return mergeFragments(collectFragments(dropRuby(spans)))
     .map((fragment) => createLine(fragment.spans, pageIndex, isRtlPage))
-    .filter(({ text }) => text !== "");
+    .filter(({ text }) => normalizeText(text) !== "");
 }

@@ -17,6 +17,9 @@ const TEX_LIGATURES: Readonly<Record<string, string>> = {
 /** Symbol and Wingdings bullets, which word processors map into the private use area. */
 const PRIVATE_BULLET = /^[\uf020-\uf0ff](?= |$)/;
 
+/** pdf.js reports only soft hyphens that are drawn, so one inside a line is a real hyphen. */
+const INNER_SOFT_HYPHEN = /\u00ad(?=.)/g;
+
 /** Control codes, private use characters and U+FFFD: glyphs that have no Unicode value. */
 const UNMAPPED_GLYPHS =
   /[\u0000-\u001f\u007f-\u009f\ue000-\uf8ff\ufffd-\uffff]|[\udb80-\udbff][\udc00-\udfff]/g;
@@ -40,6 +43,7 @@ export function cleanGlyphText(text: string): string {
     .replace(PRESENTATION_FORMS, expandPresentationForms)
     .replace(/[\u001b-\u001f](?=[a-z])|(?<=[a-z])\u001b/g, (code) => TEX_LIGATURES[code] ?? "")
     .replace(PRIVATE_BULLET, "•")
+    .replace(INNER_SOFT_HYPHEN, "-")
     .replace(UNMAPPED_GLYPHS, "")
     .replace(/\s+/g, " ")
     .replace(/ (?=[\u0300-\u036f\u064b-\u0652])/g, "");

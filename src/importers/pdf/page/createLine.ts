@@ -12,6 +12,8 @@ const MAX_OVERPRINT_OFFSET = 0.12;
 const MIN_SUPERSCRIPT_RISE = 0.18;
 const MAX_SUPERSCRIPT_SIZE = 0.86;
 
+const LETTER = /\p{L}/u;
+
 /** Letters and signs that old symbol fonts draw as a bullet. */
 const SYMBOL_FONT_BULLET = /^[!"§¨Øüùlnqv]$/;
 
@@ -97,10 +99,19 @@ function createCells(spans: readonly Span[], main: Span): Cell[] {
   return cells;
 }
 
+/** Prose says more about a line's size than inline code does, and code more than symbols. */
+function getRank({ text, isMonospace }: Span): number {
+  if (!LETTER.test(text)) return 0;
+  return isMonospace ? 1 : 2;
+}
+
+/** Numbers, symbols and bullets are often set in another font than the words around them. */
+function isIncidental({ text }: Span): boolean {
+  return text.trim().length <= 2;
+}
+
 /** Returns the span that sets the line's size: the largest with letters, and then the longest. */
 function findMainSpan(spans: readonly Span[]): Span {
-  const getRank = ({ text, isMonospace }: Span): number =>
-    /\p{L}/u.test(text) ? (isMonospace ? 1 : 2) : 0;
   return spans.reduce((main, span) => {
     const rankDifference = getRank(span) - getRank(main);
     if (rankDifference !== 0) return rankDifference > 0 ? span : main;
@@ -131,8 +142,7 @@ export function createLine(spans: readonly Span[], pageIndex: number, isRtlPage:
   const main = findMainSpan(spans);
   const orderedSpans =
     spans.length === 1 ? spans : orderBidirectionally(sortSpans(spans, isRtlPage), isRtlPage);
-  // Numbers, symbols and bullets are often set in another font than the words around them.
-  const isIncidental = ({ text }: Span): boolean => text.trim().length <= 2;
+
   return createLineFromCells(createCells(orderedSpans, main), {
     pageIndex,
     baseline: main.baseline,

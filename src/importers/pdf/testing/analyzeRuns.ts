@@ -14,13 +14,13 @@ const STYLES = {
 };
 
 /** Every character is half as wide as the font size, unless the run has a `width`. */
-export interface Run extends TextRun {
+interface Run extends TextRun {
   readonly width?: number;
   /** Anticlockwise, in degrees. */
   readonly angle?: number;
 }
 
-export interface Picture {
+interface Picture {
   readonly x: number;
   readonly y: number;
   readonly width: number;
