@@ -1,7 +1,7 @@
 import { normalizeAnswer } from "./normalizeAnswer";
 
 /** `misplaced` is an item that the user recalled, but at another position or in another group. */
-export type RecallStatus = "correct" | "misplaced" | "missed";
+type RecallStatus = "correct" | "misplaced" | "missed";
 
 export interface RecallTarget {
   readonly item: string;

@@ -31,6 +31,7 @@ describe("validateMaterial", () => {
     [4, null],
     [80, null],
     [81, { code: "tooMany", count: 81 }],
+    [1_000_000, { code: "tooLong" }],
   ])("validates a passage of %i words", (wordCount, expected) => {
     expect(validateMaterial("word ".repeat(wordCount), MATERIAL_RULES.fading)).toEqual(expected);
   });

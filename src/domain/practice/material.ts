@@ -5,6 +5,8 @@ import { PEG_IDS } from "./pegwords";
 import type { TechniqueId } from "./techniques";
 
 export const MAX_ITEM_LENGTH = 40;
+/** Longer text is refused before it is split, so that a pasted book does not block the screen. */
+const MAX_TEXT_LENGTH = 10_000;
 const LIST_MARKER_PATTERN = /^(?:[-–•*]|\d+[.)])\s+/;
 
 export interface MaterialRules {
@@ -24,7 +26,7 @@ export const MATERIAL_RULES: Readonly<Record<TechniqueId, MaterialRules>> = {
 };
 
 export type MaterialError =
-  | { readonly code: "empty" }
+  | { readonly code: "empty" | "tooLong" }
   | { readonly code: "tooFew" | "tooMany"; readonly count: number }
   | { readonly code: "itemTooLong"; readonly itemIndex: number };
 
@@ -38,6 +40,7 @@ export function splitList(text: string): string[] {
 }
 
 export function validateMaterial(text: string, rules: MaterialRules): MaterialError | null {
+  if (text.length > MAX_TEXT_LENGTH) return { code: "tooLong" };
   const units =
     rules.kind === "list" ? splitList(text) : splitPassage(text).map((word) => word.text);
   const count = units.length;

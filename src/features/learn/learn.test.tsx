@@ -82,7 +82,8 @@ describe("the user’s own list", () => {
   it.each([
     ["empty", "", /Type or paste your list first/],
     ["one item", "Rat", /at least 2 items/],
-    ["very long", "Rat\n".repeat(5000), /That’s 5,000 items. Start with the first 12/],
+    ["over the item limit", "Rat\n".repeat(13), /That’s 13 items. Start with the first 12/],
+    ["very long", "Rat\n".repeat(5000), /far too much for one practice/],
   ])("gets a message when it is %s", async (_, list, message) => {
     await startWithList("loci", list);
     expect(screen.getByText(message)).toBeOnTheScreen();

@@ -60,6 +60,7 @@ export default {
         label: "Your list",
         help: "From {{minCount}} to {{maxCount}} items, one on each line. The list isn’t saved afterwards.",
         empty: "Type or paste your list first, one item on each line.",
+        tooLong: "That’s far too much for one practice. Pick up to {{maxCount}} key items from it.",
         tooFew: "This technique needs at least {{minCount}} items. Put each on its own line.",
         tooMany:
           "That’s {{count, number}} items. Start with the first {{maxCount}}, and do the rest in another round.",
@@ -72,6 +73,7 @@ export default {
         label: "Your passage",
         help: "From {{minCount}} to {{maxCount}} words, such as a definition or a verse. It isn’t saved afterwards.",
         empty: "Type or paste your passage first.",
+        tooLong: "That’s far too much for one practice. Pick a part of up to {{maxCount}} words.",
         tooFew: "That’s too short to fade. Use at least {{minCount}} words.",
         tooMany:
           "That’s {{count, number}} words. Start with the first {{maxCount}} or fewer, and do the rest in another round.",

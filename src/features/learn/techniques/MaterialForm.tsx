@@ -39,6 +39,8 @@ export function MaterialForm({ technique, initialText, onSubmit }: MaterialFormP
     switch (materialError.code) {
       case "empty":
         return t(`${keyPrefix}.empty`);
+      case "tooLong":
+        return t(`${keyPrefix}.tooLong`, { maxCount });
       case "tooFew":
         return t(`${keyPrefix}.tooFew`, { minCount });
       case "tooMany":
