@@ -2,7 +2,6 @@ import { type ReactNode, useState } from "react";
 
 import { createId } from "@/domain/createId";
 import type { DocumentText } from "@/domain/document";
-import type { ReadingTest } from "@/domain/library/types";
 import {
   countCorrectAnswers,
   TEST_QUESTIONS,
@@ -28,7 +27,7 @@ export function ReadingTestScreen(): ReactNode {
     const nextAnswers = [...answers, answer];
     setAnswers(nextAnswers);
     if (nextAnswers.length < TEST_QUESTIONS.length) return;
-    const readingTest: ReadingTest = {
+    const readingTest = {
       id: createId(),
       takenAt: stores.services.clock.now(),
       wpm: TEST_WPM,
