@@ -73,7 +73,7 @@ function createShortDocuments(documentCount: number, cards: number): StudyOption
   }));
 }
 
-export function gradeAllCards(study: Study, { today }: ScenarioContext): Study {
+function gradeAllCards(study: Study, { today }: ScenarioContext): Study {
   return study.cards.reduce((state, card) => recordGrade(state, card.id, "good", today), study);
 }
 

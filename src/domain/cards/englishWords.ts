@@ -24,7 +24,7 @@ export const SUBORDINATORS = createWordSet(`
 
 export const CONJUNCTIONS = createWordSet("and but nor or so yet");
 
-export const PRONOUNS = createWordSet(`
+const PRONOUNS = createWordSet(`
   i me you he him she it we us they them there here mine yours hers ours theirs myself yourself
   himself herself itself oneself ourselves yourselves themselves anybody anyone anything everybody
   everyone everything nobody none nothing somebody someone something others`);

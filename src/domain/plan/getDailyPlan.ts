@@ -4,7 +4,7 @@ import { countWordsInRanges, findFirstUnreadIndex, getDayStartRanges } from "../
 import type { Progress } from "../progress/types";
 import type { Exam } from "../study/types";
 
-export type PlanStatus =
+type PlanStatus =
   "noExam" | "reading" | "todayDone" | "allRead" | "reviewOnly" | "examToday" | "examPassed";
 
 export interface DailyPlanInput {

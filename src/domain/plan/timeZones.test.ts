@@ -1,11 +1,19 @@
-/** @jest-environment ./jest/timeZoneEnvironment.js */
+import { runInThisContext } from "node:vm";
+
 import { addCalendarDays, toCalendarDate } from "../calendar/calendarDate";
 import { EMPTY_PROGRESS } from "../progress/types";
 import { gradeCard } from "../scheduling";
 import { buildCard } from "../study/testing/builders";
 import { createExam, getDailyPlan, getMonthPage } from ".";
 
-declare function setTimeZone(timeZone: string): void;
+/** Jest gives tests a copy of `process.env`, and only assigning the real `TZ` changes the zone. */
+const realEnvironment = runInThisContext("process.env");
+const originalTimeZone = realEnvironment.TZ;
+
+afterAll(() => {
+  if (originalTimeZone === undefined) delete realEnvironment.TZ;
+  else realEnvironment.TZ = originalTimeZone;
+});
 
 /** Offsets are minutes west of UTC, before and after the change of the clocks on `changeDate`. */
 describe.each([
@@ -22,7 +30,9 @@ describe.each([
   const getDate = (dayOffset) =>
     new Date(Date.parse(changeDate) + dayOffset * 86_400_000).toISOString().slice(0, 10);
 
-  beforeAll(() => setTimeZone(timeZone));
+  beforeAll(() => {
+    realEnvironment.TZ = timeZone;
+  });
 
   it("runs in that zone", () => {
     const getOffset = (dayOffset) => new Date(`${getDate(dayOffset)}T12:00`).getTimezoneOffset();

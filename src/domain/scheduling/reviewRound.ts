@@ -1,7 +1,7 @@
 import type { Card } from "../study/types";
 import type { Grade } from "./schedule";
 
-export const MAX_ROUND_SIZE = 20;
+const MAX_ROUND_SIZE = 20;
 
 export interface ReviewRound {
   readonly cardIds: readonly string[];

@@ -6,7 +6,7 @@ export const HIGHLIGHT_TAGS = ["definition", "date", "keypoint", "unclear"] as c
 export type HighlightTag = (typeof HIGHLIGHT_TAGS)[number];
 
 export const CARD_STATES = ["new", "learning", "review", "done"] as const;
-export type CardState = (typeof CARD_STATES)[number];
+type CardState = (typeof CARD_STATES)[number];
 
 export interface Highlight {
   readonly id: string;

@@ -12,7 +12,7 @@ import { spacing, useTheme } from "@/theme";
 
 import { useOpenCardEditor } from "./CardEditorProvider";
 
-const MAX_QUESTION_LENGTH = 48;
+const MAX_QUESTION_LENGTH = 32;
 
 interface CardLineProps {
   readonly documentId: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/primitives";
 import type { HighlightTag } from "@/domain/study/types";
@@ -8,7 +8,7 @@ import { radii, spacing, useTheme } from "@/theme";
 
 import { TAG_ICONS } from "./tagIcons";
 
-const MIN_TILE_WIDTH = 132;
+const MAX_NARROW_SCREEN_WIDTH = 359;
 
 interface TagTileProps {
   readonly tag: HighlightTag;
@@ -19,6 +19,7 @@ interface TagTileProps {
 export function TagTile({ tag, isCurrent, onPress }: TagTileProps): ReactNode {
   const { t } = useTranslation();
   const { tones, isLargeText } = useTheme();
+  const isNarrow = useWindowDimensions().width <= MAX_NARROW_SCREEN_WIDTH;
   const { fill, text } = tones[tag];
   const label = t(`highlights.tags.${tag}`);
   const detail = t(`highlights.tagSheet.${tag === "unclear" ? "savedToReread" : "makesCard"}`);
@@ -30,18 +31,22 @@ export function TagTile({ tag, isCurrent, onPress }: TagTileProps): ReactNode {
       style={[
         styles.tile,
         { backgroundColor: fill, borderColor: isCurrent ? text : fill },
+        isNarrow && styles.narrowTile,
         isLargeText && styles.fullWidth,
       ]}
     >
       <View style={styles.title}>
         <Icon name={isCurrent ? "checkmark-circle" : TAG_ICONS[tag]} size={18} color={text} />
-        <Text variant="label" style={[styles.label, { color: text }]}>
+        <Text variant={isNarrow ? "smallLabel" : "label"} style={[styles.label, { color: text }]}>
           {label}
         </Text>
       </View>
-      <Text variant="caption" style={{ color: text }}>
-        {detail}
-      </Text>
+      {/* Four stacked tiles with two large lines each would cover the selection. */}
+      {!isLargeText && (
+        <Text variant="caption" style={{ color: text }}>
+          {detail}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -50,13 +55,13 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
-    minWidth: MIN_TILE_WIDTH,
     gap: 2,
     paddingVertical: 10,
     paddingHorizontal: spacing.md,
     borderWidth: 2,
     borderRadius: radii.card,
   },
+  narrowTile: { paddingHorizontal: spacing.sm },
   fullWidth: { flexBasis: "100%" },
   title: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, playHaptic, Text } from "@/components/primitives";
 import type { CalendarDate } from "@/domain/calendar/calendarDate";
@@ -23,6 +23,7 @@ import { PlanLegend } from "./PlanLegend";
 const MONTH_COUNT = 60;
 const MAX_WEEK_COUNT = 6;
 const WEEKDAY_ROW_HEIGHT = 24;
+const MIN_TALL_SCREEN_HEIGHT = 640;
 
 interface ExamDateFormProps {
   readonly exam: Exam | null;
@@ -36,6 +37,7 @@ interface ExamDateFormProps {
 export function ExamDateForm({ exam, wordCount, progress, onSave }: ExamDateFormProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { width, height } = useWindowDimensions();
   const initialDate = exam && isValidExamDate(exam.examDate, today) ? exam.examDate : null;
   const [examDate, setExamDate] = useState(initialDate);
   const [monthOffset, setMonthOffset] = useState(countMonthsBetween(today, initialDate ?? today));
@@ -73,46 +75,55 @@ export function ExamDateForm({ exam, wordCount, progress, onSave }: ExamDateForm
   }
 
   const previewExam = getPreviewExam();
+  const isLandscape = width > height;
+  const title = <Text variant="heading">{t("study.datePicker.title")}</Text>;
   return (
-    <>
-      <Text variant="heading">{t("study.datePicker.title")}</Text>
-      <View style={styles.calendar}>
+    <View style={[styles.form, isLandscape && styles.landscapeForm]}>
+      {!isLandscape && title}
+      <View style={[styles.calendar, !isLandscape && styles.portraitCalendar]}>
         <MonthStepper
           date={page.firstDate}
           pageIndex={monthOffset}
           pageCount={MONTH_COUNT}
           onChange={setMonthOffset}
         />
-        <View style={styles.grid}>
+        <View style={height >= MIN_TALL_SCREEN_HEIGHT && styles.fixedHeightGrid}>
           <CalendarGrid page={page} exam={previewExam} onSelect={selectDate} />
         </View>
       </View>
-      <View style={styles.preview}>{renderPreview(previewExam)}</View>
-      <View style={styles.actions}>
-        {exam && (
+      <View style={[styles.form, isLandscape && styles.sideColumn]}>
+        {isLandscape && title}
+        <View style={styles.preview}>{renderPreview(previewExam)}</View>
+        <View style={styles.actions}>
+          {exam && (
+            <Button
+              label={t("study.exam.clear")}
+              variant="neutral"
+              onPress={() => onSave(null)}
+              style={styles.action}
+            />
+          )}
           <Button
-            label={t("study.exam.clear")}
-            variant="neutral"
-            onPress={() => onSave(null)}
+            label={t("common.save")}
+            isDisabled={!previewExam}
+            onPress={() => onSave(examDate)}
             style={styles.action}
           />
-        )}
-        <Button
-          label={t("common.save")}
-          isDisabled={!previewExam}
-          onPress={() => onSave(examDate)}
-          style={styles.action}
-        />
+        </View>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  landscapeForm: { flexDirection: "row", gap: spacing.xl },
+  sideColumn: { flex: 1 },
+  calendar: { minWidth: 7 * sizes.touchTarget },
   // On a 320-point screen the seven touch targets reach into the sheet's margins.
-  calendar: { alignSelf: "center", width: "100%", minWidth: 7 * sizes.touchTarget },
+  portraitCalendar: { alignSelf: "center", width: "100%" },
   // The sheet keeps its height from month to month, so the arrows stay under the finger.
-  grid: { minHeight: WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget },
+  fixedHeightGrid: { minHeight: WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget },
   preview: { minHeight: sizes.touchTarget },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1, minWidth: "40%" },

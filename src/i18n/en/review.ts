@@ -34,7 +34,7 @@ export default {
     tomorrow_other: "Next review: {{count, number}} cards tomorrow.",
     later_one: "Next review: {{count, number}} card on {{date}}.",
     later_other: "Next review: {{count, number}} cards on {{date}}.",
-    dateFormat: "EEEE d MMMM",
+    dateFormat: "EEEE d\u00A0MMMM",
     examReady: "Every card has had its last review before the exam. Good luck.",
     suspended: "Reviews rest until you set a new exam date or clear this one.",
   },

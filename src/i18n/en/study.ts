@@ -13,8 +13,8 @@ export default {
     action: "Go to the Shelf",
   },
   exam: {
-    dateFormat: "EEEE d MMMM",
-    dateFormatWithYear: "EEEE d MMMM yyyy",
+    dateFormat: "EEEE d\u00A0MMMM",
+    dateFormatWithYear: "EEEE d\u00A0MMMM yyyy",
     none: "Set an exam date to get a plan.",
     set: "Set exam date",
     change: "Change the exam date",

@@ -19,6 +19,10 @@ const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
 const CLASSIFYING_PHRASE =
   /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/i;
 
+/** Passes over the punctuation inside "fight–flight", "U.S. law" and "eye movement (REM) sleep". */
+const TEXT_BEFORE_PUNCTUATION =
+  /^(?:[^,;:.!?()[\]—–]|[.–](?=[^\s\d[])|(?<=\b(?:[A-Z]|St))\.|\([A-Z]\w*\)(?= [a-z]+(?:[.,]|$)))*/;
+
 export function splitWords(text: string): string[] {
   return text.split(" ").filter((word) => word !== "");
 }
@@ -60,11 +64,8 @@ export function readLeadingTerm(text: string): string | null {
   // In "the “powerhouses” of the cell" the quotation marks a nickname.
   if (quotation !== undefined) return text.startsWith(" of ", quotation.length) ? null : quotation;
 
-  const clause =
-    /^(?:[^,;:.!?()[\]—–]|[.–](?=[^\s\d[])|(?<=\b(?:[A-Z]|St))\.|\([A-Z]\w*\)(?= [a-z]+(?:[.,]|$)))*/.exec(
-      text,
-    )?.[0] ?? "";
-  const words = splitWords(clause);
+  const clause = TEXT_BEFORE_PUNCTUATION.exec(text)?.[0] ?? "";
+  const words = splitWords(clause).slice(0, 2 * MAX_TERM_WORD_COUNT);
   const endIndex = words.findIndex((_, index) => index > 0 && isTermEnd(words, index));
   const term = (endIndex === -1 ? words : words.slice(0, endIndex)).join(" ");
   return isTerm(term) ? term : null;
