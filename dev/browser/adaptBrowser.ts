@@ -53,11 +53,20 @@ function preventClippedViewScroll(): void {
   );
 }
 
+/** A phone keeps the layout of a covered screen. Without it, a list there mounts all of its rows. */
+function keepCoveredScreenLayout(): void {
+  const style = document.createElement("style");
+  style.textContent =
+    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  document.head.append(style);
+}
+
 /** Makes the browser preview behave like a phone where the two differ. */
 export function adaptBrowser(): void {
   addMissingMethods();
   preventScrollAfterHold();
   preventClippedViewScroll();
+  keepCoveredScreenLayout();
   // Without it the preview ignores the safe-area insets of an emulated phone.
   const viewport = document.querySelector<HTMLMetaElement>("meta[name=viewport]");
   if (viewport) viewport.content += ", viewport-fit=cover";
