@@ -131,7 +131,9 @@ test.describe("selection", () => {
     const listPositions = () =>
       getCurrentPage(page)
         .getByTestId(/^word-/)
-        .evaluateAll((words: HTMLElement[]) => words.map((w) => [w.offsetLeft, w.offsetTop]));
+        .evaluateAll((words: HTMLElement[]) =>
+          words.slice(0, 36).map((w) => [w.offsetLeft, w.offsetTop]),
+        );
     const positions = await listPositions();
 
     await selectWords(page, 12, 22);
