@@ -1,11 +1,13 @@
+import { joinStart } from "./joinStart";
+
 const SAMPLE_LENGTH = 4096;
 /** Random bytes have about 10% control characters, and old text files a stray one or two. */
 const MAX_CONTROL_SHARE = 0.02;
 const MAX_UNDECODED_SHARE = 0.2;
 
-/** Whether decoded `text` came from something other than text in the assumed encoding. */
-export function isBinaryText(text: string): boolean {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+/** Whether decoded `slices` came from something other than text in the assumed encoding. */
+export function isBinaryText(slices: readonly string[]): boolean {
+  const sample = joinStart(slices, SAMPLE_LENGTH);
   const controlCount = sample.match(/[\0-\x08\x0e-\x19\x1b-\x1f]/g)?.length ?? 0;
   const undecodedCount = sample.match(/\ufffd/g)?.length ?? 0;
   return (

@@ -6,6 +6,7 @@ import { MAX_BLOCK_LENGTH } from "./splitLongText";
 
 const PARAGRAPH: BlockStyle = { kind: "paragraph" };
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
+const TEXT_END_LENGTH = 5;
 const SOURCE_WHITESPACE = /[\t\n\r\f]/g;
 
 /** Turns a stream of nested blocks and inline text, as markup has them, into a flat block list. */
@@ -18,7 +19,7 @@ export class BlockWriter {
   private readonly writtenItemStyles = new WeakSet<BlockStyle>();
   private style = PARAGRAPH;
   private text = "";
-  private lastCharacter = "";
+  private lastCharacters = "";
   private isBlockEmpty = true;
   private isLineEmpty = true;
   private pageStarts: SourcePageStart[] = [];
@@ -39,6 +40,11 @@ export class BlockWriter {
     return !this.isBlockEmpty;
   }
 
+  /** The last few characters of the current line or cell. */
+  get textEnd(): string {
+    return this.lastCharacters;
+  }
+
   /** Opens a block. Without `style` it continues the enclosing style, as a `p` in a quotation does. */
   openBlock(style: BlockStyle = this.style): void {
     const isNoteContent = this.kind === "note" && !["tableRow", "heading"].includes(style.kind);
@@ -57,7 +63,7 @@ export class BlockWriter {
 
   /** Ends the current block. Inside a table row or a caption it only separates words. */
   breakBlock(): void {
-    if (this.isInSingleBlock()) this.text += " ";
+    if (this.isInSingleBlock()) this.appendText(" ");
     else this.flush();
   }
 
@@ -67,7 +73,7 @@ export class BlockWriter {
     if (endsBlock) this.breakBlock();
     else this.text += "\n";
     this.isLineEmpty = true;
-    this.lastCharacter = "";
+    this.lastCharacters = "";
   }
 
   /** Ends the current line unless it is empty. */
@@ -77,7 +83,7 @@ export class BlockWriter {
 
   breakCell(): void {
     this.text += "\t";
-    this.lastCharacter = "";
+    this.lastCharacters = "";
   }
 
   appendText(text: string): void {
@@ -85,13 +91,15 @@ export class BlockWriter {
       if (/\S/.test(text)) this.markVisibleText();
     }
     this.text += this.kind === "preformatted" ? text : text.replace(SOURCE_WHITESPACE, " ");
-    this.lastCharacter = text.slice(-1);
+    this.lastCharacters = (this.lastCharacters + text.slice(-TEXT_END_LENGTH)).slice(
+      -TEXT_END_LENGTH,
+    );
     if (this.text.length > 2 * MAX_BLOCK_LENGTH) this.emitRanges(true);
   }
 
   /** An exponent after a digit keeps its form, so that 10³ does not read as 103. */
   appendSuperscript(text: string): void {
-    const isExponent = /\d/.test(this.lastCharacter) && /^[-−–]?\d+$/.test(text);
+    const isExponent = /\d$/.test(this.textEnd) && /^[-−–]?\d+$/.test(text);
     const toSuperscript = (character: string): string =>
       SUPERSCRIPT_DIGITS[Number(character)] ?? "⁻";
     this.appendText(isExponent ? text.replace(/./g, toSuperscript) : text);
@@ -159,7 +167,7 @@ export class BlockWriter {
     if (hasText) this.emitRanges(false);
     else this.pageStarts = this.takePageStarts();
     this.text = "";
-    this.lastCharacter = "";
+    this.lastCharacters = "";
     this.isBlockEmpty = true;
     this.isLineEmpty = true;
     if (hasText) this.writeDeferredBlocks();

@@ -22,6 +22,8 @@ interface DocxResources {
   readonly numbering: Numbering;
   /** Keyed by the name of the referring element and the id, as in "footnoteReference:2". */
   readonly notes: Map<string, MarkupElement>;
+  /** The data part of each SmartArt diagram, by relationship id. */
+  readonly diagrams: ReadonlyMap<string, MarkupElement>;
 }
 
 /** Writes WordprocessingML content to `writer`, with tracked changes accepted. */
@@ -33,12 +35,13 @@ export class ContentReader {
   contentsRange: { start: number; end: number } | undefined;
 
   private readonly resources: DocxResources;
-  private readonly runReader = new RunReader(this.writer, (key) => this.readNote(key));
+  private readonly runReader: RunReader;
   private isParagraphOpen = false;
   private isCodeBlockOpen = false;
 
   constructor(resources: DocxResources) {
     this.resources = resources;
+    this.runReader = new RunReader(this.writer, resources.diagrams, (key) => this.readNote(key));
   }
 
   read(element: MarkupElement): void {
@@ -55,6 +58,8 @@ export class ContentReader {
         return this.finishBlock();
       case "oMath":
         return writer.appendText(formatMath(element));
+      case "br":
+        return writer.breakLine();
       case "AlternateContent":
         return this.readChildren(chooseAlternative(element));
       case "del":

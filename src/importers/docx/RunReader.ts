@@ -10,7 +10,7 @@ import {
   isElement,
   type MarkupElement,
 } from "../markup/tree";
-import { decodeSymbol } from "./decodeSymbol";
+import { decodeSymbolCode, decodeSymbols } from "./decodeSymbols";
 import { getValue, isOn } from "./properties";
 
 const PAGE_NUMBER = /^\s*(\d+|[ivxl]+)\s*$/;
@@ -23,6 +23,7 @@ export class RunReader {
   isAllBold = true;
 
   private readonly writer: BlockWriter;
+  private readonly diagrams: ReadonlyMap<string, MarkupElement>;
   private readonly onNoteReference: (key: string) => void;
   private readonly textBoxes: MarkupElement[] = [];
   /** For each open field, whether its instruction has ended and its visible result begun. */
@@ -30,8 +31,13 @@ export class RunReader {
   private isContentsEntry = false;
   private isAfterTab = false;
 
-  constructor(writer: BlockWriter, onNoteReference: (key: string) => void) {
+  constructor(
+    writer: BlockWriter,
+    diagrams: ReadonlyMap<string, MarkupElement>,
+    onNoteReference: (key: string) => void,
+  ) {
     this.writer = writer;
+    this.diagrams = diagrams;
     this.onNoteReference = onNoteReference;
   }
 
@@ -70,7 +76,7 @@ export class RunReader {
     const { writer } = this;
     switch (content.name) {
       case "t":
-        return this.readText(getText(content), properties);
+        return this.readText(decodeSymbols(getFontName(properties), getText(content)), properties);
       case "tab":
       case "ptab":
         this.isAfterTab = true;
@@ -84,7 +90,7 @@ export class RunReader {
         return writer.appendText("-");
       case "sym":
         return writer.appendText(
-          decodeSymbol(getAttribute(content, "font"), getAttribute(content, "char")),
+          decodeSymbolCode(getAttribute(content, "font"), getAttribute(content, "char")),
         );
       case "footnoteReference":
       case "endnoteReference":
@@ -117,6 +123,9 @@ export class RunReader {
 
   private readGraphic(graphic: MarkupElement): void {
     this.textBoxes.push(...findDescendants(graphic, "txbxContent"));
+    // The paragraphs and runs of SmartArt have the same local names as those of a text box.
+    const diagram = this.diagrams.get(getAttribute(findDescendant(graphic, "relIds"), "dm") ?? "");
+    if (diagram) this.textBoxes.push(diagram);
     const isPicture = ["blip", "imagedata", "chart", "relIds"].some((name) =>
       findDescendant(graphic, name),
     );
@@ -125,6 +134,10 @@ export class RunReader {
       (findDescendant(graphic, "docPr") ?? findDescendant(graphic, "shape"))?.attributes ?? {};
     this.writer.addFigure(cleanAltText(descr || title || alt));
   }
+}
+
+function getFontName(properties: MarkupElement | undefined): string | undefined {
+  return getAttribute(findChild(properties, "rFonts"), "ascii");
 }
 
 /** Text boxes and shapes are stored twice, for new and for old versions of Word. */

@@ -3,6 +3,8 @@ import { describeBlocks, importFixture } from "../testing/importFixture";
 
 type Parts = Omit<Parameters<typeof buildDocx>[0], "body">;
 
+const SYMBOL_FONT = '<w:rFonts w:ascii="Symbol" w:hAnsi="Symbol"/>';
+
 const importDocx = (body: string, parts: Parts = {}) =>
   importFixture(buildDocx({ body, ...parts }), "essay.docx");
 const readBlocks = async (body: string, parts?: Parts) =>
@@ -49,6 +51,12 @@ describe("runs", () => {
       '<w:r><w:sym w:font="Symbol" w:char="F061"/><w:sym w:font="Wingdings" w:char="F0E0"/></w:r>',
       "α→",
     ],
+    [
+      "runs in the Symbol font",
+      run("5 ") + run("m", SYMBOL_FONT) + run("m ") + run("\uf0ce \uf041\uf0f2", SYMBOL_FONT),
+      "5 μm ∈ Α∫",
+    ],
+    ["a symbol of an ordinary font", '<w:r><w:sym w:font="Arial" w:char="2264"/></w:r>', "≤"],
     [
       "ruby",
       `<w:r><w:ruby><w:rt>${run("かわ")}</w:rt><w:rubyBase>${run("川")}</w:rubyBase></w:ruby></w:r>`,
@@ -192,6 +200,21 @@ describe("content outside the sentence", () => {
     expect(await readBlocks(paragraph(run("Sand") + textBox + run(" settles.")))).toEqual([
       "paragraph: Sand settles.",
       "paragraph: Boxed.",
+    ]);
+  });
+
+  it("reads the text of a SmartArt diagram after its marker", async () => {
+    const point = (text: string) => `<dgm:pt><dgm:t><a:p>${text}</a:p></dgm:t></dgm:pt>`;
+    const entries = {
+      "word/_rels/document.xml.rels": `<Relationships><Relationship Id="r4" Type="x/diagramData" Target="diagrams/data1.xml"/></Relationships>`,
+      "word/diagrams/data1.xml": `<dgm:dataModel><dgm:ptLst>${point("<a:r><a:t>Erosion</a:t></a:r>")}${point("")}
+        ${point("<a:r><a:t>Sand</a:t></a:r><a:br/><a:r><a:t>bank</a:t></a:r>")}</dgm:ptLst></dgm:dataModel>`,
+    };
+    const body = paragraph('<w:r><w:drawing><dgm:relIds r:dm="r4"/></w:drawing></w:r>');
+    expect(await readBlocks(body, { entries })).toEqual([
+      "figure: ",
+      "paragraph: Erosion",
+      "verse: Sand\nbank",
     ]);
   });
 

@@ -25,14 +25,26 @@ const MAX_FRONT_MATTER_BLOCK_COUNT = 40;
 const STREAMED_ELEMENTS = new Set(["p", "tr", "tbl", "AlternateContent"]);
 const ENCLOSING_ELEMENTS = new Set(["p", "tr", "AlternateContent"]);
 
+interface Relationship {
+  readonly id: string;
+  /** The last segment of the type's URI, such as "styles". */
+  readonly type: string;
+  readonly path: string;
+}
+
 export async function parseDocx(archive: Archive, context: ParseContext): Promise<ParsedDocument> {
   const packageParts = await readRelationships(archive, "");
-  const documentPath = packageParts.get("officeDocument") ?? "word/document.xml";
+  const documentPath = findPath(packageParts, "officeDocument") ?? "word/document.xml";
   const documentParts = await readRelationships(archive, documentPath);
-  const readPart = async (type: string): Promise<MarkupElement> => {
-    const xml = await archive.readMarkup(documentParts.get(type) ?? `word/${type}.xml`);
-    return parseMarkup(xml ?? "", { syntax: "xml" }, context);
-  };
+  const readTree = async (path: string): Promise<MarkupElement> =>
+    parseMarkup((await archive.readMarkup(path)) ?? [], { syntax: "xml" }, context);
+  const readPart = (type: string): Promise<MarkupElement> =>
+    readTree(findPath(documentParts, type) ?? `word/${type}.xml`);
+
+  const diagrams = new Map<string, MarkupElement>();
+  for (const { id, type, path } of documentParts) {
+    if (type === "diagramData") diagrams.set(id, await readTree(path));
+  }
 
   const stylesRoot = await readPart("styles");
   const reader = new ContentReader({
@@ -42,30 +54,34 @@ export async function parseDocx(archive: Archive, context: ParseContext): Promis
       ...listNotes(await readPart("footnotes"), "footnote"),
       ...listNotes(await readPart("endnotes"), "endnote"),
     ]),
+    diagrams,
   });
   await readBody(await archive.readMarkup(documentPath), reader, context);
 
   const coreXml = await archive.readMarkup(
-    packageParts.get("core-properties") ?? "docProps/core.xml",
+    findPath(packageParts, "core-properties") ?? "docProps/core.xml",
   );
   const { start = Infinity, end = 0 } = reader.contentsRange ?? {};
   return createParsedDocument({
     blocks: promoteBoldHeadings(reader.writer.blocks, reader.boldBlockIndexes),
-    title: getText(findDescendant(parseMetadataXml(coreXml ?? ""), "title") ?? ""),
+    title: getText(findDescendant(parseMetadataXml(coreXml), "title") ?? ""),
     languageTag: getValue(findDescendant(findDescendant(stylesRoot, "rPrDefault"), "rPr"), "lang"),
     bodyStartBlockIndex: start <= MAX_FRONT_MATTER_BLOCK_COUNT ? end : 0,
   });
 }
 
-/** Returns the paths that the part at `partPath` refers to, by the last segment of their type. */
-async function readRelationships(archive: Archive, partPath: string): Promise<Map<string, string>> {
+/** Returns the parts that the part at `partPath` refers to. */
+async function readRelationships(archive: Archive, partPath: string): Promise<Relationship[]> {
   const xml = await archive.readMarkup(partPath.replace(/[^/]*$/, "_rels/$&.rels"));
-  return new Map(
-    findDescendants(parseMetadataXml(xml ?? ""), "Relationship").map(({ attributes }) => [
-      attributes.Type?.replace(/.*\//, "") ?? "",
-      resolveHref(attributes.Target ?? "", partPath),
-    ]),
-  );
+  return findDescendants(parseMetadataXml(xml), "Relationship").map(({ attributes }) => ({
+    id: attributes.Id ?? "",
+    type: attributes.Type?.replace(/.*\//, "") ?? "",
+    path: resolveHref(attributes.Target ?? "", partPath),
+  }));
+}
+
+function findPath(relationships: readonly Relationship[], type: string): string | undefined {
+  return relationships.find((relationship) => relationship.type === type)?.path;
 }
 
 function listNotes(root: MarkupElement, name: string): [string, MarkupElement][] {
@@ -77,7 +93,7 @@ function listNotes(root: MarkupElement, name: string): [string, MarkupElement][]
 
 /** Reads each paragraph and row as soon as it is parsed, so that no tree of the whole is built. */
 async function readBody(
-  xml: string | undefined,
+  xml: readonly string[] | undefined,
   reader: ContentReader,
   context: ParseContext,
 ): Promise<void> {

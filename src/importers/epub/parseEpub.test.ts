@@ -105,6 +105,13 @@ describe("a carelessly packed book", () => {
     expect(blocks).toHaveLength(5);
   });
 
+  it("reads a file once when the spine lists each of its sections", async () => {
+    const sections = { "one.xhtml": "<p>Sand.</p>", "one.xhtml#a": "", "one.xhtml#b": "" };
+    const sectionEntries = Object.entries(createEpubEntries({ bodies: sections }));
+    const document = await importEntries(sectionEntries.filter(([path]) => !path.includes("#")));
+    expect(describeBlocks(document)).toEqual(["paragraph: Sand."]);
+  });
+
   it("opens without its cover page", async () => {
     const { blocks } = await importEntries(entries.filter(([path]) => !path.includes("cover")));
     expect(blocks).toHaveLength(4);

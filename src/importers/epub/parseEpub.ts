@@ -46,7 +46,7 @@ export async function parseEpub(archive: Archive, context: ParseContext): Promis
 async function checkEncryption(archive: Archive, { rootPath, spine }: EpubPackage): Promise<void> {
   const xml = await archive.readMarkup(`${rootPath}META-INF/encryption.xml`);
   const spinePaths = new Set(spine.map(({ path }) => path));
-  for (const resource of findDescendants(parseMetadataXml(xml ?? ""), "EncryptedData")) {
+  for (const resource of findDescendants(parseMetadataXml(xml), "EncryptedData")) {
     const algorithm = findDescendant(resource, "EncryptionMethod")?.attributes.Algorithm ?? "";
     const path = resolveHref(
       findDescendant(resource, "CipherReference")?.attributes.URI ?? "",
@@ -77,7 +77,7 @@ async function writeSpine(
     } else {
       const html = await readContentDocument(archive, path);
       if (html === undefined) missingCount += 1;
-      const root = await parseMarkup(html ?? "", { syntax: "html" }, context);
+      const root = await parseMarkup(html ?? [], { syntax: "html" }, context);
       await writeHtml(root, writer, context, { path, pageLabels });
     }
     context.reportProgress({
@@ -92,7 +92,7 @@ async function writeSpine(
   }
 }
 
-async function readContentDocument(archive: Archive, path: string): Promise<string | undefined> {
+async function readContentDocument(archive: Archive, path: string): Promise<string[] | undefined> {
   const html = await archive.readMarkup(path);
   if (html === undefined || !isBinaryText(html)) return html;
   // Some shops encrypt the text without listing it in encryption.xml.

@@ -36,7 +36,7 @@ export async function readNavigation(
   context: ParseContext,
 ): Promise<Navigation> {
   const navRoot = await parseMarkup(
-    (await archive.readMarkup(navPath)) ?? "",
+    (await archive.readMarkup(navPath)) ?? [],
     { syntax: "html" },
     context,
   );
@@ -47,7 +47,7 @@ export async function readNavigation(
 
   if (contents.length <= 1 || pages.length === 0) {
     const ncxRoot = await parseMarkup(
-      (await archive.readMarkup(ncxPath)) ?? "",
+      (await archive.readMarkup(ncxPath)) ?? [],
       { syntax: "xml" },
       context,
     );

@@ -33,7 +33,7 @@ export interface EpubPackage {
 export async function readPackage(archive: Archive): Promise<EpubPackage> {
   const containerPath = archive.paths.find((path) => CONTAINER_PATH.test(path)) ?? "";
   const rootPath = containerPath.replace(CONTAINER_PATH, "$1");
-  const container = parseMetadataXml((await archive.readMarkup(containerPath)) ?? "");
+  const container = parseMetadataXml(await archive.readMarkup(containerPath));
   const declaredPath = findDescendant(container, "rootfile")?.attributes["full-path"];
   const packagePath = declaredPath
     ? resolveHref(declaredPath, rootPath)
@@ -58,7 +58,8 @@ export async function readPackage(archive: Archive): Promise<EpubPackage> {
       const readableItem = isMarkup(item)
         ? item
         : (itemsById.get(item?.attributes.fallback ?? "") ?? item);
-      const path = getPath(readableItem);
+      // Some converters list a file once for each of its sections, with a fragment.
+      const path = getPath(readableItem)?.replace(/#.*/, "");
       return path ? { path, mediaType: readableItem?.attributes["media-type"] ?? "" } : [];
     }),
     navPath: getPath(

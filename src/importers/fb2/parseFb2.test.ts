@@ -1,5 +1,7 @@
+import { createParseContext } from "../parseContext";
 import { createFb2 } from "../testing/createFb2";
 import { describeBlocks, importFixture } from "../testing/importFixture";
+import { parseFb2 } from "./parseFb2";
 
 const importFb2 = (content: string) => importFixture(createFb2(content), "book.fb2");
 const readBlocks = async (content: string) => describeBlocks(await importFb2(content));
@@ -60,6 +62,18 @@ it("reads every body and no binary", async () => {
   const content =
     '<body><p>Sand.</p></body><body name="appendix"><p>Clay.</p></body><binary id="a">QUJD</binary>';
   expect(await readBlocks(content)).toEqual(["paragraph: Sand.", "paragraph: Clay."]);
+});
+
+it("reads the same text wherever a slice ends", async () => {
+  const xml = '<body><p>caf&eacute; &amp; bar</p></body><binary id="a">QUJD</binary>';
+  for (let offset = 0; offset <= xml.length; offset += 1) {
+    const slices = [xml.slice(0, offset), xml.slice(offset)];
+    const { blocks } = await parseFb2(slices, createParseContext({}));
+    expect({ offset, blocks }).toEqual({
+      offset,
+      blocks: [{ kind: "paragraph", text: "café & bar" }],
+    });
+  }
 });
 
 it("takes the title from the description", async () => {

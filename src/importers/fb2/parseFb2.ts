@@ -1,6 +1,7 @@
 import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { ImportError } from "../ImportError";
+import { joinStart } from "../joinStart";
 import { parseMarkup } from "../markup/parseMarkup";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
@@ -18,11 +19,16 @@ import { Fb2Visitor } from "./Fb2Visitor";
 
 const DESCRIPTION_SEARCH_LENGTH = 64 * 1024;
 const TITLE_INFO = /<((?:\w+:)?title-info)\b[^]*?<\/\1>/;
+const MAX_TAG_LENGTH = 32;
 const NOTE_BODY_NAME = /^((foot|end)?notes|comments|примечания|комментарии|сноски)$/i;
 
-export async function parseFb2(xml: string, context: ParseContext): Promise<ParsedDocument> {
+export async function parseFb2(
+  slices: readonly string[],
+  context: ParseContext,
+): Promise<ParsedDocument> {
   const onFractionParsed = createPercentReporter(context);
-  const root = await parseMarkup(cutAfterBodies(xml), { syntax: "xml", onFractionParsed }, context);
+  const bodySlices = await cutAfterBodies(slices, context);
+  const root = await parseMarkup(bodySlices, { syntax: "xml", onFractionParsed }, context);
   const bodies = findDescendants(root, "body");
   const noteBodies = bodies
     .slice(1)
@@ -38,9 +44,9 @@ export async function parseFb2(xml: string, context: ParseContext): Promise<Pars
   }
   await forEachInBatches(notes, context, (note) => visitor.writeRemainingNote(note));
 
-  const titleInfo = parseMetadataXml(
-    TITLE_INFO.exec(xml.slice(0, DESCRIPTION_SEARCH_LENGTH))?.[0] ?? "",
-  );
+  const titleInfo = parseMetadataXml([
+    TITLE_INFO.exec(joinStart(slices, DESCRIPTION_SEARCH_LENGTH))?.[0] ?? "",
+  ]);
   return createParsedDocument({
     blocks: writer.blocks,
     title: getText(findDescendant(titleInfo, "book-title") ?? ""),
@@ -49,13 +55,19 @@ export async function parseFb2(xml: string, context: ParseContext): Promise<Pars
 }
 
 /** Drops the Base64 images that follow the bodies, which are most of an illustrated file. */
-function cutAfterBodies(xml: string): string {
-  const nameOffset = xml.lastIndexOf("body>");
-  const tagOffset = xml.lastIndexOf("<", nameOffset);
-  if (nameOffset < 0 || xml.charAt(tagOffset + 1) !== "/") {
-    throw new ImportError("damaged", "The FictionBook file ends inside a body.");
+async function cutAfterBodies(slices: readonly string[], context: ParseContext): Promise<string[]> {
+  for (let index = slices.length - 1; index >= 0; index -= 1) {
+    // The overlap finds a tag that lies across two slices.
+    const text = (slices[index] ?? "") + (slices[index + 1] ?? "").slice(0, MAX_TAG_LENGTH);
+    const nameOffset = text.lastIndexOf("body>");
+    const tagOffset = nameOffset < 0 ? -1 : text.lastIndexOf("<", nameOffset);
+    if (tagOffset >= 0) {
+      if (text.charAt(tagOffset + 1) !== "/") break;
+      return [...slices.slice(0, index), text.slice(0, tagOffset)];
+    }
+    await context.yieldPoint();
   }
-  return xml.slice(0, tagOffset);
+  throw new ImportError("damaged", "The FictionBook file ends inside a body.");
 }
 
 /** A section of a notes body is one note, or a group of them, such as those of one chapter. */

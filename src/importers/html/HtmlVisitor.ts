@@ -65,7 +65,7 @@ export class HtmlVisitor implements TreeVisitor {
     this.addAnchors(element, roles);
     if (pageLabel !== null) return { children: stripPageMarker(element) };
     if (isUnread(element, roles)) return SKIP;
-    if (isNoteLink(element, roles)) {
+    if (isNoteLink(element, roles, this.writer.textEnd)) {
       // At the start of a block, such a link is the number of the note itself.
       return this.writer.hasText ? SKIP : { children: [getText(element), " "] };
     }

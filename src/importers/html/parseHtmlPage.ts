@@ -7,9 +7,12 @@ import type { ParsedDocument } from "../types";
 import { writeHtml } from "./writeHtml";
 
 /** Parses a saved web page. Where it marks its main content, the menus around it are left out. */
-export async function parseHtmlPage(html: string, context: ParseContext): Promise<ParsedDocument> {
+export async function parseHtmlPage(
+  slices: readonly string[],
+  context: ParseContext,
+): Promise<ParsedDocument> {
   const onFractionParsed = createPercentReporter(context);
-  const root = await parseMarkup(html, { syntax: "html", onFractionParsed }, context);
+  const root = await parseMarkup(slices, { syntax: "html", onFractionParsed }, context);
   const articles = findDescendants(root, "article");
   const content = findDescendant(root, "main") ?? (articles.length === 1 ? articles[0] : undefined);
   const writer = new BlockWriter();

@@ -18,11 +18,13 @@ const UNREAD_TAGS = new Set([
 ]);
 
 const HIDDEN_STYLE = /display\s*:\s*none/i;
-const UNREAD_ROLE = /\b(page-list|doc-pagelist|landmarks|linenum|lnum|mw-editsection|headerlink)\b/;
+const UNREAD_ROLE = /\b(page-list|doc-pagelist|linenum|lnum|mw-editsection|headerlink)\b/;
 const PAGE_MARKER_ROLE = /\b(pagebreak|page-?num(ber)?|pageno)\b/;
 const NOTE_ROLE = /(^|[ :]|doc-)(foot|end|rear)notes?( |$)/;
 const NOTE_LINK_ROLE = /noteref|backlink|fnanchor|footnote-?(ref|back|link|anchor)/;
 const NOTE_MARK = /^[[({]?(\d{1,4}|[a-z]|[ivx]{1,5}|[*†‡§]{1,3})[\])}]?$/i;
+/** The end of a word or a quotation, unlike "Fig." or "12,". Only a note's number is attached to it. */
+const PHRASE_END = /(\p{Ll}{4}[.,;:!?]?|[.,!?][”’"')»])$/u;
 const VERSE_ROLE = /(^|[ :-])(poem|poetry|verse|stanza|linegroup|song|hymn)( |$)/;
 const VERSE_LINE_ROLE = /(^| )(line|i\d{1,2})( |$)/;
 const CAPTION_ROLE = /(^| )(fig(ure)?-?)?caption( |$)/;
@@ -41,6 +43,8 @@ export function isUnread({ name, attributes }: MarkupElement, roles: string): bo
   return (
     UNREAD_TAGS.has(name) ||
     attributes.hidden !== undefined ||
+    attributes.role === "navigation" ||
+    (name === "nav" && roles.includes("landmarks")) ||
     (attributes.style !== undefined && HIDDEN_STYLE.test(attributes.style)) ||
     (roles !== "" && UNREAD_ROLE.test(roles))
   );
@@ -80,18 +84,23 @@ export function cleanPageLabel(label: string): string {
     .replace(/^[\s[{(]*((page|pg|p|seite|s)(\.\s*|\s+|(?=\d)))?|[\s\]}).]*$/gi, "");
 }
 
-/** Whether `element` is a link to a note or back from one, such as a raised "1" or "[1]". */
-export function isNoteLink(element: MarkupElement, roles: string): boolean {
+/**
+ * Whether `element` is a link to a note or back from one, such as a raised "1" or "[1]". Where only
+ * a style sheet raises the number, the `precedingText` that it is attached to reveals it.
+ */
+export function isNoteLink(element: MarkupElement, roles: string, precedingText: string): boolean {
   const { name } = element;
   if (name !== "a" && name !== "sup") return false;
-  const text = getText(element, MAX_PAGE_MARKER_LENGTH).trim();
+  const rawText = getText(element, MAX_PAGE_MARKER_LENGTH);
+  const text = rawText.trim();
   if (NOTE_LINK_ROLE.test(roles)) return NOTE_MARK.test(text) || !/\p{L}{2}/u.test(text);
 
   const link = name === "a" ? element : findDescendant(element, "a");
   const { href = "", filepos } = link?.attributes ?? {};
   const isInternal = filepos !== undefined || /^[^:]*#|^kindle:pos/.test(href);
   const isRaised = name === "sup" || findDescendant(element, "sup") !== undefined;
-  return isInternal && NOTE_MARK.test(text) && (isRaised || /^[[{*†‡]/.test(text));
+  const isAttached = /^\d+$/.test(rawText) && PHRASE_END.test(precedingText);
+  return isInternal && NOTE_MARK.test(text) && (isRaised || isAttached || /^[[{*†‡]/.test(text));
 }
 
 /** Returns the style that a block element sets, or undefined when it inherits one. */

@@ -26,6 +26,8 @@ it.each([
   ["a suspended hyphen", "the up-", "and downstream", "the up- and downstream"],
   ["a closed dash at the end", "the bank—", "all of it", "the bank—all of it"],
   ["a closed dash at the start", "the bank", "—all of it", "the bank—all of it"],
+  ["a pair with a slash", "sand and/", "or clay", "sand and/or clay"],
+  ["a path", "under /usr/local/", "is free", "under /usr/local/ is free"],
   ["an open dash", "the bank –", "all of it", "the bank – all of it"],
   [
     "an address",

@@ -9,6 +9,9 @@ const MISREAD_HYPHEN = /(?<=\p{Ll}{2})=-?$/u;
 
 const ADDRESS = /https?:|www\.|\w\/\w.*\/|\.\w+\/\w/;
 
+const OPEN_PAIR = /[ (]\p{L}+\/$/u;
+const MAX_PAIR_LENGTH = 24;
+
 const createWordSet = (words: string): Set<string> => new Set(words.split(" "));
 
 /** After a suspended hyphen, as in "pre- and postwar". */
@@ -58,7 +61,9 @@ function getUnhyphenatedJoint(before: string, after: string): Joint {
   const isClosedDash =
     ("-–—".includes(lastCharacter) && isAttached) ||
     (after.startsWith("—") && after.charAt(1) !== " ");
-  return isClosedDash || isSplitAddress(before, after) ? DIRECT : SPACE;
+  // "and/" goes on with "or", whereas a path such as "/usr/" may be complete.
+  const isOpenPair = lastCharacter === "/" && OPEN_PAIR.test(before.slice(-MAX_PAIR_LENGTH));
+  return isClosedDash || isOpenPair || isSplitAddress(before, after) ? DIRECT : SPACE;
 }
 
 /** Judges a break whose word the text spells neither whole nor with the hyphen. */

@@ -3,6 +3,7 @@ import { createParsedDocument } from "../blocks/createParsedDocument";
 import { writeHtml } from "../html/writeHtml";
 import { parseMarkup } from "../markup/parseMarkup";
 import { createPercentReporter, type ParseContext } from "../parseContext";
+import { SliceReader } from "../text/SliceReader";
 import type { ParsedDocument } from "../types";
 import { renderMarkdown } from "./renderMarkdown";
 import { splitMarkdown } from "./splitMarkdown";
@@ -10,12 +11,16 @@ import { splitMarkdown } from "./splitMarkdown";
 const FRONT_MATTER = /^---\r?\n(\w[\w-]*:[^]{0,4000}?)\r?\n(?:---|\.\.\.)\r?\n/;
 const LINK_DEFINITION = /^ {0,3}\[([^\]\n^][^\]\n]{0,200})\]:[ \t]*\S/gm;
 
-export async function parseMarkdown(text: string, context: ParseContext): Promise<ParsedDocument> {
-  const frontMatter = FRONT_MATTER.exec(text);
-  const body = text.slice(frontMatter?.[0].length ?? 0);
+export async function parseMarkdown(
+  slices: readonly string[],
+  context: ParseContext,
+): Promise<ParsedDocument> {
+  const reader = new SliceReader(slices);
+  const frontMatter = FRONT_MATTER.exec(reader.peekText());
+  reader.skipText(frontMatter?.[0].length ?? 0);
   const parts: string[] = [];
   const linkLabels = new Set<string>();
-  for (const part of splitMarkdown(body)) {
+  for (const part of splitMarkdown(reader)) {
     parts.push(part);
     for (const [, label = ""] of part.matchAll(LINK_DEFINITION))
       linkLabels.add(label.toLowerCase());
@@ -24,12 +29,10 @@ export async function parseMarkdown(text: string, context: ParseContext): Promis
 
   const reportFraction = createPercentReporter(context);
   const writer = new BlockWriter();
-  let parsedLength = 0;
-  for (const part of parts) {
+  for (const [index, part] of parts.entries()) {
     const html = renderMarkdown(defineLinks(part, linkLabels) + part);
-    await writeHtml(await parseMarkup(html, { syntax: "html" }, context), writer, context);
-    parsedLength += part.length;
-    reportFraction(parsedLength / body.length);
+    await writeHtml(await parseMarkup([html], { syntax: "html" }, context), writer, context);
+    reportFraction((index + 1) / parts.length);
   }
 
   const { blocks } = writer;

@@ -1,4 +1,4 @@
-import { findSplitOffset } from "../blocks/splitLongText";
+import type { SliceReader } from "../text/SliceReader";
 
 const MIN_PART_LENGTH = 2000;
 const CODE_FENCE = /^ {0,3}(?:```|~~~)/gm;
@@ -6,16 +6,17 @@ const TABLE_DELIMITER_ROW = /^\|[ :|-]{3,500}\r?\n/gm;
 /** A blank line before a line that continues no list, quotation or indented code. */
 const BLOCK_BOUNDARY = /\n\r?\n(?=[^\s>*+\d-])/g;
 
-/** Splits `text` between top-level blocks, because marked cannot yield while it parses. */
-export function* splitMarkdown(text: string): Generator<string> {
+/** Splits the text between top-level blocks, because marked cannot yield while it parses. */
+export function* splitMarkdown(reader: SliceReader): Generator<string> {
   /** The lines that reopen a code block or a table that was too long for one part. */
   let reopening = "";
-  for (let start = 0; start < text.length;) {
-    const candidate = reopening + text.slice(start, findSplitOffset(text, start));
+  for (let text = reader.peekText(); text !== "";) {
+    const candidate = reopening + text;
     const part = candidate.slice(0, findBoundary(candidate));
     yield part;
-    start += part.length - reopening.length;
-    reopening = findOpenFence(part) || (text.charAt(start) === "|" ? findTableOpening(part) : "");
+    reader.skipText(part.length - reopening.length);
+    text = reader.peekText();
+    reopening = findOpenFence(part) || (text.startsWith("|") ? findTableOpening(part) : "");
   }
 }
 

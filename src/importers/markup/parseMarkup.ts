@@ -6,6 +6,7 @@ import { decodeEntities } from "./decodeEntities";
 import type { MarkupElement } from "./tree";
 
 const CHUNK_LENGTH = 16 * 1024;
+const UNFINISHED_ENTITY = /&[#a-z\d]{0,31}$/i;
 
 const PARSER_OPTIONS: Record<Syntax, ParserOptions> = {
   // HTML mode knows the named entities, and these options add the XML syntax that XHTML uses.
@@ -28,26 +29,37 @@ interface MarkupOptions {
   ) => boolean;
 }
 
-/** Parses `text` in chunks, yielding between them. Returns a nameless root around its elements. */
+/** Parses the text that `slices` form, yielding often. Returns a nameless root around its elements. */
 export async function parseMarkup(
-  text: string,
+  slices: readonly string[],
   options: MarkupOptions,
   context: ParseContext,
 ): Promise<MarkupElement> {
   const root: MarkupElement = { name: "", attributes: {}, children: [] };
   const parser = new Parser(createTreeHandler(root, options), PARSER_OPTIONS[options.syntax]);
-  for (let start = 0; start < text.length;) {
-    const slice = text.slice(start, start + CHUNK_LENGTH);
-    // Ending a chunk at a tag keeps each entity in one piece.
-    const chunk = slice.slice(0, slice.lastIndexOf(">") + 1) || slice;
+  const totalLength = slices.reduce((length, slice) => length + slice.length, 0);
+  let parsedLength = 0;
+  let unfinishedEntity = "";
+  for (const chunk of splitChunks(slices)) {
     // Typography tools also put no-break spaces between attributes, where they are no separator.
-    parser.write(chunk.replace(/\xa0/g, " "));
-    start += chunk.length;
-    options.onFractionParsed?.(start / text.length);
+    const text = unfinishedEntity + chunk.replace(/\xa0/g, " ");
+    // `decodeEntities` needs each entity in one piece.
+    unfinishedEntity = UNFINISHED_ENTITY.exec(text.slice(-32))?.[0] ?? "";
+    parser.write(text.slice(0, text.length - unfinishedEntity.length));
+    parsedLength += chunk.length;
+    options.onFractionParsed?.(parsedLength / totalLength);
     await context.yieldPoint();
   }
-  parser.end();
+  parser.end(unfinishedEntity);
   return root;
+}
+
+function* splitChunks(slices: readonly string[]): Generator<string> {
+  for (const slice of slices) {
+    for (let start = 0; start < slice.length; start += CHUNK_LENGTH) {
+      yield slice.slice(start, start + CHUNK_LENGTH);
+    }
+  }
 }
 
 function createTreeHandler(root: MarkupElement, options: MarkupOptions): Partial<Handler> {

@@ -22,7 +22,8 @@ const parser = new XMLParser({
 });
 
 /** Parses a small XML file, such as a package document, in one step. See `parseMarkup` for text. */
-export function parseMetadataXml(xml: string): MarkupElement {
+export function parseMetadataXml(slices: readonly string[] = []): MarkupElement {
+  const xml = slices.join("");
   checkLimit("metadataLength", xml.length);
   const nodes: OrderedNode[] = parser.parse(xml);
   return { name: "", attributes: {}, children: nodes.map(convertNode) };

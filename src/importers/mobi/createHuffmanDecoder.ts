@@ -26,15 +26,18 @@ export function createHuffmanDecoder(
   const prefixTableOffset = huffView.getUint32(8);
   const rangeTableOffset = huffView.getUint32(12);
   const phrasesPerRecord = 2 ** createView(firstCdicRecord).getUint32(12);
+  const prefixEntries = Uint32Array.from({ length: 256 }, (_, byte) =>
+    huffView.getUint32(prefixTableOffset + byte * 4),
+  );
   const phrases = new Map<number, Uint8Array>();
+  /** Shared by all records. A compressed phrase is expanded after the end of its caller's output. */
+  const output = new Uint8Array(MAX_OUTPUT_LENGTH);
 
   /** For each code length, the range table holds the lowest and the highest code. */
   const getCodeBound = (codeLength: number, boundIndex: 0 | 1): number =>
     huffView.getUint32(rangeTableOffset + (codeLength - 1) * 8 + boundIndex * 4);
 
-  function getPhrase(index: number, depth: number): Uint8Array {
-    const cachedPhrase = phrases.get(index);
-    if (cachedPhrase) return cachedPhrase;
+  function readPhrase(index: number, outputStart: number, depth: number): Uint8Array {
     const record = cdicRecords[Math.floor(index / phrasesPerRecord)];
     if (!record || depth > MAX_PHRASE_DEPTH) {
       throw new ImportError("damaged", `Phrase ${index} is missing or contains itself.`);
@@ -44,18 +47,19 @@ export function createHuffmanDecoder(
       CDIC_HEADER_LENGTH + view.getUint16(CDIC_HEADER_LENGTH + (index % phrasesPerRecord) * 2);
     const header = view.getUint16(offset);
     const bytes = record.subarray(offset + 2, offset + 2 + (header & ~IS_LITERAL_FLAG));
-    const phrase = header & IS_LITERAL_FLAG ? bytes : decode(bytes, depth + 1);
+    const phrase = header & IS_LITERAL_FLAG ? bytes : decode(bytes, outputStart, depth + 1);
     phrases.set(index, phrase);
     return phrase;
   }
 
-  function decode(input: Uint8Array, depth: number): Uint8Array {
-    const output: number[] = [];
-    for (let bitOffset = 0; bitOffset < input.length * 8;) {
+  function decode(input: Uint8Array, outputStart: number, depth: number): Uint8Array {
+    const bitCount = input.length * 8;
+    let outputEnd = outputStart;
+    for (let bitOffset = 0; bitOffset < bitCount;) {
       const bits = read32Bits(input, bitOffset);
       // The first byte gives the code's length, or a lower bound to search the range table from.
-      const prefixEntry = huffView.getUint32(prefixTableOffset + (bits >>> 24) * 4);
-      let codeLength = Math.max(1, prefixEntry & 0x1f);
+      const prefixEntry = prefixEntries[bits >>> 24] ?? 0;
+      let codeLength = prefixEntry & 0x1f || 1;
       let maxCode = prefixEntry >>> 8;
       if (!(prefixEntry & IS_TERMINAL_FLAG)) {
         while (
@@ -67,17 +71,19 @@ export function createHuffmanDecoder(
         maxCode = getCodeBound(codeLength, 1);
       }
       bitOffset += codeLength;
-      if (bitOffset > input.length * 8) break;
-      const phrase = getPhrase(maxCode - (bits >>> (32 - codeLength)), depth);
-      for (let index = 0; index < phrase.length; index += 1) output.push(phrase[index] ?? 0);
-      if (output.length > MAX_OUTPUT_LENGTH) {
+      if (bitOffset > bitCount) break;
+      const phraseIndex = maxCode - (bits >>> (32 - codeLength));
+      const phrase = phrases.get(phraseIndex) ?? readPhrase(phraseIndex, outputEnd, depth);
+      const { length } = phrase;
+      if (outputEnd + length > MAX_OUTPUT_LENGTH) {
         throw new ImportError("damaged", `A record expands beyond ${MAX_OUTPUT_LENGTH} bytes.`);
       }
+      for (let index = 0; index < length; index += 1) output[outputEnd++] = phrase[index] ?? 0;
     }
-    return new Uint8Array(output);
+    return output.slice(outputStart, outputEnd);
   }
 
-  return (input) => decode(input, 0);
+  return (input) => decode(input, 0, 0);
 }
 
 function read32Bits(bytes: Uint8Array, bitOffset: number): number {

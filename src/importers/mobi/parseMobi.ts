@@ -1,6 +1,6 @@
 import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
-import { decodeText } from "../decodeText";
+import { decodeSlices } from "../decodeText";
 import { writeHtml } from "../html/writeHtml";
 import { ImportError } from "../ImportError";
 import { loadTextFileParser } from "../lazyModules";
@@ -91,20 +91,19 @@ async function decodeWithAnchors(
   sortedOffsets: readonly number[],
   encoding: string,
   context: ParseContext,
-): Promise<string> {
-  const parts: string[] = [];
+): Promise<string[]> {
+  const parts: string[][] = [];
   let start = 0;
   for (const offset of sortedOffsets) {
-    if (offset < startOffset || offset >= startOffset + bytes.length) continue;
+    if (offset < startOffset) continue;
+    if (offset >= startOffset + bytes.length) break;
     const end = findTagBoundary(bytes, start, offset - startOffset);
-    parts.push(
-      decodeText(bytes.subarray(start, end), encoding),
-      `<span id="offset-${offset}"></span>`,
-    );
+    parts.push(await decodeSlices([bytes.subarray(start, end)], encoding, context));
+    parts.push([`<span id="offset-${offset}"></span>`]);
     start = end;
-    await context.yieldPoint();
   }
-  return parts.join("") + decodeText(bytes.subarray(start), encoding);
+  parts.push(await decodeSlices([bytes.subarray(start)], encoding, context));
+  return parts.flat();
 }
 
 /** Moves `offset` back to the edge of a tag, so that it splits neither a tag nor a character. */

@@ -55,7 +55,7 @@ export async function readContentsPage(
   if (start === undefined) return [];
   const html = decodeText(text.subarray(start, start + MAX_CONTENTS_PAGE_LENGTH), encoding);
   const page = html.split(/<mbp:pagebreak[^>]*>/i, 2).find((part) => /filepos/i.test(part)) ?? "";
-  return findDescendants(await parseMarkup(page, { syntax: "html" }, context), "a")
+  return findDescendants(await parseMarkup([page], { syntax: "html" }, context), "a")
     .map((link) => ({
       title: normalizeText(getText(link)),
       level: 1,

@@ -1,4 +1,4 @@
-import { buildZip } from "./buildZip";
+import { buildZip, type ZipEntries } from "./buildZip";
 
 const NAMESPACE = `xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"`;
 const RELATIONSHIP_TYPES = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
@@ -12,6 +12,8 @@ interface DocxOptions {
   readonly footnotes?: string;
   readonly title?: string;
   readonly documentName?: string;
+  /** Further entries, by their path. */
+  readonly entries?: ZipEntries;
 }
 
 export function buildDocx(options: DocxOptions): Promise<Uint8Array> {
@@ -27,6 +29,7 @@ export function buildDocx(options: DocxOptions): Promise<Uint8Array> {
     "word/styles.xml": createPart("styles", styles),
     "word/numbering.xml": createPart("numbering", numbering),
     "word/footnotes.xml": createPart("footnotes", footnotes),
+    ...options.entries,
   });
 }
 

@@ -1,4 +1,5 @@
 import { ImportError } from "../ImportError";
+import { joinStart } from "../joinStart";
 
 const SAMPLE_LENGTH = 8192;
 const FB2_ROOT = /<(\w+:)?FictionBook[\s>]/i;
@@ -13,9 +14,9 @@ const UNSUPPORTED_SYNTAX =
 
 type TextSyntax = "fb2" | "html" | "markdown" | "plain";
 
-/** Identifies the markup of `text`, and throws for markup that would otherwise be shown as text. */
-export function detectTextSyntax(text: string, fileName: string): TextSyntax {
-  const sample = text.slice(0, SAMPLE_LENGTH).trimStart();
+/** Identifies the markup of the text, and throws for markup that would otherwise be shown as text. */
+export function detectTextSyntax(slices: readonly string[], fileName: string): TextSyntax {
+  const sample = joinStart(slices, SAMPLE_LENGTH).trimStart();
   const startsWithTag = sample.startsWith("<");
   if (startsWithTag && FB2_ROOT.test(sample)) return "fb2";
   if (/\.fb2$/i.test(fileName) && sample !== "") {

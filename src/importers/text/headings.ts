@@ -54,7 +54,8 @@ export function findHeading(lines: readonly Line[], index: number): Heading | nu
   if (!line || !nextLine || line.width - line.indentWidth > MAX_HEADING_WIDTH) return null;
   const { text } = line;
 
-  const hashes = HASH_PREFIX.exec(text)?.[1];
+  // An indented "#" is a comment or a shell prompt.
+  const hashes = line.indentWidth === 0 ? HASH_PREFIX.exec(text)?.[1] : undefined;
   if (hashes) return { text: text.slice(hashes.length), level: hashes.length, lineCount: 1 };
   if (nextLine.precedingBlankCount === 0 && /^(={3,}|-{3,})$/.test(nextLine.text)) {
     return { text, level: nextLine.text.startsWith("=") ? 1 : 2, lineCount: 2 };
@@ -125,8 +126,8 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
 }
 
 function isTitleLike(text: string): boolean {
-  if (BARE_NUMBER.test(text)) return true;
-  if (/[,;:，；：\]—-]$|^["“«—–[(*-]|\t|:\/\//.test(text)) return false;
+  if (BARE_NUMBER.test(text) || (SECTION_NUMBER.test(text) && text.endsWith("?"))) return true;
+  if (/[,;:，；：\]—-]$|^["“«—–[(*#$-]|\t|:\/\//.test(text)) return false;
   const isUpperCase = text === text.toUpperCase() && text !== text.toLowerCase();
   if (ROMAN_NUMBERED_TITLE.test(text) && isUpperCase) return true;
   const hasLongForm = isUpperCase || SECTION_NUMBER.test(text);

@@ -1,7 +1,7 @@
-import { findSplitOffset } from "../blocks/splitLongText";
 import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
 import { createListItemParser, type ListItem } from "./listItems";
+import { SliceReader } from "./SliceReader";
 
 /** "\r\r\n" is what a Windows program makes of "\r\n" when it writes in text mode. */
 const LINE_BREAK = /\r{0,2}\n|[\r\v\f\x85\u2028\u2029]/;
@@ -19,14 +19,17 @@ export interface Line {
   readonly listItem: ListItem | null;
 }
 
-/** Returns the lines of `text` that are not blank. A line is never longer than a block. */
-export async function splitLines(text: string, context: ParseContext): Promise<Line[]> {
-  const parseListItem = createListItemParser(text);
+/** Returns the lines of the text that are not blank. A line is never longer than a block. */
+export async function splitLines(
+  slices: readonly string[],
+  context: ParseContext,
+): Promise<Line[]> {
+  const parseListItem = createListItemParser(slices);
+  const reader = new SliceReader(slices);
   const lines: Line[] = [];
   let precedingBlankCount = 0;
-  for (let start = 0; start < text.length;) {
-    const end = findSplitOffset(text, start);
-    const rawLines = text.slice(start, end).split(LINE_BREAK);
+  for (let text = reader.peekText(); text !== ""; text = reader.peekText()) {
+    const rawLines = text.replace(/\xa0/g, " ").split(LINE_BREAK);
     if (rawLines.at(-1) === "") rawLines.pop();
     for (const rawLine of rawLines) {
       const lineText = rawLine.trim();
@@ -41,7 +44,7 @@ export async function splitLines(text: string, context: ParseContext): Promise<L
       precedingBlankCount = 0;
     }
     checkLimit("itemCount", lines.length);
-    start = end;
+    reader.skipText(text.length);
     await context.yieldPoint();
   }
   return lines;

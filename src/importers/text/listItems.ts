@@ -1,3 +1,5 @@
+import { joinStart } from "../joinStart";
+
 const LIST_ITEM =
   /^(?:[-*+]\s+|[•◦▪▫‣●○■·\uf0b7\uf0a7]\s*|(\d{1,3}[.)]|[a-z]\)|\((?:\d{1,3}|[a-z])\))\s+)(?=[^\s*-])/;
 const HYPHEN_AS_DIALOGUE_DASH = /[,!?] - /g;
@@ -11,9 +13,11 @@ export interface ListItem {
   readonly prefixLength: number;
 }
 
-/** Returns a function that finds the typed bullet or number at the start of a line of `text`. */
-export function createListItemParser(text: string): (lineText: string) => ListItem | null {
-  const dashCount = text.slice(0, SAMPLE_LENGTH).match(HYPHEN_AS_DIALOGUE_DASH)?.length ?? 0;
+/** Returns a function that finds the typed bullet or number at the start of a line of the text. */
+export function createListItemParser(
+  slices: readonly string[],
+): (lineText: string) => ListItem | null {
+  const dashCount = joinStart(slices, SAMPLE_LENGTH).match(HYPHEN_AS_DIALOGUE_DASH)?.length ?? 0;
   const isHyphenBullet = dashCount < MIN_DIALOGUE_DASH_COUNT;
   return (lineText) => {
     if (!isHyphenBullet && lineText.startsWith("-")) return null;

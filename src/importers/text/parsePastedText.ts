@@ -6,6 +6,6 @@ import { parsePlainText } from "./parsePlainText";
 
 export function parsePastedText(text: string, context: ParseContext): Promise<ParsedDocument> {
   return hasMarkdownSyntax(text)
-    ? loadMarkdownParser().parseMarkdown(text, context)
-    : parsePlainText(text, context);
+    ? loadMarkdownParser().parseMarkdown([text], context)
+    : parsePlainText([text], context);
 }

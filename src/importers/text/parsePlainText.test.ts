@@ -132,6 +132,8 @@ describe("headings", () => {
     ["Глава первая", "Глава первая"],
     ["第三章 河口", "第三章 河口"],
     ["2.1 Sand and gravel", "2.1 Sand and gravel"],
+    ["2.2. Why does sand settle?", "2.2. Why does sand settle?"],
+    ["Chapter\u00a06.\u00a0Sand.", "Chapter 6. Sand."],
     ["THE FLOOD", "THE FLOOD"],
     ["Floods\n======", "Floods"],
     ["## Floods", "Floods"],
@@ -140,12 +142,16 @@ describe("headings", () => {
     expect(await readChapterTitles(`${WRAPPED}\n\n${heading}\n\n${WRAPPED}`)).toEqual([title]);
   });
 
-  it.each(["Chapter 3 shows why.", "She said:", "It rained.", "* * *"])(
-    "makes no chapter of %j",
-    async (line) => {
-      expect(await readChapterTitles(`${WRAPPED}\n\n${line}\n\n${WRAPPED}`)).toEqual([]);
-    },
-  );
+  it.each([
+    "Chapter 3 shows why.",
+    "She said:",
+    "It rained.",
+    "* * *",
+    "    # apt-get update",
+    "$ ls -a",
+  ])("makes no chapter of %j", async (line) => {
+    expect(await readChapterTitles(`${WRAPPED}\n\n${line}\n\n${WRAPPED}`)).toEqual([]);
+  });
 
   it("makes no chapter of the name under a poem", async () => {
     const text = `The rain falls on the hill,\nThe river takes it down.\n\nAnn Lee\n\n\n${WRAPPED}`;

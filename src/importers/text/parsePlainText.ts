@@ -18,9 +18,12 @@ interface LineBlock {
   readonly lineCount: number;
 }
 
-export async function parsePlainText(text: string, context: ParseContext): Promise<ParsedDocument> {
-  const { title, removeMarkup } = detectConventions(text);
-  const lines = await unwrapLines(await splitLines(text, context), context);
+export async function parsePlainText(
+  slices: readonly string[],
+  context: ParseContext,
+): Promise<ParsedDocument> {
+  const { title, removeMarkup } = detectConventions(slices);
+  const lines = await unwrapLines(await splitLines(slices, context), context);
   const reportFraction = createPercentReporter(context);
   const blockList = new BlockList();
   let nextIndex = 0;

@@ -1,4 +1,4 @@
-import { decodeText, findDeclaredEncoding } from "../decodeText";
+import { decodeSlices, findDeclaredEncoding } from "../decodeText";
 import { ImportError } from "../ImportError";
 import { isBinaryText } from "../isBinaryText";
 import { loadFb2Parser, loadHtmlParser, loadMarkdownParser } from "../lazyModules";
@@ -16,21 +16,19 @@ export async function parseTextFile(
 ): Promise<ParsedFile> {
   const declaredEncoding = findDeclaredEncoding(bytes);
   const encoding = declaredEncoding ?? (await detectEncoding(bytes, context));
-  await context.yieldPoint();
-  const text = decodeText(bytes, encoding);
-  await context.yieldPoint();
-  if (isBinaryText(text)) {
+  const slices = await decodeSlices([bytes], encoding, context);
+  if (isBinaryText(slices)) {
     const reason = declaredEncoding ? "damaged" : "unsupportedFormat";
     throw new ImportError(reason, `"${fileName}" is not text in "${encoding}".`);
   }
-  switch (detectTextSyntax(text, fileName)) {
+  switch (detectTextSyntax(slices, fileName)) {
     case "fb2":
-      return { format: "fb2", parsed: await loadFb2Parser().parseFb2(text, context) };
+      return { format: "fb2", parsed: await loadFb2Parser().parseFb2(slices, context) };
     case "html":
-      return { format: "txt", parsed: await loadHtmlParser().parseHtmlPage(text, context) };
+      return { format: "txt", parsed: await loadHtmlParser().parseHtmlPage(slices, context) };
     case "markdown":
-      return { format: "txt", parsed: await loadMarkdownParser().parseMarkdown(text, context) };
+      return { format: "txt", parsed: await loadMarkdownParser().parseMarkdown(slices, context) };
     case "plain":
-      return { format: "txt", parsed: await parsePlainText(text, context) };
+      return { format: "txt", parsed: await parsePlainText(slices, context) };
   }
 }

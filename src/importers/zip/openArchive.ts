@@ -1,7 +1,7 @@
 import JSZip from "jszip";
 
 import { concatBytes } from "../concatBytes";
-import { decodeText, findDeclaredEncoding } from "../decodeText";
+import { decodeSlices, findDeclaredEncoding } from "../decodeText";
 import { ImportError } from "../ImportError";
 import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
@@ -14,8 +14,8 @@ export interface Archive {
   readonly paths: readonly string[];
   /** Resolves to undefined when there is no entry at `path`. */
   readBytes(path: string): Promise<Uint8Array | undefined>;
-  /** Reads an XML or HTML entry in the encoding that it declares. */
-  readMarkup(path: string): Promise<string | undefined>;
+  /** Reads an XML or HTML entry in the encoding that it declares, as slices of its text. */
+  readMarkup(path: string): Promise<string[] | undefined>;
 }
 
 /** Opens a ZIP archive whose entries are unpacked on demand, up to a limit on their total. */
@@ -27,17 +27,24 @@ export async function openArchive(bytes: Uint8Array, context: ParseContext): Pro
   const entriesByKey = new Map(entries.map((entry) => [toPathKey(entry.name), entry]));
   let unpackedByteCount = 0;
 
-  async function readBytes(path: string): Promise<Uint8Array | undefined> {
+  async function readChunks(path: string): Promise<Uint8Array[] | undefined> {
     const entry = zip.file(path) ?? entriesByKey.get(toPathKey(path));
     if (!entry) return undefined;
-    const entryBytes = await unpackEntry(entry, unpackedByteCount, context);
-    unpackedByteCount += entryBytes.length;
-    return entryBytes;
+    const chunks = await unpackEntry(entry, unpackedByteCount, context);
+    unpackedByteCount += chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
+    return chunks;
   }
 
-  async function readMarkup(path: string): Promise<string | undefined> {
-    const entryBytes = await readBytes(path);
-    return entryBytes && decodeText(entryBytes, findDeclaredEncoding(entryBytes) ?? "utf-8");
+  async function readBytes(path: string): Promise<Uint8Array | undefined> {
+    const chunks = await readChunks(path);
+    return chunks && concatBytes(chunks);
+  }
+
+  async function readMarkup(path: string): Promise<string[] | undefined> {
+    const chunks = await readChunks(path);
+    if (!chunks) return undefined;
+    const label = findDeclaredEncoding(chunks[0] ?? new Uint8Array()) ?? "utf-8";
+    return decodeSlices(chunks, label, context);
   }
 
   return { paths: entries.map(({ name }) => name), readBytes, readMarkup };
@@ -62,8 +69,8 @@ function unpackEntry(
   entry: JSZip.JSZipObject,
   earlierByteCount: number,
   context: ParseContext,
-): Promise<Uint8Array> {
-  return new Promise<Uint8Array[]>((resolve, reject) => {
+): Promise<Uint8Array[]> {
+  return new Promise((resolve, reject) => {
     const stream = entry.internalStream("uint8array");
     const chunks: Uint8Array[] = [];
     let byteCount = 0;
@@ -93,5 +100,5 @@ function unpackEntry(
     stream.on("error", reject);
     stream.on("end", () => resolve(chunks));
     stream.resume();
-  }).then(concatBytes);
+  });
 }
