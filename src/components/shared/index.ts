@@ -5,6 +5,7 @@ export { EmptyState } from "./EmptyState";
 export { Illustration } from "./Illustration";
 export { ListGroup } from "./ListGroup";
 export { ListRow } from "./ListRow";
+export { ListSheet, useListDrawDistance } from "./ListSheet";
 export { MenuSheet } from "./MenuSheet";
 export { Message } from "./Message";
 export { OpenBookIllustration } from "./OpenBookIllustration";

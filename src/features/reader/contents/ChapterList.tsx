@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { playHaptic } from "@/components/primitives";
-import { Banner } from "@/components/shared";
+import { Banner, useListDrawDistance } from "@/components/shared";
 import {
   type Chapter,
   type DocumentIndex,
@@ -16,7 +16,6 @@ import type { Progress } from "@/domain/progress/types";
 import { usePreferences, useProgress, useStores, useToday } from "@/stores";
 import { spacing } from "@/theme";
 
-import { useListDrawDistance } from "../ListSheet";
 import { ChapterRow } from "./ChapterRow";
 
 /** Rows shown above the current chapter when the list opens. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListSheet } from "@/components/shared";
 import type { DocumentText } from "@/domain/document";
 
-import { ListSheet } from "../ListSheet";
 import { ChapterList } from "./ChapterList";
 import { GoToPageForm } from "./GoToPageForm";
 

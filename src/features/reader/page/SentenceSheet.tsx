@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Divider, Text, Touchable } from "@/components/primitives";
-import { SectionLabel } from "@/components/shared";
+import { ListSheet, SectionLabel } from "@/components/shared";
 import {
   getRangeText,
   getSentenceRange,
@@ -15,7 +15,6 @@ import { TagBadge } from "@/features/highlights";
 import { usePreferences } from "@/stores";
 import { readingFontFaces, spacing } from "@/theme";
 
-import { ListSheet } from "../ListSheet";
 import type { PageHighlight } from "./types";
 import { usePageHighlights } from "./usePageHighlights";
 

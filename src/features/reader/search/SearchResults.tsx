@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 
 import { IconCircle, Text } from "@/components/primitives";
-import { Banner, Message } from "@/components/shared";
+import { Banner, Message, useListDrawDistance } from "@/components/shared";
 import { type DocumentIndex, MAX_MATCH_COUNT, type WordRange } from "@/domain/document";
 import { spacing, useTheme } from "@/theme";
 
-import { useListDrawDistance } from "../ListSheet";
 import { MatchRow } from "./MatchRow";
 import type { TextSearch } from "./useTextSearch";
 

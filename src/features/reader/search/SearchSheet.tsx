@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { IconButton, TextField } from "@/components/primitives";
+import { ListSheet } from "@/components/shared";
 import type { DocumentText, WordRange } from "@/domain/document";
 import { spacing } from "@/theme";
 
-import { ListSheet } from "../ListSheet";
 import { SearchResults } from "./SearchResults";
 import { useTextSearch } from "./useTextSearch";
 
