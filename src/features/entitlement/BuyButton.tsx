@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/primitives";
 
 import { StoreUnavailableBanner } from "./StoreUnavailableBanner";
-import { useUnlock } from "./useUnlock";
+import { useUnlock } from "./UnlockProvider";
 
 export function BuyButton({ variant }: { readonly variant: "primary" | "secondary" }): ReactNode {
   const { t } = useTranslation();

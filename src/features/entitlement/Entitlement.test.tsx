@@ -71,6 +71,38 @@ describe("buying", () => {
     expect(services.billingStore.calls).toEqual(["buy"]);
   });
 
+  it("buys once when the prompt is closed and opened again during the request", async () => {
+    const { services } = await renderApp(SCENARIOS["session-setup-free"]);
+    services.billingStore.delayMs = 10_000;
+    await pressControl(/^Line/, "radio");
+    await pressControl("Buy once");
+    await pressControl("Not now");
+    await pressControl(/^Line/, "radio");
+    await pressControl("Buy once");
+    expect(services.billingStore.calls).toEqual(["buy"]);
+  });
+
+  it("buys once from the buttons of Settings and of the prompt", async () => {
+    const { services } = await renderApp(FREE_SETTINGS);
+    services.billingStore.delayMs = 10_000;
+    await pressControl("Buy once");
+    await pressControl(/^Default mode/);
+    await pressControl(/^Line/, "radio");
+    await pressControl("Buy once");
+    expect(services.billingStore.calls).toEqual(["buy"]);
+  });
+
+  it("does not repeat an earlier store error in a new prompt", async () => {
+    const { services } = await renderApp(SCENARIOS["session-setup-free"]);
+    services.billingStore.answer = "unavailable";
+    await pressControl(/^Line/, "radio");
+    await pressControl("Buy once");
+    await pressControl("Not now");
+    await advanceTime();
+    await pressControl(/^Line/, "radio");
+    expect(screen.queryByText("Store unavailable, try later")).toBeNull();
+  });
+
   it("replaces the timeout message when the success arrives late", async () => {
     const { services } = await renderApp(FREE_SETTINGS);
     services.billingStore.delayMs = 20_000;

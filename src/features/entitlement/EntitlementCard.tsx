@@ -8,7 +8,7 @@ import { useEntitlement, useNow } from "@/stores";
 import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
 import { StoreUnavailableBanner } from "./StoreUnavailableBanner";
-import { useUnlock } from "./useUnlock";
+import { useUnlock } from "./UnlockProvider";
 
 /** The current tier, with the ways to unlock the full version. */
 export function EntitlementCard(): ReactNode {

@@ -13,6 +13,7 @@ import { Sheet } from "@/components/primitives";
 import { canUseFeature, type FeatureRequest, getTier } from "@/domain/entitlement";
 import { useEntitlement, useLibrary, useNow, useStores } from "@/stores";
 
+import { UnlockProvider } from "./UnlockProvider";
 import { UpgradePrompt } from "./UpgradePrompt";
 
 interface PendingRequest {
@@ -82,20 +83,22 @@ export function EntitlementProvider({ children }: { readonly children: ReactNode
 
   return (
     <FeatureAccessContext value={access}>
-      {children}
-      <Sheet
-        isOpen={pending !== null}
-        onClose={declinePrompt}
-        label={pending ? t(`entitlement.prompt.${pending.request.feature}.title`) : ""}
-      >
-        {pending && (
-          <UpgradePrompt
-            request={pending.request}
-            canStartTrial={getTier(entitlement, now) === "free"}
-            onClose={declinePrompt}
-          />
-        )}
-      </Sheet>
+      <UnlockProvider>
+        {children}
+        <Sheet
+          isOpen={pending !== null}
+          onClose={declinePrompt}
+          label={pending ? t(`entitlement.prompt.${pending.request.feature}.title`) : ""}
+        >
+          {pending && (
+            <UpgradePrompt
+              request={pending.request}
+              canStartTrial={getTier(entitlement, now) === "free"}
+              onClose={declinePrompt}
+            />
+          )}
+        </Sheet>
+      </UnlockProvider>
     </FeatureAccessContext>
   );
 }

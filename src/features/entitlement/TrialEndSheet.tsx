@@ -31,7 +31,11 @@ export function TrialEndSheet(): ReactNode {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={() => closeSheet(null)} label={t("entitlement.trialEnd.title")}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={() => closeSheet(entitlement.freeDocumentId)}
+      label={t("entitlement.trialEnd.title")}
+    >
       <TrialEndContent onConfirm={closeSheet} />
     </Sheet>
   );

@@ -8,7 +8,7 @@ import { spacing, useTheme } from "@/theme";
 
 import { BuyButton } from "./BuyButton";
 import { FreeDocumentButton } from "./FreeDocumentButton";
-import { useUnlock } from "./useUnlock";
+import { useUnlock } from "./UnlockProvider";
 
 const BENEFITS = ["documents", "line", "speech"] as const;
 

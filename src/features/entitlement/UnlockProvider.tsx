@@ -1,4 +1,12 @@
-import { useRef, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 
 import { useShowToast } from "@/components/shared";
@@ -16,8 +24,10 @@ interface Unlock {
   readonly beginTrial: () => void;
 }
 
-/** The three ways to unlock the full version: the trial, a purchase and a restored purchase. */
-export function useUnlock(): Unlock {
+const UnlockContext = createContext<(Unlock & { clearStoreError: () => void }) | null>(null);
+
+/** Holds the one request to the store, which outlives the screen or sheet that sent it. */
+export function UnlockProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
   const { billingStore, clock } = useServices();
@@ -49,5 +59,23 @@ export function useUnlock(): Unlock {
     showToast({ message: t("entitlement.trialStarted", { count: TRIAL_DAY_COUNT }) });
   }
 
-  return { pendingAction, isStoreUnavailable, sendStoreRequest, beginTrial };
+  const clearStoreError = useCallback(() => setIsStoreUnavailable(false), []);
+
+  return (
+    <UnlockContext
+      value={{ pendingAction, isStoreUnavailable, sendStoreRequest, beginTrial, clearStoreError }}
+    >
+      {children}
+    </UnlockContext>
+  );
+}
+
+/** The three ways to unlock the full version: the trial, a purchase and a restored purchase. */
+export function useUnlock(): Unlock {
+  const unlock = useContext(UnlockContext);
+  if (!unlock) throw new Error("useUnlock must be called inside UnlockProvider.");
+  const { clearStoreError } = unlock;
+  // An error is not shown again on the next screen that offers the purchase.
+  useEffect(() => clearStoreError, [clearStoreError]);
+  return unlock;
 }
