@@ -1,4 +1,4 @@
-import { createStore, delMany, get, getMany, keys, set, setMany } from "idb-keyval";
+import { createStore, del, delMany, get, getMany, keys, set, setMany } from "idb-keyval";
 
 import type { DocumentFiles, KeyValueStorage } from "@/services/types";
 
@@ -38,6 +38,7 @@ export function createBrowserDocumentFiles(): DocumentFiles {
     readText: readBrowserFile<string>,
     writeText: (documentId, fileName, text) => set(`${documentId}/${fileName}`, text, fileStore),
     writeBytes: (documentId, fileName, bytes) => set(`${documentId}/${fileName}`, bytes, fileStore),
+    deleteFile: (documentId, fileName) => del(`${documentId}/${fileName}`, fileStore),
     async deleteDocument(documentId) {
       const paths = await keys<string>(fileStore);
       const documentPaths = paths.filter((path) => path.startsWith(`${documentId}/`));

@@ -92,6 +92,8 @@ export function addStorageFaults({
         store(text, (content) => documentFiles.writeText(documentId, fileName, content)),
       writeBytes: (documentId, fileName, bytes) =>
         store(bytes, (content) => documentFiles.writeBytes(documentId, fileName, content)),
+      deleteFile: (documentId, fileName) =>
+        runWrite(() => documentFiles.deleteFile(documentId, fileName)),
       deleteDocument: (documentId) => runWrite(() => documentFiles.deleteDocument(documentId)),
     },
   };

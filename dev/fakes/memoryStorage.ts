@@ -60,6 +60,7 @@ export function createMemoryDocumentFiles(files: Map<string, string | Uint8Array
       void files.set(`${documentId}/${fileName}`, text),
     writeBytes: async (documentId, fileName, bytes) =>
       void files.set(`${documentId}/${fileName}`, bytes),
+    deleteFile: async (documentId, fileName) => void files.delete(`${documentId}/${fileName}`),
     async deleteDocument(documentId) {
       for (const path of [...files.keys()]) {
         if (path.startsWith(`${documentId}/`)) files.delete(path);

@@ -30,6 +30,8 @@ export interface DocumentFiles {
   readText(documentId: string, fileName: string): Promise<string>;
   writeText(documentId: string, fileName: string, text: string): Promise<void>;
   writeBytes(documentId: string, fileName: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves also when the file does not exist. */
+  deleteFile(documentId: string, fileName: string): Promise<void>;
   /** Resolves also when the directory does not exist. */
   deleteDocument(documentId: string): Promise<void>;
   /** Deletes the temporary copies that picking and sharing files leave behind. */
@@ -56,7 +58,7 @@ export interface FilePicker {
 
 /** Files that other apps hand over with "Open with". */
 export interface IncomingFiles {
-  /** The first subscriber also receives the file that launched the app. */
+  /** A subscriber also receives the files that arrived before it, such as at launch. */
   subscribe(listener: (file: ExternalFile) => void): Unsubscribe;
 }
 

@@ -1,7 +1,5 @@
 import { Directory, type File } from "expo-file-system";
 
-import { createYieldPoint } from "@/domain/createYieldPoint";
-
 import type { DocumentFiles } from "../types";
 import {
   deleteCachedCopies,
@@ -10,9 +8,7 @@ import {
   getTextsDirectory,
 } from "./directories";
 import { excludeFromBackup } from "./excludeFromBackup";
-
-/** `File.write` blocks JavaScript, so a large file is written in parts of this size. */
-const WRITE_BYTE_COUNT = 256 * 1024;
+import { writeParts } from "./writeParts";
 
 export function createDeviceDocumentFiles(): DocumentFiles {
   let isTextsDirectoryReady = false;
@@ -40,12 +36,10 @@ export function createDeviceDocumentFiles(): DocumentFiles {
       file.write(text);
     },
     async writeBytes(documentId, fileName, bytes) {
-      const file = await createFile(documentId, fileName);
-      const yieldIfBusy = createYieldPoint();
-      for (let offset = 0; offset < bytes.length; offset += WRITE_BYTE_COUNT) {
-        file.write(bytes.slice(offset, offset + WRITE_BYTE_COUNT), { append: true });
-        await yieldIfBusy();
-      }
+      await writeParts(await createFile(documentId, fileName), [bytes]);
+    },
+    async deleteFile(documentId, fileName) {
+      deleteIfExists(getDocumentFile(documentId, fileName));
     },
     async deleteDocument(documentId) {
       deleteIfExists(new Directory(getTextsDirectory(), documentId));

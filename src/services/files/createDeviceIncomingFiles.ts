@@ -36,23 +36,36 @@ function receiveFile(url: string): ExternalFile {
 }
 
 export function createDeviceIncomingFiles(): IncomingFiles {
-  let isInitialUrlHandled = false;
+  // URLs wait unread for a listener, because loading the stores clears the cache of copies.
+  const waitingUrls = new Set<string>();
+  let currentListener: ((file: ExternalFile) => void) | null = null;
+  let lastInitialUrl: string | null = null;
+
+  function deliverFiles(): void {
+    if (!currentListener) return;
+    for (const url of waitingUrls) currentListener(receiveFile(url));
+    waitingUrls.clear();
+  }
+
+  function handleUrl(url: string | null): void {
+    if (url !== null && isFileUrl(url)) waitingUrls.add(url);
+    deliverFiles();
+  }
+
+  // Never removed: a file can also arrive while the app loads or shows an error screen.
+  Linking.addEventListener("url", ({ url }) => handleUrl(url));
 
   return {
     subscribe(listener) {
-      let isSubscribed = true;
-      function handleUrl(url: string | null): void {
-        if (url !== null && isFileUrl(url)) listener(receiveFile(url));
-      }
-      const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
+      currentListener = listener;
+      // Android can start a new activity, with a new initial URL, in a process that is running.
       void Linking.getInitialURL().then((url) => {
-        if (!isSubscribed || isInitialUrlHandled) return;
-        isInitialUrlHandled = true;
-        handleUrl(url);
+        const isNewUrl = url !== lastInitialUrl;
+        lastInitialUrl = url;
+        handleUrl(isNewUrl ? url : null);
       });
       return () => {
-        isSubscribed = false;
-        subscription.remove();
+        currentListener = null;
       };
     },
   };

@@ -1,19 +1,8 @@
-import type { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { createYieldPoint } from "@/domain/createYieldPoint";
-
-import type { SharedTextFile, Sharing } from "../types";
+import type { Sharing } from "../types";
 import { createTransferPath, deleteIfExists, getDocumentFile } from "./directories";
-
-async function writeContent(file: File, content: SharedTextFile["content"]): Promise<void> {
-  const yieldIfBusy = createYieldPoint();
-  file.create();
-  for await (const part of typeof content === "string" ? [content] : content) {
-    file.write(part, { append: true });
-    await yieldIfBusy();
-  }
-}
+import { writeParts } from "./writeParts";
 
 /** A shared file stays in the cache until the next launch: the receiver may read it later. */
 export function createDeviceSharing(): Sharing {
@@ -21,7 +10,8 @@ export function createDeviceSharing(): Sharing {
     async shareTextFile({ fileName, mimeType, content }) {
       const file = createTransferPath(fileName);
       try {
-        await writeContent(file, content);
+        file.create();
+        await writeParts(file, typeof content === "string" ? [content] : content);
       } catch (error) {
         deleteIfExists(file);
         throw error;

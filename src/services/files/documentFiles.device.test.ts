@@ -31,11 +31,15 @@ describe("document files", () => {
 
   it("writes a large file in parts of at most 256 KB", async () => {
     const bytes = Uint8Array.from({ length: 600_000 }, (_, index) => index % 251);
-    const write = jest.spyOn(File.prototype, "write");
+    const file = new File(Paths.cache, "sample");
+    file.create();
+    const write = jest.spyOn(Object.getPrototypeOf(file.open()), "writeBytes");
 
     await createDeviceDocumentFiles().writeBytes("abc", "original", bytes);
 
-    expect(write.mock.calls.map(([part]) => part.length)).toEqual([262_144, 262_144, 75_712]);
+    expect(write.mock.calls.map(([part]) => (part as Uint8Array).length)).toEqual([
+      262_144, 262_144, 75_712,
+    ]);
     const storedBytes = await new File(Paths.document, "texts/abc/original").bytes();
     expect(Buffer.compare(storedBytes, bytes)).toBe(0);
   });
@@ -71,6 +75,17 @@ describe("document files", () => {
     expect(await files.listDocumentIds()).toEqual(["def"]);
   });
 
+  it("deletes one file, also when it is already gone", async () => {
+    const files = createDeviceDocumentFiles();
+    await files.writeText("abc", "a", "");
+    await files.writeText("abc", "b", "");
+
+    await files.deleteFile("abc", "a");
+    await files.deleteFile("abc", "a");
+
+    expect(listFiles(Paths.document)).toEqual([`${Paths.document.uri}texts/abc/b`]);
+  });
+
   it("clears the copies left by the picker and by sharing", async () => {
     new Directory(Paths.cache, "DocumentPicker").create();
     new File(Paths.cache, "DocumentPicker/copy.pdf").create();
@@ -94,7 +109,7 @@ describe("sharing", () => {
   it("shares the parts of a text as one named file", async () => {
     async function* createParts() {
       yield "one\n";
-      yield "two\n";
+      yield "二\n";
     }
 
     await createDeviceSharing().shareTextFile({
@@ -104,7 +119,7 @@ describe("sharing", () => {
     });
 
     expect(getSharedFile().name).toBe("Cell notes.csv");
-    expect(await getSharedFile().text()).toBe("one\ntwo\n");
+    expect(await getSharedFile().text()).toBe("one\n二\n");
     expect(shareAsync).toHaveBeenCalledWith(expect.any(String), { mimeType: "text/csv" });
   });
 

@@ -112,6 +112,25 @@ describe("Open with", () => {
     expect(second.files).toEqual([]);
   });
 
+  it("delivers the file that starts a second activity in the same process", async () => {
+    const first = await subscribe(null);
+    const second = await subscribe(INCOMING_URI, first.incomingFiles);
+
+    expect(second.files).toMatchObject([{ name: "My notes.txt" }]);
+  });
+
+  it.each([null, INCOMING_URI])(
+    "delivers a file that arrives before the subscriber once (initial URL: %s)",
+    async (initialUrl) => {
+      const incomingFiles = createDeviceIncomingFiles();
+      jest.mocked(Linking.addEventListener).mock.lastCall![1]({ url: INCOMING_URI });
+
+      const { files } = await subscribe(initialUrl, incomingFiles);
+
+      expect(files).toMatchObject([{ name: "My notes.txt" }]);
+    },
+  );
+
   it("copies a file on arrival, so that it outlives the sender's grant", async () => {
     const { files, handleUrl } = await subscribe(null);
 
