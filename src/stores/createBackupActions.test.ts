@@ -52,6 +52,19 @@ describe("a backup", () => {
     expect(faults.writeCount).toBe(0);
   });
 
+  it("keeps a document that is imported while it is restored", async () => {
+    const { stores, services } = await launchStores();
+    jest
+      .spyOn(services.documentFiles, "writeText")
+      .mockImplementationOnce(
+        async () => void (await addStudiedDocument(stores, { title: "Law" })),
+      );
+
+    await stores.restoreBackup(createFakeFile("backup", await createSampleBackup(["Biology"])));
+
+    expect(stores.getLibrary().documents.map(({ title }) => title)).toEqual(["Biology", "Law"]);
+  });
+
   it("holds no entitlement", async () => {
     const { stores, services } = await launchStores();
     stores.updateEntitlement((entitlement) => recordPurchase(entitlement, "secret-token"));

@@ -1,21 +1,17 @@
 import { parseBackup } from "@/domain/backup/parseBackup";
 import { reassignDocumentId } from "@/domain/backup/reassignDocumentId";
 import { serializeBackup } from "@/domain/backup/serializeBackup";
-import type { BackupDocument, BackupText } from "@/domain/backup/types";
-import {
-  assertConsistentDocument,
-  assertConsistentLibrary,
-  validateText,
-} from "@/domain/backup/validation";
+import type { BackupDocument } from "@/domain/backup/types";
+import { assertConsistentDocument, assertConsistentLibrary } from "@/domain/backup/validation";
 import { type Timestamp, toCalendarDate } from "@/domain/calendar/calendarDate";
 import { AbortError, createYieldPoint } from "@/domain/createYieldPoint";
-import { parseIndex } from "@/domain/document";
 import type { DocumentMetadata } from "@/domain/library/types";
 import type { ExternalFile, Services } from "@/services/types";
 
 import type { DocumentStaging } from "./createDocumentStaging";
 import type { StateStores } from "./createStateStores";
 import { getChunkFileName, INDEX_FILE_NAME } from "./documentFileNames";
+import { readTextFiles } from "./readTextFiles";
 
 export interface BackupOptions {
   readonly signal?: AbortSignal;
@@ -56,16 +52,6 @@ export function createBackupActions(
   { library, entitlement, study, progress }: StateStores,
   staging: DocumentStaging,
 ): BackupActions {
-  async function readText({ id, wordCount }: DocumentMetadata): Promise<BackupText> {
-    const indexJson = await documentFiles.readText(id, INDEX_FILE_NAME);
-    const chunkJsons: string[] = [];
-    for (const chunkIndex of parseIndex(indexJson).chunkStartPageIndexes.keys()) {
-      chunkJsons.push(await documentFiles.readText(id, getChunkFileName(chunkIndex)));
-    }
-    await validateText({ indexJson, chunkJsons }, wordCount);
-    return { indexJson, chunkJsons };
-  }
-
   // Applies the checks of a restore, so that a backup which was saved can also be restored.
   async function readDocument(metadata: DocumentMetadata): Promise<BackupDocument> {
     try {
@@ -73,7 +59,7 @@ export function createBackupActions(
         metadata,
         study: await study.load(metadata.id),
         progress: await progress.load(metadata.id),
-        text: await readText(metadata).catch(() => null),
+        text: await readTextFiles(documentFiles, metadata),
       };
       assertConsistentDocument(backupDocument);
       return backupDocument;
@@ -152,8 +138,14 @@ export function createBackupActions(
             onProgress?.(restoredByBackupId.size / totalCount);
           },
         });
-        const documents = [...restoredByBackupId.values()];
-        await library.commit(() => ({ ...manifest.library, documents }));
+        await library.commit(({ documents }) => ({
+          ...manifest.library,
+          documents: [
+            ...restoredByBackupId.values(),
+            // "Open with" can add a document while the restore runs.
+            ...documents.filter(({ id, isStarter }) => !isStarter && !replacedIds.includes(id)),
+          ],
+        }));
       });
 
       // The free tier's chosen document stays chosen under its new id.

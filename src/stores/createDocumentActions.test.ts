@@ -27,6 +27,14 @@ describe("addDocument", () => {
     expect(stores.getLibrary()).toMatchObject({ documents: [], hasAddedStarter: true });
   });
 
+  it("adds one starter when two are requested at once", async () => {
+    const { stores } = await launchStores();
+
+    await Promise.all([1, 2].map(() => stores.addDocument(source, { isStarter: true })));
+
+    expect(stores.getLibrary().documents).toHaveLength(1);
+  });
+
   it("leaves nothing behind when it is cancelled after the last file", async () => {
     const { stores, services, disk } = await launchStores();
     const controller = new AbortController();
@@ -83,6 +91,44 @@ it("shares the original file under its own name", async () => {
   await stores.shareOriginalFile(id);
 
   expect(services.sharing.documentFiles).toMatchObject([{ documentId: id, fileName: "notes.txt" }]);
+});
+
+it("shares an original that has no extension under its title and format", async () => {
+  const { stores, services } = await launchStores();
+  const original = { fileName: "1000000042", bytes: new Uint8Array(1) };
+  const { id } = await stores.addDocument(
+    { ...source, title: "Cells", format: "pdf" },
+    { original },
+  );
+
+  await stores.shareOriginalFile(id);
+
+  expect(services.sharing.documentFiles).toMatchObject([{ fileName: "Cells.pdf" }]);
+});
+
+it("deletes a document on a full disk by deleting its original first", async () => {
+  const { stores, services, disk, faults } = await launchStores();
+  const original = { fileName: "notes.txt", bytes: new Uint8Array(1) };
+  const { id } = await stores.addDocument(source, { original });
+  const { setMany } = services.keyValueStorage;
+  jest.spyOn(services.keyValueStorage, "setMany").mockImplementation((entries) => {
+    faults.isDiskFull = disk.files.has(`${id}/original`);
+    return setMany(entries);
+  });
+
+  await stores.deleteDocument(id);
+
+  expect((await launchStores(disk)).stores.getLibrary().documents).toEqual([]);
+});
+
+it("does not repair a document from a source with another word count", async () => {
+  const { stores, disk } = await launchStores();
+  const metadata = await stores.addDocument(source);
+  disk.files.clear();
+
+  const isRepaired = await stores.repairDocument(metadata, createTestSource(["Two words."]), {});
+
+  expect({ isRepaired, fileCount: disk.files.size }).toEqual({ isRepaired: false, fileCount: 0 });
 });
 
 it("opens a text on a retry after its file was unreadable", async () => {

@@ -5,9 +5,9 @@ import { TODAY } from "@/domain/study/testing/builders";
 import type { Session } from "@/domain/study/types";
 
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import { createStores } from "./createStores";
+import { createStores, type Stores } from "./createStores";
 import { launchStores } from "./testing/launchStores";
-import { addStudiedDocument } from "./testing/sampleData";
+import { addStudiedDocument, readUserData } from "./testing/sampleData";
 
 async function launchWithDocument() {
   const launch = await launchStores();
@@ -171,6 +171,32 @@ describe("a failed write", () => {
 
     expect(stores.state.writeQueue.hasFailedWrite.getState()).toBe(false);
     expect((await launchStores(disk)).stores.getLibrary().preferences.wpm).toBe(400);
+  });
+});
+
+describe("a value that the next launch could not load", () => {
+  it.each<[string, (stores: Stores, documentId: string) => void]>([
+    ["wpm", (stores) => stores.updatePreferences({ wpm: NaN })],
+    [
+      "progressWord",
+      (stores, id) => stores.updateProgress(id, (progress) => ({ ...progress, progressWord: 1.5 })),
+    ],
+    [
+      "dueAt",
+      (stores, id) =>
+        stores.updateStudy(id, (study) => ({
+          ...study,
+          cards: study.cards.map((card, index) => (index === 1 ? { ...card, dueAt: "" } : card)),
+        })),
+    ],
+  ])("is refused for its invalid %s, and the rest stays readable", async (fieldName, update) => {
+    const { stores, disk, documentId } = await launchWithDocument();
+    const expectedData = await readUserData(stores);
+
+    expect(() => update(stores, documentId)).toThrow(fieldName);
+    await stores.flush();
+
+    expect(await readUserData((await launchStores(disk)).stores)).toEqual(expectedData);
   });
 });
 

@@ -14,7 +14,9 @@ export function findDocument(library: Library, documentId: string): DocumentMeta
   return library.documents.find(({ id }) => id === documentId);
 }
 
+/** Ignores a second starter, which would make every backup invalid. */
 export function appendDocument(library: Library, metadata: DocumentMetadata): Library {
+  if (metadata.isStarter && library.documents.some(({ isStarter }) => isStarter)) return library;
   return {
     ...library,
     documents: [...library.documents, metadata],
@@ -25,7 +27,7 @@ export function appendDocument(library: Library, metadata: DocumentMetadata): Li
 export function patchDocument(
   library: Library,
   documentId: string,
-  patch: Partial<Pick<DocumentMetadata, "title" | "lastReadAt">>,
+  patch: Partial<Pick<DocumentMetadata, "title" | "lastReadAt" | "originalFileName">>,
 ): Library {
   const documents = library.documents.map((metadata) =>
     metadata.id === documentId ? { ...metadata, ...patch } : metadata,

@@ -32,3 +32,23 @@ export function parseStoredValue<Value>(
   const migrate = format.migrations?.[version];
   return parseStoredValue(format, migrate ? migrate(value) : value, version + 1);
 }
+
+/**
+ * Throws when a later load would reject `value`. The array items that it shares with
+ * `previousValue`, which must be valid, are skipped, so one change validates one item.
+ */
+export function assertStorable<Value extends object>(
+  format: StoredFormat<Value>,
+  value: Value,
+  previousValue: Value,
+): void {
+  const previousFields = new Map<string, unknown>(Object.entries(previousValue));
+  const changedFields = Object.entries(value).map(([key, field]) => {
+    const previousField = previousFields.get(key);
+    if (!Array.isArray(field) || !Array.isArray(previousField)) return [key, field];
+    if (field === previousField) return [key, []];
+    const previousItems = new Set(previousField);
+    return [key, field.filter((item) => !previousItems.has(item))];
+  });
+  format.schema.parse(Object.fromEntries(changedFields));
+}

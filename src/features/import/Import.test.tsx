@@ -64,6 +64,15 @@ describe("importing a file", () => {
     expect(screen.getByText("Couldn’t save this text")).toBeOnTheScreen();
   });
 
+  it("can be cancelled while the file is still being fetched", async () => {
+    const { services } = await renderApp(SCENARIOS["shelf-empty"]);
+    const file = createFakeFile("Mitosis.txt", NOTES);
+    await pickFile(services, { ...file, readBytes: () => new Promise(() => undefined) });
+    await pressControl("Cancel");
+    await advanceTime();
+    expect(screen.queryByText("Opening the file…")).toBeNull();
+  });
+
   it("leaves no row and no file after Cancel", async () => {
     const { services } = await renderApp(SCENARIOS["shelf-empty"]);
     const { writeText } = services.documentFiles;
@@ -85,6 +94,42 @@ describe("Open with", () => {
     await openWithApp(services, createFakeFile("Copy.txt", NOTES));
     await pressControl("Open it");
     expect(screen.getByRole("heading", { name: "Mitosis" })).toBeOnTheScreen();
+  });
+
+  it("brings back the lost text of a document, also in the free tier", async () => {
+    const { services } = await renderApp(SCENARIOS["shelf-empty"]);
+    await openWithApp(services, createFakeFile("Mitosis.txt", NOTES));
+    const expectedFiles = new Map(services.disk.files);
+    services.disk.files.clear();
+    await openWithApp(services, createFakeFile("Mitosis.txt", NOTES));
+    expect(services.disk.files).toEqual(expectedFiles);
+  });
+
+  it("leaves an upgrade prompt that was already open reachable", async () => {
+    const { services } = await renderApp(SCENARIOS["session-setup-free"]);
+    await pressControl(/^Line/, "radio");
+    const file = createFakeFile("Mitosis.txt", NOTES);
+    const { readBytes } = file;
+    file.readBytes = () => new Promise((resolve) => setTimeout(() => resolve(readBytes()), 900));
+    await openWithApp(services, file);
+    await advanceTime();
+    await pressControl(/^Try everything/);
+    expect(await getStoredTitles(services)).toContain("Mitosis");
+  });
+
+  it("imports a file that arrived during a failed load, after the retry", async () => {
+    const { services } = await renderApp(SCENARIOS["shelf-load-error"]);
+    await openWithApp(services, createFakeFile("Mitosis.txt", NOTES));
+    services.storageFaults.failingReadKey = null;
+    await pressControl("Try again");
+    await advanceTime();
+    expect(await getStoredTitles(services)).toContain("Mitosis");
+  });
+
+  it("imports a file during onboarding", async () => {
+    const { services } = await renderApp(SCENARIOS["first-launch"]);
+    await openWithApp(services, createFakeFile("Mitosis.txt", NOTES));
+    expect(await getStoredTitles(services)).toEqual(["Mitosis"]);
   });
 
   it("adds nothing beyond the free limit when the prompt is declined", async () => {

@@ -1,3 +1,4 @@
+import { AbortError } from "@/domain/createYieldPoint";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { importDocument, type ImportProgress, MAX_FILE_BYTES } from "@/importers";
 import type { ExternalFile } from "@/services/types";
@@ -18,12 +19,14 @@ export type ImportOutcome =
   | { readonly kind: "failed"; readonly failure: ImportFailure }
   | { readonly kind: "cancelled" };
 
+const CANCELLED: ImportOutcome = { kind: "cancelled" };
+
 interface ImportFileOptions {
   readonly stores: Stores;
   readonly signal: AbortSignal;
   readonly onStep: (step: ImportStep) => void;
-  /** Resolves to whether the user's tier has room for another document. */
-  readonly requestRoom: () => Promise<boolean>;
+  /** Resolves with whether the user's tier allows another document, after any upgrade prompt. */
+  readonly requestAccess: () => Promise<boolean>;
 }
 
 /** Reads, parses and stores `file`, then releases it. Only the outcome "added" changes anything. */
@@ -31,46 +34,58 @@ export async function importFile(
   file: ExternalFile,
   options: ImportFileOptions,
 ): Promise<ImportOutcome> {
+  const { signal } = options;
   let bytes: Uint8Array;
   try {
-    bytes = await file.readBytes(MAX_FILE_BYTES);
+    // A read from a cloud provider can take minutes and has no cancellation of its own.
+    bytes = await Promise.race([file.readBytes(MAX_FILE_BYTES), rejectOnAbort(signal)]);
   } catch (error) {
-    return { kind: "failed", failure: getReadFailure(error) };
+    return signal.aborted ? CANCELLED : { kind: "failed", failure: getReadFailure(error) };
   } finally {
-    await file.release();
+    void file.release();
   }
 
   try {
     return await importBytes(bytes, file.name, options);
   } catch (error) {
-    return options.signal.aborted
-      ? { kind: "cancelled" }
-      : { kind: "failed", failure: getImportFailure(error) };
+    return signal.aborted ? CANCELLED : { kind: "failed", failure: getImportFailure(error) };
   }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) =>
+    signal.addEventListener("abort", () => reject(new AbortError())),
+  );
 }
 
 async function importBytes(
   bytes: Uint8Array,
   fileName: string,
-  { stores, signal, onStep, requestRoom }: ImportFileOptions,
+  { stores, signal, onStep, requestAccess }: ImportFileOptions,
 ): Promise<ImportOutcome> {
   const fingerprint = await computeFingerprint(bytes, signal);
-  const duplicate = stores
+  const existing = stores
     .getLibrary()
-    .documents.find((metadata) => metadata.fingerprint === fingerprint);
-  if (duplicate) return { kind: "duplicate", metadata: duplicate };
-  if (!(await requestRoom())) return { kind: "cancelled" };
+    .documents.findLast((metadata) => metadata.fingerprint === fingerprint);
+  if (existing && (await stores.hasIntactText(existing))) {
+    return { kind: "duplicate", metadata: existing };
+  }
+  if (!existing && !(await requestAccess())) return CANCELLED;
 
   const source = await importDocument(bytes, fileName, {
     loadCMap: stores.services.loadCMap,
     onProgress: onStep,
     signal,
   });
+  const { textlessPageCount } = source;
+  const options = { original: { fileName, bytes }, fingerprint, signal };
   onStep("saving");
-  const metadata = await stores.addDocument(source, {
-    original: { fileName, bytes },
-    fingerprint,
-    signal,
-  });
-  return { kind: "added", metadata, textlessPageCount: source.textlessPageCount };
+  if (existing) {
+    // The file brings back a lost text, so that its highlights and cards stay usable.
+    if (await stores.repairDocument(existing, source, options)) {
+      return { kind: "added", metadata: existing, textlessPageCount };
+    }
+    if (!(await requestAccess())) return CANCELLED;
+  }
+  return { kind: "added", metadata: await stores.addDocument(source, options), textlessPageCount };
 }

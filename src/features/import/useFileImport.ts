@@ -73,21 +73,26 @@ export function useFileImport(): FileImport {
     const cancel = (): void => controller.abort();
     const onStep = (step: ImportStep): void =>
       setState({ status: "running", fileName: file.name, step, cancel });
-    const requestRoom = (): Promise<boolean> =>
-      new Promise((resolve) =>
-        requireFeature(
-          { feature: "addDocument" },
-          () => resolve(true),
-          () => resolve(false),
-        ),
-      );
+
+    function requestAccess(): Promise<boolean> {
+      // The progress sheet would cover a prompt that was already open. When access is immediate,
+      // both updates share one render.
+      setState(IDLE);
+      return new Promise((resolve) => {
+        function resumeImport(): void {
+          onStep("opening");
+          resolve(true);
+        }
+        requireFeature({ feature: "addDocument" }, resumeImport, () => resolve(false));
+      });
+    }
 
     onStep("opening");
     const outcome = await importFile(file, {
       stores,
       signal: controller.signal,
       onStep,
-      requestRoom,
+      requestAccess,
     });
     setState(
       outcome.kind === "failed"

@@ -98,7 +98,7 @@ export default {
     },
     failed: {
       title: "Couldn’t delete your data",
-      message: "Nothing was removed. Free up a little space on your phone and try again.",
+      message: "It’s still here. Free up a little space on your phone and try again.",
     },
   },
   about: {

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { assertStorable } from "@/domain/storage/storedFormat";
+
 import type { PersistedStoreOptions, Updater } from "./createPersistedStore";
 import { createSlotStorage, type SlotStorage } from "./createSlotStorage";
 import { getDocumentValueName } from "./storageKeys";
@@ -129,6 +131,7 @@ export function createDocumentStore<Value extends object>(
     }
     const nextValue = updater(value);
     if (nextValue === value) return;
+    assertStorable(format, nextValue, value);
     state.setState({ values: { ...values, [documentId]: nextValue } });
     writeQueue.schedule(getDocumentValueName(documentId, name), async () => {
       const latestValue = state.getState().values[documentId];

@@ -1,12 +1,15 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { StoredFormat } from "@/domain/storage/storedFormat";
+import { assertStorable, type StoredFormat } from "@/domain/storage/storedFormat";
 import type { KeyValueStorage } from "@/services/types";
 
 import { createSlotStorage } from "./createSlotStorage";
 import type { WriteQueue } from "./createWriteQueue";
 
-/** Must be pure. Returning `state` itself skips the write. */
+/**
+ * Must be pure. Returning `state` itself skips the write. A result that violates the stored format
+ * makes the update throw, because storing it would make the whole value unreadable.
+ */
 export type Updater<State> = (state: State) => State;
 
 export interface PersistedStoreOptions<State> {
@@ -38,6 +41,12 @@ export function createPersistedStore<State extends object>({
   const state = createStore(() => initialState);
   let isLoaded = false;
 
+  function computeNextState(updater: Updater<State>): State {
+    const nextState = updater(state.getState());
+    assertStorable(format, nextState, state.getState());
+    return nextState;
+  }
+
   return {
     state,
     async load() {
@@ -48,14 +57,14 @@ export function createPersistedStore<State extends object>({
     },
     update(updater) {
       if (!isLoaded) throw new Error(`Cannot update "${name}" before load() has succeeded.`);
-      const nextState = updater(state.getState());
+      const nextState = computeNextState(updater);
       if (nextState === state.getState()) return;
       state.setState(nextState, true);
       writeQueue.schedule(name, () => slots.write(state.getState()));
     },
     commit(updater) {
       return writeQueue.run(async () => {
-        await slots.writeMirrored(updater(state.getState()));
+        await slots.writeMirrored(computeNextState(updater));
         // Applied again, so that an update made during the write is kept.
         state.setState(updater(state.getState()), true);
       });
