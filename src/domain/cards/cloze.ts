@@ -14,12 +14,14 @@ const UNSPACED_WORD = /[\p{Script=Katakana}ー]+|\p{Script=Han}{1,4}/gu;
 const UNSPACED_RUN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]+/gu;
 /** A number with separators, or a word with its hyphenated parts. An apostrophe ends a word. */
 const SPACED_WORD = /\d+(?:[.,]\d+)+|[\p{L}\p{M}\p{N}]+(?:-[\p{L}\p{M}\p{N}]+)*/gu;
+/** An opening adverb such as "Surprisingly," comments on its sentence and is no part of the matter. */
+const SENTENCE_ADVERB = /^[A-Z][a-z]{4,}ly, /;
 
 /** Returns the first of the longest content words, or the best substitute when there is none. */
 export function findLongestContentWord(text: string): string {
   const words = [
     ...(text.match(UNSPACED_WORD) ?? []),
-    ...(text.replace(UNSPACED_RUN, " ").match(SPACED_WORD) ?? []),
+    ...(text.replace(SENTENCE_ADVERB, "").replace(UNSPACED_RUN, " ").match(SPACED_WORD) ?? []),
   ];
   const contentWords = words.filter((word) => /\p{L}/u.test(word) && !isFunctionWord(word));
   const candidates = contentWords.length > 0 ? contentWords : words;

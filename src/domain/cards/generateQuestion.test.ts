@@ -14,6 +14,7 @@ describe("a key point", () => {
       "Nevertheless, cells ____ throughout life.",
       "divide",
     ],
+    ["Surprisingly, plants breathe.", "Surprisingly, plants ____.", "breathe"],
     ["Plants absorb light.", "____ absorb light.", "Plants"],
     ["Darwin’s idea won.", "____’s idea won.", "Darwin"],
     ["Praise lifts self-esteem.", "Praise lifts ____.", "self-esteem"],

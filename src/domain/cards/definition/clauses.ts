@@ -3,11 +3,12 @@ import {
   createWordSet,
   FUNCTION_ADVERBS,
   isFunctionWord,
+  isPluralNoun,
   PREPOSITIONS,
   SUBORDINATORS,
 } from "../englishWords";
 import { splitWords } from "./nounPhrase";
-import { isAdverb, isFiniteVerb, isParticiple } from "./verbs";
+import { agreesWithSubject, isAdverb, isFiniteVerb, isParticiple } from "./verbs";
 
 export interface Clause {
   readonly subject: string;
@@ -36,6 +37,8 @@ function hasIntroduction(text: string): boolean {
   if ([PREPOSITIONS, SUBORDINATORS, CONJUNCTIONS].some((set) => set.has(firstWord))) return true;
   if (isAdverb(firstWord) || isAdverb(words.at(-1) ?? "")) return true;
   if (OPENING_WORDS.has(firstWord)) return true;
+  // In "Changes in heat, light, and wind…" the commas are inside the subject.
+  if (isPluralNoun(firstWord) && PREPOSITIONS.has(secondWord)) return false;
   // "Developed by Freud", "Building on this", "Similar to a tax", "That is".
   return isParticiple(firstWord) || isFunctionWord(secondWord) || isParticiple(secondWord);
 }
@@ -53,7 +56,9 @@ export function listClauses(text: string): Clause[] {
   // Tabs hold each parenthesis together as one word, so that no verb is found inside it.
   const words = splitWords(text.replace(/\([^()]*\)/g, (aside) => aside.replace(/ /g, "\t")));
   const restoreSpaces = (part: readonly string[]): string => part.join(" ").replace(/\t/g, " ");
-  const bareWords = words.slice(0, MAX_SUBJECT_WORD_COUNT).map((word) => word.replace(/[,:]$/, ""));
+  const bareWords = words
+    .slice(0, MAX_SUBJECT_WORD_COUNT)
+    .map((word) => stripVerbPunctuation(word));
   const asideIndex = words.findIndex((word) => /,[”"]?$|—|^–$/.test(word.replace(/\(.*\)/, "")));
   const verbIndex = bareWords.findIndex((_, index) => isFiniteVerb(bareWords, index));
 
@@ -63,6 +68,11 @@ export function listClauses(text: string): Clause[] {
     return [{ subject, aside: "", predicate: restoreSpaces(words.slice(subjectEnd)) }];
   }
   return listClausesWithAside(text);
+}
+
+/** A plural noun keeps its comma, so that "ends" in "The ends, the epiphyses" is not a verb. */
+function stripVerbPunctuation(word: string): string {
+  return /^(?!means|states|refers)[a-z]{3,}s,$/.test(word) ? word : word.replace(/[,:]$/, "");
 }
 
 function listClausesWithAside(text: string): Clause[] {
@@ -83,5 +93,11 @@ function listClausesWithAside(text: string): Clause[] {
 function startsWithVerb(subject: string, predicate: string): boolean {
   const subjectWords = splitWords(subject);
   const predicateWords = splitWords(predicate).filter((word) => !isAdverb(word));
-  return isFiniteVerb([...subjectWords, ...predicateWords.slice(0, 2)], subjectWords.length);
+  const words = [...subjectWords, ...predicateWords.slice(0, 2)];
+  const isBeforePreposition =
+    PREPOSITIONS.has(predicateWords[1] ?? "") && predicateWords[1] !== "of";
+  return (
+    isFiniteVerb(words, subjectWords.length) ||
+    (isBeforePreposition && agreesWithSubject(words, subjectWords.length))
+  );
 }

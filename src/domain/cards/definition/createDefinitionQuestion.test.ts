@@ -63,6 +63,23 @@ it.each([
   "In [a command economy], the government decides what is made.",
   "In economics, [utility] measures satisfaction.",
   "Cells obtain energy through [glycolysis], the breakdown of glucose.",
+  "He looked for [the engram]: the trace that a memory leaves.",
+  "Savers can invest in [index funds], where their money follows a market.",
+  "Heat can cause a lasting loss of shape, or [denaturation].",
+  "Pressure is measured in terms of [pascals], a unit of force per area.",
+  "Metals also have [ductility], the ability to be drawn into wire.",
+  "[Insects] have a head, a thorax, and an abdomen.",
+  "[The femur] is filled with marrow, which makes blood cells.",
+  "[The liver] produces bile, a fluid that digests fat.",
+  "Economists separate wants from [needs], which keep a person alive.",
+  "The lower chambers, [the ventricles], are the stronger pumps.",
+  "Instead, it consists of [hyphae], which are long threads.",
+  "In the forum they built [a rostrum], a platform for speakers.",
+  "The number of protons in an atom is its [atomic number].",
+  "We call the distance from the centre of a circle to its edge its [radius].",
+  "People who share a trait but never meet are considered [a category], or a class.",
+  "[Skeletal or striated muscle] is tissue that moves bones.",
+  "[A tendon], or sinew, attaches to bone.",
   "There are two kinds; [explicit memory] is the kind that we recall consciously.",
 ])("finds the term of %j", (markedText) => {
   const { question } = createDefinitionQuestion(markedText.replace(/[[\]]/g, ""));
@@ -87,9 +104,12 @@ it("leaves a revealing parenthesis out of the question", () => {
   expect(question).toBe("What are autotrophs?");
 });
 
-it.each(["It costs the cell no energy.", "This is why leaves wilt.", "Why are cells so small?"])(
-  "finds no term in %j",
-  (text) => {
-    expect(createDefinitionQuestion(text)).toBeNull();
-  },
-);
+it.each([
+  "It costs the cell no energy.",
+  "This is why leaves wilt.",
+  "Why are cells so small?",
+  "It has two parts: a head and a tail.",
+  "It may arrive as heat, light, or sound.",
+])("finds no term in %j", (text) => {
+  expect(createDefinitionQuestion(text)).toBeNull();
+});

@@ -1,15 +1,28 @@
 import { joinMeaning } from "./namedDefinition";
-import { isClassifyingPhrase, isTerm, readLeadingTerm, readTrailingTerm } from "./nounPhrase";
+import {
+  isClassifyingPhrase,
+  isTerm,
+  readLeadingTerm,
+  readTrailingTerm,
+  splitWords,
+} from "./nounPhrase";
 import type { Definition } from "./types";
 
-const COPULA = / (is|are|was|were) (its |their |that of )?/g;
+const COPULA = /[ —](is|are|was|were) (?:considered )?(its |their |that of )?/g;
 const EXPLANATION_START = /^(?: \([^()]*\))?(?:, (?:\w+ )?(?:which|where\w*|an?|the|or)\b|:| ?—)/;
 const SENTENCE_END = /^(?: \([^()]*\))?\.?$/;
 const APPOSITION =
   /(?: \([^()]*\))?(?:, | ?— ?)(?:which (?:is|are|means|refers to) |(?:or|that is,|meaning|defined as) |(?=an? |the ))/g;
+/** Less sure than an apposition: a colon may open a list, and a clause may be a passing remark. */
+const LOOSE_EXPLANATION = /(?: \([^()]*\))?(?:: |, (?:where|in which|whereby) |, (?=which ))/g;
+const LIST_ANNOUNCEMENT = /\b(?:two|three|four|five|six|several|following|follows)\b[^:]*: /;
+/** In "the skull, the spine, and the ribs" the second item explains nothing. */
+const LIST_REMAINDER = /^(?:(?:an?|the) [\w-]+(?: [\w-]+)?,? )+(?:and|or) (?:an?|the) /;
+const TRAILING_SYNONYM = /^((?:[^,]|,(?! or ))+), or ([^,.]{1,40})\.?$/;
 const INTRODUCTION_START =
-  /^(?:In|On|At|By|For|With|As|When|If|After|Before|During|Although|While|Because|Since) /;
+  /^(?:(?:In|On|At|By|For|With|During) (?!.*\b(?:he|she|we|they) )|(?:As|When|If|After|Before|Although|While|Because|Since) )/;
 const OPENING_PHRASE = /^(?:In|With|During|Under|Through) ([^,]+), (.+)$/;
+const MAX_LIST_ITEM_WORD_COUNT = 3;
 
 /** Opening phrases that set a place, a time or a point of view, and name no term. */
 const SETTING =
@@ -24,9 +37,11 @@ export function findComplementTerm(text: string): Definition | null {
     const term = readLeadingTerm(rest);
     if (term === null) continue;
     const textAfter = rest.slice(term.length);
-    const hasDeterminer = possessive !== undefined || /^(?:an?|the) /.test(term);
+    const hasArticle = /^(?:an?|the) /.test(term);
     const isDescribed =
-      isClassifyingPhrase(subject) || (hasDeterminer && /^(?:The|An?) /.test(subject));
+      isClassifyingPhrase(subject) ||
+      possessive !== undefined ||
+      (hasArticle && /^(?:The|An?) /.test(subject));
     if (EXPLANATION_START.test(textAfter) || (isDescribed && SENTENCE_END.test(textAfter))) {
       return { term, verb, meaning: joinMeaning(subject, textAfter) ?? text };
     }
@@ -36,10 +51,37 @@ export function findComplementTerm(text: string): Definition | null {
 
 /** Finds a term that an apposition explains, as in "This leads to inflation, a rise in prices." */
 export function findApposition(text: string): Definition | null {
-  for (const match of text.matchAll(APPOSITION)) {
+  return findTermBefore(APPOSITION, text);
+}
+
+/** Finds a term that a colon or a relative clause explains, as in "He studied the engram: the…". */
+export function findLooselyExplainedTerm(text: string): Definition | null {
+  const definition = LIST_ANNOUNCEMENT.test(text) ? null : findTermBefore(LOOSE_EXPLANATION, text);
+  if (!definition?.meaning.startsWith("which ")) return definition;
+  return { ...definition, meaning: definition.meaning.slice("which ".length), isPredicate: true };
+}
+
+/** Finds a term that ends the sentence as a synonym, as in "…a loss of shape, or denaturation." */
+export function findTrailingSynonym(text: string): Definition | null {
+  const [, meaning, term] = TRAILING_SYNONYM.exec(text) ?? [];
+  if (meaning === undefined || term === undefined || !isTerm(term)) return null;
+  return endsWithListItem(meaning) ? null : { term, meaning };
+}
+
+/** After "heat, light" an "or" adds an alternative, not a synonym. */
+function endsWithListItem(text: string): boolean {
+  const items = text.split(", ");
+  return items.length > 1 && splitWords(items.at(-1) ?? "").length <= MAX_LIST_ITEM_WORD_COUNT;
+}
+
+function findTermBefore(link: RegExp, text: string): Definition | null {
+  for (const match of text.matchAll(link)) {
     const clause = text.slice(0, match.index).split(", ").at(-1) ?? "";
     const term = INTRODUCTION_START.test(clause) ? null : readTrailingTerm(clause);
-    if (term !== null) return { term, meaning: text.slice(match.index + match[0].length) };
+    const meaning = text.slice(match.index + match[0].length);
+    const isLastListItem =
+      match[0].endsWith(" or ") && endsWithListItem(text.slice(0, match.index));
+    if (term !== null && !isLastListItem && !LIST_REMAINDER.test(meaning)) return { term, meaning };
   }
   return null;
 }

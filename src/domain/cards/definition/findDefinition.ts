@@ -1,10 +1,18 @@
-import { findApposition, findComplementTerm, findOpeningTerm } from "./embeddedDefinition";
+import { AUXILIARIES } from "../englishWords";
+import {
+  findApposition,
+  findComplementTerm,
+  findLooselyExplainedTerm,
+  findOpeningTerm,
+  findTrailingSynonym,
+} from "./embeddedDefinition";
 import { findGlossaryEntry } from "./glossaryEntry";
 import { findNamingPhrase, findPassiveNaming } from "./namedDefinition";
 import { findSubjectDefinition, guessSubjectDefinition } from "./subjectDefinition";
 import type { Definition } from "./types";
 
 const SENTENCE_BREAK = /(?<=[a-z)”]{2}[.!?]) (?=[A-Z“])|; /g;
+const MEANS_PREPOSITION = / (?:through|via|by|(?:means|form|process) of) $/;
 
 /** Tries the sentence patterns from the most reliable to the least. */
 export function findDefinition(text: string): Definition | null {
@@ -18,12 +26,28 @@ export function findDefinition(text: string): Definition | null {
     findNamingPhrase(text) ??
     (subject?.verbKind === "describing" ? subject : null) ??
     findOpeningTerm(text) ??
-    subject ??
+    (subject && preferExplainedTerm(subject)) ??
     findComplementTerm(text) ??
     findLaterDefinition(text) ??
-    findApposition(text) ??
+    findExplainedTerm(text) ??
     guessSubjectDefinition(text)
   );
+}
+
+/**
+ * Returns the term that an apposition explains, as in "Loudness is measured in decibels, a unit…",
+ * when the verb of `subject` is passive or an auxiliary, or that term is a means; else `subject`.
+ */
+function preferExplainedTerm(subject: Definition): Definition {
+  const { meaning, verb = "", isPredicate } = subject;
+  const explained = findExplainedTerm(meaning);
+  if (!explained || explained.isPredicate) return subject;
+  const isMeans = MEANS_PREPOSITION.test(meaning.slice(0, meaning.indexOf(explained.term)));
+  return !isPredicate || AUXILIARIES.has(verb) || isMeans ? explained : subject;
+}
+
+function findExplainedTerm(text: string): Definition | null {
+  return findTrailingSynonym(text) ?? findApposition(text) ?? findLooselyExplainedTerm(text);
 }
 
 function findLaterDefinition(text: string): Definition | null {

@@ -3,7 +3,8 @@ import type { Definition } from "./types";
 
 const ENTRY = /^((?:[^(]|\([^()]*\)){1,80}?)(?:: |:(?=[A-Z])| [-–—=] )(.+)$/;
 const CAPTION_LABEL = /^(?:definition|note|example|remember|tip|figure|table)(?: [\d.]+)?$/i;
-const CLAUSE_MARKER = /\b(?:is|are|was|were|has|have|refers?|means (?!of))\b|,/;
+const CLAUSE_MARKER =
+  /\b(?:is|are|was|were|has|have|refers?|means (?!of))\b|,|^[A-Z]\S* [a-z]+ed (?:\w+ )?(?:an?|the) /;
 const MAX_HEADWORD_WORD_COUNT = 5;
 
 /** Finds "term: meaning", or the same with a dash or an equals sign. */

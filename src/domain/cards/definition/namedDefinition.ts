@@ -31,7 +31,7 @@ const NAMING_PHRASES: readonly RegExp[] = [
   `${EXPERTS}refer to [^,.;]{1,80}? as `,
   `\\b${CALL} ${DEMONSTRATIVE} (?:(?:[\\w-]+ ){1,4}?${TERM_START}|${GENERIC_NOUN} (?=\\w))?`,
   `\\b(?:what|which|that) (?:[\\w.]+ ){1,3}(?:${CALL}|refer(?:s|red)? to as) `,
-  `${EXPERTS}call [^.;]{1,100} ${TERM_START}`,
+  `${EXPERTS}call [^.;]{1,150} (?:its |their |${TERM_START})`,
   `\\b${NAMING_PARTICIPLE} `,
   "\\bdefine[sd]? (?=[^,.;]{1,50} as )",
 ].map((source) => new RegExp(source, "g"));

@@ -17,7 +17,11 @@ const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
 
 /** Nouns that classify a term instead of being one, as in "a second type of delusion". */
 const CLASSIFYING_PHRASE =
-  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/i;
+  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/i;
+
+/** Words that lead up to a term and are no part of it, as in "measured in terms of decibels". */
+const TERM_LEAD_IN =
+  /^(?:the )?(?:(?:terms|means|form|use|process|concept|idea|principle|consists?|composed|made) )?of /;
 
 /** Passes over the punctuation inside "fight–flight", "U.S. law" and "eye movement (REM) sleep". */
 const TEXT_BEFORE_PUNCTUATION =
@@ -38,6 +42,7 @@ export function isTerm(phrase: string): boolean {
   if (words.length > MAX_TERM_WORD_COUNT || /[,;:!?—=]/.test(words.join(" "))) return false;
   if (!words.some((word) => /\p{L}/u.test(word) && !isFunctionWord(word))) return false;
   if (isFunctionWord(firstWord) && !ARTICLES.has(firstWord.toLowerCase())) return false;
+  if (isAdverb(firstWord) && isFunctionWord(words[1] ?? "")) return false;
   if (words.at(-1) !== "A" && ARTICLES.has(words.at(-1) ?? "")) return false;
   return words.slice(1).every((word, index) => canContinueTerm(word, words[index] ?? ""));
 }
@@ -99,9 +104,10 @@ export function readTrailingTerm(text: string): string | null {
     (word, index) => (isFunctionWord(word) && word !== "of") || isFiniteVerb(words, index),
   );
   const boundaryWord = words[boundaryIndex] ?? "";
-  const termWords = words.slice(ARTICLES.has(boundaryWord) ? boundaryIndex : boundaryIndex + 1);
-  const term = termWords.join(" ");
-  const isComplement = COPULAS.has(boundaryWord) && isParticiple(termWords.at(-1) ?? "");
-  const isShort = words.length - boundaryIndex - 1 <= MAX_UNMARKED_TERM_WORD_COUNT;
+  const phrase = words.slice(boundaryIndex + Number(!ARTICLES.has(boundaryWord))).join(" ");
+  const term = phrase.replace(TERM_LEAD_IN, "");
+  const isComplement = COPULAS.has(boundaryWord) && isParticiple(words.at(-1) ?? "");
+  const isShort =
+    splitWords(term.replace(/^(?:an?|the) /, "")).length <= MAX_UNMARKED_TERM_WORD_COUNT;
   return isShort && !isComplement && isTerm(term) ? term : null;
 }

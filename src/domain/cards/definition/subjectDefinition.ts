@@ -21,6 +21,12 @@ const DESCRIBING_VERB =
 const NAMING_CLAUSE =
   /(?:ists|ians|[Ss]cholars|[Rr]esearchers|[Ee]xperts) (?:\w+ )?refer to .+ as |refer(?:s|red)? to (?:this|these|it|them)\b.* as /;
 const TERM_LABEL = /^the (?:term|word|phrase|expression|(?:concept|idea|notion) of) (?=\S)/i;
+const EXPERTS_NOUN =
+  /(?:ogists|omists|entists|icists|emists|orists|orians|icians|[Ss]cholars|[Rr]esearchers|[Ee]xperts)$/;
+const POSSESSED_TERM = /^(?:is|are) (?:its|their) [\w-]+(?: [\w-]+)?\.?$/;
+const MAX_PLAIN_SUBJECT_WORD_COUNT = 5;
+/** "Skeletal or striated muscle" is one term. */
+const ALTERNATIVE_ADJECTIVES = /^\S+(?:al|ic|ive|ous|ary) or \S+ \S/;
 const ABBREVIATION = /^[A-Z][\w-]{1,7}$/;
 
 /** Finds a definition whose term is the subject, as in "In biology, a cell is the unit of life." */
@@ -43,8 +49,9 @@ export function guessSubjectDefinition(text: string): Definition | null {
 }
 
 function toDefinition({ subject, aside, predicate }: Clause): SubjectDefinition | null {
-  // In "A third approach, behaviorism, studies actions" the aside is the term.
-  if (isClassifyingPhrase(subject) && isTerm(aside)) {
+  // In "A third approach, behaviorism, studies…" and "The ends, the epiphyses, are…" the aside is the term.
+  const isNameOfSubject = subject.startsWith("The ") && /^the [\w-]+$/.test(aside);
+  if ((isClassifyingPhrase(subject) || isNameOfSubject) && isTerm(aside)) {
     return toDefinition({ subject: aside, aside: "", predicate });
   }
   const { term, qualifier } = splitQualifier(stripQuotes(subject.replace(TERM_LABEL, "")));
@@ -54,6 +61,11 @@ function toDefinition({ subject, aside, predicate }: Clause): SubjectDefinition 
   const link = DEFINING_VERB.exec(predicate)?.[0] ?? COPULA.exec(predicate)?.[0];
   const complement = predicate.slice(link?.length ?? 0);
   const verbKind = classifyVerb(verb, link === undefined ? null : complement);
+  if (verbKind !== "equating" && EXPERTS_NOUN.test(term)) return null;
+  // In "The order of its amino acids is its primary structure" the complement is the term.
+  if (splitWords(subject).length > MAX_PLAIN_SUBJECT_WORD_COUNT && POSSESSED_TERM.test(predicate)) {
+    return null;
+  }
 
   // An aside that opens like this explains the term; any other is a synonym or a connective.
   if (!/^(?:an?|the|which|\w+ing) /.test(aside)) {
@@ -99,7 +111,12 @@ function splitQualifier(subject: string): Pick<Definition, "term" | "qualifier">
   }
   const [, term, qualifier] =
     /^(.+?) ((?:of an?|(?:in|for) (?:an?|the)|or) .+)$/.exec(subject) ?? [];
-  if (term === undefined || !isTerm(subject) || isClassifyingPhrase(subject)) {
+  if (
+    term === undefined ||
+    !isTerm(subject) ||
+    isClassifyingPhrase(subject) ||
+    ALTERNATIVE_ADJECTIVES.test(subject)
+  ) {
     return { term: subject };
   }
   return { term: term.replace(/ \([^()]*\)$/, ""), qualifier };
