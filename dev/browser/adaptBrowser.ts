@@ -14,6 +14,8 @@ function addMissingMethods(): void {
     });
   }
   Object.assign(AccessibilityInfo, {
+    // react-native-web always answers true.
+    isScreenReaderEnabled: () => Promise.resolve(false),
     sendAccessibilityEvent(element: HTMLElement) {
       // A phone keeps the keyboard's focus apart from the screen reader's; a browser has only one.
       if (document.activeElement?.matches("input, textarea")) return;

@@ -12,6 +12,7 @@ import { RecallScreen, SessionSetupScreen } from "@/features/session";
 import { AboutScreen, SettingsScreen } from "@/features/settings";
 import { useLibrary } from "@/stores";
 
+import { renderKeyboardLayout } from "./KeyboardLayout";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -32,20 +33,22 @@ export function RootNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={FADE_OPTIONS} />
-      <Stack.Screen name="Onboarding" component={OnboardingScreen} options={FADE_OPTIONS} />
-      <Stack.Screen name="ReadingTest" component={ReadingTestScreen} options={TASK_OPTIONS} />
-      <Stack.Screen name="Paste" component={PasteScreen} options={TASK_OPTIONS} />
-      <Stack.Screen name="SessionSetup" component={SessionSetupScreen} options={TASK_OPTIONS} />
-      <Stack.Screen name="Breathing" component={BreathingScreen} options={SESSION_OPTIONS} />
-      <Stack.Screen name="Reader" component={ReaderScreen} options={SESSION_OPTIONS} />
-      <Stack.Screen name="Recall" component={RecallScreen} options={SESSION_OPTIONS} />
-      <Stack.Screen name="Reread" component={RereadScreen} options={NO_SWIPE_OPTIONS} />
-      <Stack.Screen name="Highlights" component={HighlightsScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} options={TASK_OPTIONS} />
-      <Stack.Screen name="Lesson" component={LessonScreen} />
-      <Stack.Screen name="Technique" component={TechniqueScreen} options={TASK_OPTIONS} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Group screenLayout={renderKeyboardLayout}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} options={FADE_OPTIONS} />
+        <Stack.Screen name="ReadingTest" component={ReadingTestScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="Paste" component={PasteScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="SessionSetup" component={SessionSetupScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="Breathing" component={BreathingScreen} options={SESSION_OPTIONS} />
+        <Stack.Screen name="Reader" component={ReaderScreen} options={SESSION_OPTIONS} />
+        <Stack.Screen name="Recall" component={RecallScreen} options={SESSION_OPTIONS} />
+        <Stack.Screen name="Reread" component={RereadScreen} options={NO_SWIPE_OPTIONS} />
+        <Stack.Screen name="Highlights" component={HighlightsScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="Technique" component={TechniqueScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

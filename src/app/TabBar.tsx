@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/primitives";
 import { useDueCardCount } from "@/features/study";
@@ -10,6 +10,12 @@ import { createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 import type { TabParamList } from "./routes";
 
 const MAX_BADGE_COUNT = 99;
+
+// iOS has no trait for `tablist` or `tab`: VoiceOver announces the children of a `tabbar` as tabs.
+const TAB_LIST_PROPS =
+  Platform.OS === "ios"
+    ? ({ accessibilityRole: "tabbar" } as const)
+    : ({ role: "tablist" } as const);
 
 const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: IconName }> = {
   Shelf: { selected: "library", unselected: "library-outline" },
@@ -26,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {state.routeNames.map((routeName, index) => {
           const name = routeName as keyof TabParamList;
           const isSelected = state.index === index;

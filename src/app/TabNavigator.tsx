@@ -7,6 +7,7 @@ import { useReminderSync } from "@/features/settings";
 import { ShelfScreen, useStarterDocument } from "@/features/shelf";
 import { StudyScreen } from "@/features/study";
 
+import { renderKeyboardLayout } from "./KeyboardLayout";
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
 
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactNode {
     <>
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
+        screenLayout={renderKeyboardLayout}
         screenOptions={{ headerShown: false }}
       >
         <Tabs.Screen name="Shelf" component={ShelfScreen} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,8 @@ import { Banner } from "@/components/shared";
 import { useHasFailedWrite, useStores } from "@/stores";
 import { createStylesHook, spacing } from "@/theme";
 
+import { NavigatorOffsetContext } from "./KeyboardLayout";
+
 /** Shows a banner above every screen for as long as a change could not be stored. */
 export function WriteFailureLayout({ children }: { readonly children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -14,6 +16,7 @@ export function WriteFailureLayout({ children }: { readonly children: ReactNode 
   const stores = useStores();
   const hasFailedWrite = useHasFailedWrite();
   const insets = useSafeAreaInsets();
+  const [bannerHeight, setBannerHeight] = useState(0);
   const contentInsets = useMemo(
     () => (hasFailedWrite ? { ...insets, top: 0 } : insets),
     [hasFailedWrite, insets],
@@ -27,7 +30,10 @@ export function WriteFailureLayout({ children }: { readonly children: ReactNode 
   return (
     <View style={styles.layout}>
       {hasFailedWrite && (
-        <View style={[styles.banner, bannerInsets]}>
+        <View
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+          style={[styles.banner, bannerInsets]}
+        >
           <Banner
             icon="warning-outline"
             tone="unclear"
@@ -36,7 +42,9 @@ export function WriteFailureLayout({ children }: { readonly children: ReactNode 
           />
         </View>
       )}
-      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      <NavigatorOffsetContext value={hasFailedWrite ? insets.top + bannerHeight : 0}>
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </NavigatorOffsetContext>
     </View>
   );
 }

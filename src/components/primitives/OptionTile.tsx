@@ -8,6 +8,8 @@ import { Touchable } from "./Touchable";
 
 interface OptionTileProps {
   readonly label: string;
+  /** Spoken after `label` by a screen reader. */
+  readonly hint?: string;
   readonly isSelected: boolean;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
@@ -17,6 +19,7 @@ interface OptionTileProps {
 /** A bordered radio option with free content. Its parent has the `radiogroup` role. */
 export function OptionTile({
   label,
+  hint,
   isSelected,
   onPress,
   style,
@@ -27,6 +30,7 @@ export function OptionTile({
     <Touchable
       role="radio"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       onPress={() => {
         playHaptic();

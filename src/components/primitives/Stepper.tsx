@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { createStylesHook, radii, spacing } from "@/theme";
 
@@ -42,6 +42,7 @@ export function Stepper({
     // A button that becomes disabled at its limit reports no release.
     if (nextValue === range.min || nextValue === range.max) setHeldDirection(null);
     onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
   }
 
   const repeatStep = useEffectEvent(applyStep);
@@ -73,7 +74,7 @@ export function Stepper({
   return (
     <View style={styles.stepper}>
       {renderButton(-1)}
-      <Text variant="label" aria-live="polite" isCentered style={styles.value}>
+      <Text variant="label" isCentered style={styles.value}>
         {formatValue(value)}
         {unit !== undefined && <Text variant="smallLabel" color="textSecondary">{` ${unit}`}</Text>}
       </Text>

@@ -7,6 +7,7 @@ import { createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface TextFieldProps extends TextInputProps {
   readonly label: string;
@@ -48,6 +49,8 @@ export function TextField({
     borderColor: emphasisColor,
     boxShadow: `inset 0 0 0 1px ${emphasisColor}`,
   };
+
+  useAnnouncement(errorMessage);
 
   return (
     <View style={[styles.container, containerStyle]}>

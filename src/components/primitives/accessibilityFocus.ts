@@ -1,11 +1,14 @@
 import type { RefObject } from "react";
 import { AccessibilityInfo, type View } from "react-native";
 
+import { MOTION_DURATION_MS } from "@/theme";
+
 type ViewRef = RefObject<View | null>;
 
 let lastPressedRef: ViewRef | null = null;
+let focusTimer: ReturnType<typeof setTimeout> | undefined;
 
-export function recordPressedView(viewRef: ViewRef): void {
+export function recordPressedView(viewRef: ViewRef | null): void {
   lastPressedRef = viewRef;
 }
 
@@ -14,7 +17,13 @@ export function getLastPressedView(): ViewRef | null {
   return lastPressedRef;
 }
 
-/** Moves the screen reader's focus to `viewRef`, if it is still mounted. */
-export function focusView(viewRef: ViewRef | null): void {
-  if (viewRef?.current) AccessibilityInfo.sendAccessibilityEvent(viewRef.current, "focus");
+/**
+ * Moves the screen reader's focus to `viewRef` after a sheet's animation, because a hidden or
+ * off-screen view cannot take it. A later request replaces a pending one.
+ */
+export function scheduleFocus(viewRef: ViewRef | null): void {
+  clearTimeout(focusTimer);
+  focusTimer = setTimeout(() => {
+    if (viewRef?.current) AccessibilityInfo.sendAccessibilityEvent(viewRef.current, "focus");
+  }, MOTION_DURATION_MS);
 }

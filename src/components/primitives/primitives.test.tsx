@@ -5,7 +5,16 @@ import { advanceTime, pressControl, renderApp } from "@/app/testing/renderApp";
 
 import { SCENARIOS } from "../../../dev/scenarios";
 
-afterEach(() => jest.restoreAllMocks());
+async function listFocusedLabels(buttonNames) {
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);
+  const labels = [];
+  await renderApp(SCENARIOS.shelf);
+  sendEvent.mockImplementation(({ props }) =>
+    labels.push(props["aria-label"] ?? props.accessibilityLabel),
+  );
+  for (const name of buttonNames) await pressControl(name);
+  return labels;
+}
 
 describe("a sheet", () => {
   it("hides the screen behind it from screen readers", async () => {
@@ -15,15 +24,19 @@ describe("a sheet", () => {
   });
 
   it("takes the screen reader's focus and returns it to its opener", async () => {
-    const sendEvent = jest.spyOn(AccessibilityInfo, "sendAccessibilityEvent");
-    await renderApp(SCENARIOS.shelf);
-    sendEvent.mockClear();
-    await pressControl("More for Biology of the Cell");
-    await pressControl("Dismiss");
-    const labels = sendEvent.mock.calls.map(
-      ([{ props }]) => props["aria-label"] ?? props.accessibilityLabel,
-    );
+    const labels = await listFocusedLabels(["More for Biology of the Cell", "Dismiss"]);
     expect(labels).toEqual(["Biology of the Cell", "More for Biology of the Cell"]);
+  });
+
+  it("that replaces a menu returns the focus to the menu's opener", async () => {
+    const labels = await listFocusedLabels(["More for Biology of the Cell", "Rename", "Cancel"]);
+    expect(labels).toEqual(["Biology of the Cell", "Rename", "More for Biology of the Cell"]);
+  });
+
+  it("has a native view to receive VoiceOver's escape gesture", async () => {
+    await renderApp(SCENARIOS.shelf);
+    await pressControl("Add a text");
+    expect(screen.UNSAFE_getByProps({ role: "dialog" }).props.collapsable).toBe(false);
   });
 
   it("closes on the platform's back action", async () => {
@@ -35,4 +48,12 @@ describe("a sheet", () => {
     await advanceTime();
     expect(screen.queryByText("Import a file")).toBeNull();
   });
+});
+
+it("announces a field's error", async () => {
+  await renderApp(SCENARIOS["session-recall"]);
+  await pressControl("Save");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Write a few words, or skip this time.",
+  );
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, type Tone, useTheme } from "@/theme";
 
-import { Icon, type IconName, Text, Touchable } from "../primitives";
+import { Icon, type IconName, Text, Touchable, useAnnouncement } from "../primitives";
 
 interface BannerProps {
   readonly icon: IconName;
@@ -30,6 +30,9 @@ export function Banner({ icon, message, tone = "date", action }: BannerProps): R
       </Text>
     </>
   );
+
+  useAnnouncement(message);
+
   return (
     <View role="alert">
       {action ? (

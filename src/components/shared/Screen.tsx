@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type ReactNode, type Ref, useContext } from "react";
 import {
-  KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   type StyleProp,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from "react-native";
@@ -11,7 +11,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, sizes, spacing } from "@/theme";
 
+import { FormScrollView } from "./FormScrollView";
 import { useIsKeyboardOpen } from "./useIsKeyboardOpen";
+
+/** In a shorter window, as in landscape, the keyboard leaves no room for a header and a field. */
+const MIN_HEIGHT_FOR_HEADER_WITH_KEYBOARD = 500;
 
 interface ScreenProps {
   readonly header?: ReactNode;
@@ -24,7 +28,7 @@ interface ScreenProps {
   readonly children: ReactNode;
 }
 
-/** A centred column that stays clear of the safe areas and the keyboard. */
+/** A centred column that stays clear of the safe areas. */
 export function Screen({
   header,
   footer,
@@ -37,6 +41,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isKeyboardOpen = useIsKeyboardOpen();
+  const { height } = useWindowDimensions();
+  const isHeaderHidden = isKeyboardOpen && height < MIN_HEIGHT_FOR_HEADER_WITH_KEYBOARD;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -45,31 +51,28 @@ export function Screen({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.safeArea, safeAreaStyle]}>
-        <View style={styles.column}>
-          {header}
-          {isScrollable ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrollContent, contentStyle]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fixedContent, contentStyle]}>{children}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+    <View style={[styles.screen, safeAreaStyle]}>
+      <View style={styles.column}>
+        <View style={isHeaderHidden && styles.hidden}>{header}</View>
+        {isScrollable ? (
+          <FormScrollView
+            ref={scrollRef}
+            contentContainerStyle={[styles.scrollContent, contentStyle]}
+          >
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  safeArea: { flex: 1, alignItems: "center" },
+  screen: { flex: 1, alignItems: "center", backgroundColor: colors.background },
+  hidden: { display: "none" },
   column: { flex: 1, width: "100%", maxWidth: sizes.maxColumnWidth },
   scrollContent: {
     flexGrow: 1,

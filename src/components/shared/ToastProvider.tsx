@@ -1,14 +1,20 @@
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, MOTION_DURATION_MS, radii, shadows, sizes, spacing } from "@/theme";
 
 import { Text, Touchable } from "../primitives";
+import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
+/** A screen reader's user has to move the focus to an action first. */
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
+/** A sheet that closes with the toast returns the focus, which cuts off an earlier announcement. */
+const ANNOUNCEMENT_DELAY_MS = 2 * MOTION_DURATION_MS;
 
 interface Toast {
   readonly message: string;
@@ -18,21 +24,35 @@ interface Toast {
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
 
-/** Shows one toast at a time, below the header, where it covers no control and no keyboard hides it. */
+/** Shows one toast at a time, below the header, where no keyboard hides it. A tap dismisses it. */
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const actionDurationMs = useIsScreenReaderEnabled()
+    ? SCREEN_READER_ACTION_DURATION_MS
+    : ACTION_DURATION_MS;
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => setToast(null),
-      toast.actions ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
+    const labels = toast.actions?.map(({ label }) => label) ?? [];
+    const announcement =
+      labels.length === 0
+        ? toast.message
+        : t("common.toastWithActions", { message: toast.message, actions: labels.join(", ") });
+    const timers = [
+      setTimeout(
+        () => AccessibilityInfo.announceForAccessibility(announcement),
+        ANNOUNCEMENT_DELAY_MS,
+      ),
+      setTimeout(
+        () => setToast(null),
+        labels.length === 0 ? MESSAGE_DURATION_MS : actionDurationMs,
+      ),
+    ];
+    return () => timers.forEach((timer) => clearTimeout(timer));
+  }, [toast, actionDurationMs, t]);
 
   return (
     <ToastContext value={setToast}>
@@ -44,9 +64,11 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
             role="status"
             style={styles.toast}
           >
-            <Text variant="secondary" color="background" numberOfLines={4} style={styles.message}>
-              {toast.message}
-            </Text>
+            <Pressable accessible={false} onPress={() => setToast(null)} style={styles.message}>
+              <Text variant="secondary" color="background" numberOfLines={4}>
+                {toast.message}
+              </Text>
+            </Pressable>
             {toast.actions?.map(({ label, onPress }) => (
               <Touchable
                 key={label}
@@ -94,6 +116,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.text,
     boxShadow: shadows.overlay,
   },
-  message: { flexGrow: 1, flexBasis: 140, marginVertical: 14, marginHorizontal: spacing.sm },
+  message: { flexGrow: 1, flexBasis: 156, paddingVertical: 14, paddingHorizontal: spacing.sm },
   action: { alignItems: "center", justifyContent: "center", paddingHorizontal: spacing.sm },
 }));

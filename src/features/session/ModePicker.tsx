@@ -28,11 +28,13 @@ export function ModePicker({ selectedMode }: { readonly selectedMode: ReadingMod
       <View role="radiogroup" aria-label={t("session.setup.modeQuestion")} style={styles.tiles}>
         {READING_MODES.map((mode) => {
           const label = t(`common.modes.${mode}`);
+          const hint = t(`session.setup.modeHints.${mode}`);
           const isLocked = mode === "line" && !canUse({ feature: "lineMode" });
           return (
             <OptionTile
               key={mode}
               label={isLocked ? t("common.lockedLabel", { label }) : label}
+              hint={hint}
               isSelected={mode === selectedMode}
               onPress={() => selectMode(mode)}
               style={styles.tile}
@@ -44,7 +46,7 @@ export function ModePicker({ selectedMode }: { readonly selectedMode: ReadingMod
                   <Text variant="label">{label}</Text>
                 </View>
                 <Text variant="caption" color="textSecondary" isCentered={!isLargeText}>
-                  {t(`session.setup.modeHints.${mode}`)}
+                  {hint}
                 </Text>
               </View>
             </OptionTile>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Divider, IconButton, TextField } from "@/components/primitives";
-import { Banner, EmptyState, SectionLabel } from "@/components/shared";
+import { Banner, EmptyState, SectionLabel, useIsKeyboardOpen } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { filterByTitle } from "@/domain/shelf/title";
 import { sortByRecentUse } from "@/domain/shelf/sortByRecentUse";
@@ -27,10 +27,14 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
   const { t } = useTranslation();
   const { canUse } = useFeatureAccess();
   const [query, setQuery] = useState("");
+  const [isFilterFocused, setIsFilterFocused] = useState(false);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const [menuDocument, setMenuDocument] = useState<DocumentMetadata | null>(null);
   const sortedDocuments = useMemo(() => sortByRecentUse(documents), [documents]);
   const hasFilter = documents.length >= MIN_FILTERABLE_COUNT;
   const isFiltering = hasFilter && query !== "";
+  // The card makes way for the field and its matches, which the keyboard would otherwise cover.
+  const isCardHidden = isFiltering || (isFilterFocused && isKeyboardOpen);
   const isReadable = ({ id }: DocumentMetadata): boolean =>
     canUse({ feature: "readDocument", documentId: id });
   const latestReadable = sortedDocuments.find(isReadable);
@@ -39,8 +43,7 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
 
   const header = (
     <View style={styles.header}>
-      {/* The card makes way for the matches, which the keyboard would otherwise cover. */}
-      {latestReadable && !isFiltering && <ContinueCard metadata={latestReadable} />}
+      {latestReadable && !isCardHidden && <ContinueCard metadata={latestReadable} />}
       {hasNoFreeDocument && (
         <Banner icon="lock-open-outline" tone="primary" message={t("shelf.chooseFreeText")} />
       )}
@@ -56,6 +59,8 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
             returnKeyType="search"
             value={query}
             onChangeText={setQuery}
+            onFocus={() => setIsFilterFocused(true)}
+            onBlur={() => setIsFilterFocused(false)}
             trailing={
               isFiltering && (
                 <IconButton

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useRef } from "react";
+import { memo, type ReactNode, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -35,6 +35,9 @@ export const DocumentRow = memo(function DocumentRow({
   const isLocked = !canUse({ feature: "readDocument", documentId: id });
   const summary = joinDetails([...details, isLocked ? t("shelf.locked") : timeLeft]);
 
+  // The list reuses rows, and the swipe offset must not pass to another document.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [id]);
+
   async function confirmSwipe(): Promise<void> {
     await deleteDocument(metadata);
     swipeableRef.current?.close();
@@ -53,8 +56,6 @@ export const DocumentRow = memo(function DocumentRow({
 
   return (
     <Swipeable
-      // The list reuses rows, and the swipe offset must not pass to another document.
-      key={id}
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteHint}

@@ -17,6 +17,7 @@ export default {
   lockedLabel: "{{label}}, in the full version",
   decrease: "Decrease {{label}}",
   increase: "Increase {{label}}",
+  toastWithActions: "{{message}} At the top of the screen: {{actions}}.",
   characterCount: "{{count, number}} / {{max, number}}",
   discard: {
     title: "Leave without saving?",

@@ -28,7 +28,7 @@ export function SheetProvider({ children }: { readonly children: ReactNode }): R
  * content of a sheet receives the contexts above this component, not those above its `Sheet`.
  */
 export function SheetHost({ children }: { readonly children: ReactNode }): ReactNode {
-  const hasOpenSheet = useStore(useSheetStack(), (sheetIds) => sheetIds.length > 0);
+  const hasOpenSheet = useHasOpenSheet();
   return (
     <>
       <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.content}>
@@ -37,6 +37,10 @@ export function SheetHost({ children }: { readonly children: ReactNode }): React
       <PortalHost name="root" />
     </>
   );
+}
+
+export function useHasOpenSheet(): boolean {
+  return useStore(useSheetStack(), (sheetIds) => sheetIds.length > 0);
 }
 
 /** Keeps a sheet on the stack while `isOpen`, and returns whether it is the top one. */

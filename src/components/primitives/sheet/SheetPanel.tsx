@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, MOTION_DURATION_MS, radii, shadows, sizes, spacing } from "@/theme";
 
-import { focusView, getLastPressedView } from "../accessibilityFocus";
+import { getLastPressedView, recordPressedView, scheduleFocus } from "../accessibilityFocus";
 import { useAndroidBack } from "../useAndroidBack";
 import { useIsTopSheet } from "./SheetHost";
 
@@ -61,20 +61,23 @@ export function SheetPanel({
   useEffect(() => {
     if (isOpen) {
       const openerRef = getLastPressedView();
-      focusView(focusRef);
-      // The opener can take the focus only after the screen behind is exposed again.
-      return () => void setTimeout(() => focusView(openerRef), 0);
+      scheduleFocus(focusRef);
+      return () => {
+        // A sheet that opens in place of this one inherits the opener, since its own unmounts.
+        recordPressedView(openerRef);
+        scheduleFocus(openerRef);
+      };
     }
     sheetRef.current?.close();
   }, [isOpen]);
 
   const sideMargin = Math.max(insets.left, insets.right, (width - sizes.maxColumnWidth) / 2);
-  const focusTarget = (
-    <View ref={focusRef} accessible role="heading" aria-label={label} style={styles.focusTarget} />
-  );
 
   return (
     <View
+      // Flattened, it would get no escape gesture, and each change of `aria-hidden` would reattach
+      // its native children, which blurs a focused field.
+      collapsable={false}
       role="dialog"
       aria-modal={isOpen && isTopSheet}
       aria-label={label}
@@ -89,7 +92,6 @@ export function SheetPanel({
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      {focusTarget}
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -109,6 +111,8 @@ export function SheetPanel({
         style={{ marginHorizontal: sideMargin }}
         onClose={() => isOpen && onClose()}
       >
+        {/* Screen readers order views by position, so this lies over the first line of content. */}
+        <View ref={focusRef} accessible role="heading" aria-label={label} style={styles.heading} />
         {isFullHeight ? (
           <View style={[styles.fullHeightContent, { paddingBottom: insets.bottom }]}>
             {children}
@@ -147,7 +151,13 @@ function SheetHandle(): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   untouchable: { pointerEvents: "none" },
   backdrop: { position: "absolute", inset: 0, backgroundColor: "black" },
-  focusTarget: { position: "absolute", bottom: 0, width: 1, height: 1 },
+  heading: {
+    position: "absolute",
+    top: 0,
+    width: "100%",
+    height: spacing.xxl,
+    pointerEvents: "none",
+  },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

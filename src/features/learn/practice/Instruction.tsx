@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/primitives";
+import { Text, useAnnouncement } from "@/components/primitives";
 import { useIsKeyboardOpen } from "@/components/shared";
 import { joinDetails } from "@/i18n/format";
 import { spacing } from "@/theme";
@@ -27,9 +27,8 @@ export function Instruction({ title, help, position, picture }: InstructionProps
     (detail) => detail !== undefined,
   );
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  // Consecutive steps can have the same title.
+  useAnnouncement(joinDetails([title, position ?? null]));
 
   return (
     <View style={styles.container}>

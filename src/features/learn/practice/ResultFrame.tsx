@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
-import { Button, IconCircle } from "@/components/primitives";
+import { Button, IconCircle, useAnnouncement } from "@/components/primitives";
 import { Message } from "@/components/shared";
 import { MATERIAL_RULES } from "@/domain/practice/material";
 
@@ -24,9 +23,7 @@ export function ResultFrame({ score, isComplete, onRetry, children }: ResultFram
   const { technique, isSample, onEditMaterial } = usePractice();
   const { kind } = MATERIAL_RULES[technique.id];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(score);
-  }, [score]);
+  useAnnouncement(score);
 
   const retry = { label: t("learn.practice.result.retry"), onPress: onRetry };
   // The discard guard lets `popTo` through: Done is the user's answer to its question.

@@ -40,7 +40,7 @@ export function TechniqueOverview({
   );
 
   return (
-    <Screen header={<ScreenHeader />} footer={footer}>
+    <Screen header={<ScreenHeader leading="close" />} footer={footer}>
       <Message
         picture={<Drawing paths={TECHNIQUE_DRAWINGS[technique.id]} size={120} />}
         title={technique.title}

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Text } from "@/components/primitives";
+import { Button, Text, useAnnouncement } from "@/components/primitives";
 import { Screen, ScreenHeader } from "@/components/shared";
 import type { DocumentText } from "@/domain/document";
 import { TEST_WPM } from "@/domain/readingTest/suggestMode";
@@ -25,7 +25,10 @@ export function PassageStage({ text, onFinish }: PassageStageProps): ReactNode {
   const [secondsLeft, setSecondsLeft] = useState(COUNT_IN_SECONDS);
   const [isPaused, setIsPaused] = useState(false);
   const isCountingIn = secondsLeft > 0;
+  const countIn = isCountingIn ? t("countIn", { seconds: secondsLeft }) : null;
+  const status = isPaused ? t("paused") : countIn;
 
+  useAnnouncement(status);
   useKeepAwake("readingTest", { suppressDeactivateWarnings: true });
 
   useEffect(
@@ -64,10 +67,10 @@ export function PassageStage({ text, onFinish }: PassageStageProps): ReactNode {
       isScrollable={false}
       contentStyle={styles.content}
     >
-      <View aria-live="polite" style={styles.status}>
-        {(isPaused || isCountingIn) && (
+      <View style={styles.status}>
+        {status !== null && (
           <Text variant="heading" color={isPaused ? "textSecondary" : "primary"} isCentered>
-            {isPaused ? t("paused") : t("countIn", { seconds: secondsLeft })}
+            {status}
           </Text>
         )}
       </View>

@@ -2,7 +2,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Icon, OptionTile, ProgressBar, Text } from "@/components/primitives";
+import {
+  Button,
+  Icon,
+  OptionTile,
+  ProgressBar,
+  Text,
+  useAnnouncement,
+} from "@/components/primitives";
 import { Screen, ScreenHeader } from "@/components/shared";
 import { TEST_QUESTIONS, type TestAnswer, type TestQuestion } from "@/domain/readingTest/questions";
 import { sizes, spacing, useTheme } from "@/theme";
@@ -19,6 +26,8 @@ export function QuestionStage({ question, number, onAnswer }: QuestionStageProps
   const { colors } = useTheme();
   const [answer, setAnswer] = useState<TestAnswer>();
   const total = TEST_QUESTIONS.length;
+
+  useAnnouncement(question.question);
 
   function renderOption(option: TestAnswer): ReactNode {
     const label = option ?? t("noAnswer");
