@@ -10,6 +10,12 @@ captureState("session-recall", "session-recall", (page) =>
     .fill("Water crosses the membrane by itself, but big molecules need a protein gate."),
 );
 
+captureState("session-recall-saved", "session-recall", async (page) => {
+  await page.getByLabel("Your sentence").fill("Water crosses the membrane by itself.");
+  await tapButton(page, "Save");
+  await page.getByRole("status").waitFor();
+});
+
 captureState("upgrade", "shelf-one-text", (page) => tapButton(page, "Add a text"));
 
 captureState("upgrade-store-unavailable", "shelf-locked", async (page) => {

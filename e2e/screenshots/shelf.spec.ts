@@ -26,6 +26,11 @@ for (const action of ["Rename", "Delete"]) {
   });
 }
 
+captureState("shelf-delete-long-title", "shelf-long", async (page) => {
+  await tapButton(page, /^More for Foundations/);
+  await tapButton(page, "Delete");
+});
+
 captureState("shelf-write-failure", "session-setup", async (page) => {
   await page.evaluate(() => (stillpage.services.storageFaults.isDiskFull = true));
   await page.getByRole("switch", { name: "Breathe first" }).tap();

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/primitives";
+import { useIsShortWindow } from "@/components/shared";
 import { useDueCardCount } from "@/features/study";
 import { createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 
@@ -29,6 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { colors } = useTheme();
   const styles = useStyles();
   const dueCardCount = useDueCardCount();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -47,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 hasBadge ? t("app.studyTabLabel", { count: dueCardCount }) : t(`app.tabs.${name}`)
               }
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, isShortWindow && styles.inlineTab]}
             >
               <Icon
                 name={TAB_ICONS[name][isSelected ? "selected" : "unselected"]}
@@ -58,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 {t(`app.tabs.${name}`)}
               </Text>
               {hasBadge && (
-                <View style={styles.badge}>
+                <View style={[styles.badge, !isShortWindow && styles.iconBadge]}>
                   <Text variant="badge" color="onPrimary" isCentered style={styles.badgeText}>
                     {dueCardCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCardCount}
                   </Text>
@@ -81,12 +83,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   tabs: { flexDirection: "row", width: "100%", maxWidth: sizes.maxColumnWidth },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  inlineTab: { flexDirection: "row", justifyContent: "center", gap: spacing.sm },
+  iconBadge: { position: "absolute", top: 2, left: "50%", marginLeft: 6 },
   badge: {
-    position: "absolute",
-    top: 2,
-    left: "50%",
     minWidth: 20,
-    marginLeft: 6,
     paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderColor: colors.surface,

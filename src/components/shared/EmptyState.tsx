@@ -4,12 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme";
 
 import { Message, type MessageProps } from "./Message";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 /** A `Message` centred in the free space of a scrollable screen or a list. */
-export function EmptyState(props: MessageProps): ReactNode {
+export function EmptyState({ picture, ...messageProps }: MessageProps): ReactNode {
+  // In a short window the picture would push the buttons out of sight.
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <Message {...props} />
+      <Message picture={!isShortWindow && picture} {...messageProps} />
     </View>
   );
 }
@@ -21,6 +24,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     width: "100%",
     maxWidth: 400,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
 });

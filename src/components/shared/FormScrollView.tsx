@@ -3,12 +3,21 @@ import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from "react-nat
 
 import { spacing } from "@/theme";
 
-type FormScrollViewProps = ScrollViewProps & { readonly ref?: Ref<ScrollView | null> };
+interface FormScrollViewProps extends Pick<ScrollViewProps, "contentContainerStyle" | "children"> {
+  readonly ref?: Ref<ScrollView | null>;
+  /** Receives whether the content is taller than the viewport. */
+  readonly onOverflowChange: (isOverflowing: boolean) => void;
+}
 
 /** Scrolls its focused field into view when the keyboard opens, which only Android does itself. */
-export function FormScrollView({ ref, ...scrollProps }: FormScrollViewProps): ReactNode {
+export function FormScrollView({
+  ref,
+  onOverflowChange,
+  ...scrollProps
+}: FormScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
+  const heightsRef = useRef({ viewport: Infinity, content: 0 });
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current, []);
 
   useEffect(() => {
@@ -28,12 +37,19 @@ export function FormScrollView({ ref, ...scrollProps }: FormScrollViewProps): Re
     return () => subscription.remove();
   }, []);
 
+  function recordHeight(part: "viewport" | "content", height: number): void {
+    heightsRef.current[part] = Math.round(height);
+    onOverflowChange(heightsRef.current.content > heightsRef.current.viewport);
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => recordHeight("viewport", nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => recordHeight("content", height)}
       {...scrollProps}
     />
   );

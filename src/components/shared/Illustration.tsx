@@ -1,19 +1,24 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G } from "react-native-svg";
 
 import { useTheme } from "@/theme";
 
 const VIEW_SIZE = 144;
+const SMALL_SIZE = 104;
+const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 660;
 
 interface IllustrationProps {
+  /** Defaults to a size that suits the height of the window. */
   readonly size?: number;
   readonly children: ReactNode;
 }
 
 /** A tint circle under `children`, which are SVG shapes in a 144-point square drawn as 2-point lines. */
-export function Illustration({ size = VIEW_SIZE, children }: IllustrationProps): ReactNode {
+export function Illustration({ size: fixedSize, children }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const size = fixedSize ?? (height < MIN_WINDOW_HEIGHT_FOR_FULL_SIZE ? SMALL_SIZE : VIEW_SIZE);
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}>

@@ -1,21 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, type Ref, useContext } from "react";
-import {
-  type ScrollView,
-  type StyleProp,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { type ReactNode, type Ref, useContext, useState } from "react";
+import { type ScrollView, type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, sizes, spacing } from "@/theme";
 
 import { FormScrollView } from "./FormScrollView";
 import { useIsKeyboardOpen } from "./useIsKeyboardOpen";
-
-/** In a shorter window, as in landscape, the keyboard leaves no room for a header and a field. */
-const MIN_HEIGHT_FOR_HEADER_WITH_KEYBOARD = 500;
+import { useIsShortWindow } from "./useIsShortWindow";
 
 interface ScreenProps {
   readonly header?: ReactNode;
@@ -41,8 +33,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isKeyboardOpen = useIsKeyboardOpen();
-  const { height } = useWindowDimensions();
-  const isHeaderHidden = isKeyboardOpen && height < MIN_HEIGHT_FOR_HEADER_WITH_KEYBOARD;
+  // In a short window, the keyboard leaves no room for both a header and a field.
+  const isHeaderHidden = useIsShortWindow() && isKeyboardOpen;
+  const [isOverflowing, setIsOverflowing] = useState(false);
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -57,6 +50,7 @@ export function Screen({
         {isScrollable ? (
           <FormScrollView
             ref={scrollRef}
+            onOverflowChange={setIsOverflowing}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             {children}
@@ -64,7 +58,9 @@ export function Screen({
         ) : (
           <View style={[styles.fixedContent, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+        ) : null}
       </View>
     </View>
   );
@@ -81,5 +77,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: spacing.xl,
   },
   fixedContent: { flex: 1 },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: "transparent",
+  },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

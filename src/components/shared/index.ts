@@ -1,4 +1,5 @@
 export { Banner } from "./Banner";
+export { ButtonPair } from "./ButtonPair";
 export { Cover } from "./Cover";
 export { DialogProvider, useShowDialog } from "./DialogProvider";
 export { EmptyState } from "./EmptyState";
@@ -16,3 +17,4 @@ export { TabHeader } from "./TabHeader";
 export { ToastProvider, useShowToast } from "./ToastProvider";
 export { useConfirmDiscard, useDiscardGuard } from "./useDiscardGuard";
 export { useIsKeyboardOpen } from "./useIsKeyboardOpen";
+export { useIsShortWindow } from "./useIsShortWindow";

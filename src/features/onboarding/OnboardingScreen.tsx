@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Button, Text } from "@/components/primitives";
-import { OpenBookIllustration, Screen } from "@/components/shared";
+import { Text } from "@/components/primitives";
+import { ButtonPair, OpenBookIllustration, Screen } from "@/components/shared";
 import { useStores } from "@/stores";
 import { spacing } from "@/theme";
 
@@ -41,19 +41,17 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">): Rea
         </View>
         <PromiseList />
       </View>
-      <View style={styles.actions}>
-        <Button
-          label={t("onboarding.takeTest")}
+      <ButtonPair
+        main={{
+          label: t("onboarding.takeTest"),
           // The Shelf lies under the test, so leaving the test at any point leads there.
-          onPress={() => completeOnboarding(["Tabs", "ReadingTest"])}
-        />
-        <Button
-          label={t("onboarding.goToShelf")}
-          variant="plain"
-          size="compact"
-          onPress={() => completeOnboarding(["Tabs"])}
-        />
-      </View>
+          onPress: () => completeOnboarding(["Tabs", "ReadingTest"]),
+        }}
+        alternative={{
+          label: t("onboarding.goToShelf"),
+          onPress: () => completeOnboarding(["Tabs"]),
+        }}
+      />
     </Screen>
   );
 }
@@ -63,5 +61,4 @@ const styles = StyleSheet.create({
   statement: { flexGrow: 1, justifyContent: "center", gap: spacing.screen },
   picture: { alignItems: "center", marginBottom: spacing.sm },
   heading: { gap: spacing.sm },
-  actions: { gap: spacing.xs },
 });

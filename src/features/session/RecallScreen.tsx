@@ -2,18 +2,20 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, IconCircle, Text, TextField } from "@/components/primitives";
+import { IconCircle, Text, TextField } from "@/components/primitives";
 import {
+  ButtonPair,
   Screen,
   useConfirmDiscard,
   useDiscardGuard,
   useIsKeyboardOpen,
+  useIsShortWindow,
   useShowToast,
 } from "@/components/shared";
 import { MAX_RECALL_LENGTH, setRecallSentence, summarizeSession } from "@/domain/recall/recall";
 import { formatNumber } from "@/i18n/format";
 import { useStores, useStudy } from "@/stores";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 export function RecallScreen({ navigation, route }: ScreenProps<"Recall">): ReactNode {
   const { documentId, sessionId } = route.params;
@@ -23,9 +25,12 @@ export function RecallScreen({ navigation, route }: ScreenProps<"Recall">): Reac
   const showToast = useShowToast();
   const confirmDiscard = useConfirmDiscard();
   const isKeyboardOpen = useIsKeyboardOpen();
+  const isShortWindow = useIsShortWindow();
+  const { typography } = useTheme();
   const [sentence, setSentence] = useState("");
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isBlank = sentence.trim() === "";
+  const lineCount = isShortWindow ? 2 : 4;
   const summary = study && summarizeSession(study, sessionId);
 
   useDiscardGuard(!isBlank);
@@ -47,17 +52,17 @@ export function RecallScreen({ navigation, route }: ScreenProps<"Recall">): Reac
   }
 
   const footer = (
-    <>
-      <Button label={t("common.save")} onPress={saveSentence} />
-      {!isKeyboardOpen && (
-        <Button label={t("common.skip")} variant="plain" size="compact" onPress={skipSentence} />
-      )}
-    </>
+    <ButtonPair
+      main={{ label: t("common.save"), onPress: saveSentence }}
+      alternative={isKeyboardOpen ? undefined : { label: t("common.skip"), onPress: skipSentence }}
+    />
   );
 
   return (
     <Screen footer={footer} contentStyle={styles.content}>
-      {!isKeyboardOpen && <IconCircle icon="checkmark" tone="keypoint" size={52} />}
+      {!isKeyboardOpen && !isShortWindow && (
+        <IconCircle icon="checkmark" tone="keypoint" size={52} />
+      )}
       <View style={styles.heading}>
         <Text role="heading" variant="title">
           {t("session.recall.title")}
@@ -77,7 +82,7 @@ export function RecallScreen({ navigation, route }: ScreenProps<"Recall">): Reac
         value={sentence}
         errorMessage={hasSubmitted && isBlank ? t("session.recall.empty") : null}
         onChangeText={setSentence}
-        style={styles.input}
+        style={{ height: lineCount * typography.reading.lineHeight + 2 * spacing.md }}
       />
       {summary && (
         <View style={styles.figures}>
@@ -111,7 +116,6 @@ function SessionFigure({
 const styles = StyleSheet.create({
   content: { gap: spacing.screen, paddingTop: spacing.xl },
   heading: { gap: spacing.xs },
-  input: { height: 132 },
   figures: { flexDirection: "row", gap: spacing.sm, paddingTop: spacing.xs },
   figure: { flex: 1, alignItems: "center" },
 });

@@ -4,8 +4,9 @@ import { View } from "react-native";
 
 import { Button, IconButton, Text } from "@/components/primitives";
 import { Cover, Screen, ScreenHeader, SectionLabel } from "@/components/shared";
+import { getResumeWordIndex } from "@/domain/shelf/startWordIndex";
 import { listRecallSentences } from "@/domain/study";
-import { useDocument, useStudy } from "@/stores";
+import { useDocument, useProgress, useStudy } from "@/stores";
 import { createStylesHook, spacing } from "@/theme";
 
 import { ModePicker } from "./ModePicker";
@@ -17,10 +18,12 @@ export function SessionSetupScreen({ navigation, route }: ScreenProps<"SessionSe
   const { documentId } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = useDocument(documentId)?.title ?? "";
+  const { title = "", wordCount = 0 } = useDocument(documentId) ?? {};
+  const progress = useProgress(documentId);
   const study = useStudy(documentId);
   const { mode, startFromSetup } = useStartSession();
-  const [startWordIndex, setStartWordIndex] = useState(route.params.startWordIndex);
+  const [chosenWordIndex, setChosenWordIndex] = useState(route.params.startWordIndex);
+  const startWordIndex = chosenWordIndex ?? (progress && getResumeWordIndex(wordCount, progress));
   const lastRecall = study && listRecallSentences(study)[0];
 
   const highlightsButton = (
@@ -48,8 +51,8 @@ export function SessionSetupScreen({ navigation, route }: ScreenProps<"SessionSe
           </Text>
           <StartingPoint
             documentId={documentId}
-            startWordIndex={startWordIndex}
-            onChange={setStartWordIndex}
+            wordIndex={startWordIndex}
+            onChange={setChosenWordIndex}
           />
         </View>
       </View>

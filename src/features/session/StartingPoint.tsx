@@ -5,51 +5,45 @@ import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "@/components/primitives";
 import { findChapterIndex, findPageIndex } from "@/domain/document";
 import { ContentsSheet } from "@/features/reader";
-import { useDocumentText, useProgress } from "@/stores";
+import { useDocumentText } from "@/stores";
 import { sizes, spacing } from "@/theme";
 
 interface StartingPointProps {
   readonly documentId: string;
-  /** Undefined for the resume position. */
-  readonly startWordIndex: number | undefined;
+  /** Undefined until the progress has loaded. */
+  readonly wordIndex: number | undefined;
   readonly onChange: (wordIndex: number) => void;
 }
 
 /** Names where the session starts, and opens the contents to change it. */
-export function StartingPoint({
-  documentId,
-  startWordIndex,
-  onChange,
-}: StartingPointProps): ReactNode {
+export function StartingPoint({ documentId, wordIndex, onChange }: StartingPointProps): ReactNode {
   const { t } = useTranslation();
   const textState = useDocumentText(documentId);
-  const progress = useProgress(documentId);
   const [isContentsOpen, setIsContentsOpen] = useState(false);
   // The Reader reports a text that cannot be loaded, and offers the next step.
-  if (textState.status !== "ready" || !progress) return <View style={styles.row} />;
+  if (textState.status !== "ready" || wordIndex === undefined) return <View style={styles.row} />;
 
   const { index } = textState.text;
-  const wordIndex = startWordIndex ?? progress.progressWord;
 
-  function getLabel(): string {
-    if (wordIndex === 0) return t("session.setup.fromStart");
+  function getLabel(startWordIndex: number): string {
+    if (startWordIndex === 0) return t("session.setup.fromStart");
     if (index.chapters.length === 1) {
-      return t("session.setup.fromPage", { page: findPageIndex(index, wordIndex) + 1 });
+      return t("session.setup.fromPage", { page: findPageIndex(index, startWordIndex) + 1 });
     }
     return t("session.setup.fromChapter", {
-      chapter: index.chapters[findChapterIndex(index, wordIndex)]?.title ?? "",
+      chapter: index.chapters[findChapterIndex(index, startWordIndex)]?.title ?? "",
     });
   }
 
   return (
     <>
       <Touchable
-        aria-label={`${getLabel()}, ${t("session.setup.changeLabel")}`}
+        aria-label={`${getLabel(wordIndex)}, ${t("session.setup.changeLabel")}`}
         onPress={() => setIsContentsOpen(true)}
         style={styles.row}
       >
         <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.label}>
-          {getLabel()}
+          {getLabel(wordIndex)}
         </Text>
         <Text variant="smallLabel" color="primary">
           {t("session.setup.change")}

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, ProgressBar, Surface, Text } from "@/components/primitives";
 import { Cover } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { getDailyPlan } from "@/domain/plan";
-import { getContinueWordIndex } from "@/domain/shelf/getContinueWordIndex";
+import { getContinueWordIndex } from "@/domain/shelf/startWordIndex";
 import { useStartSession } from "@/features/session";
 import { formatMinutes, joinDetails } from "@/i18n/format";
 import { usePreferences, useProgress, useStudy, useToday } from "@/stores";
@@ -14,11 +14,15 @@ import { spacing, useTheme } from "@/theme";
 
 import { useDocumentSummary } from "./useDocumentSummary";
 
+/** Below this width, divided by the font scale, the cover and the icon would wrap the text. */
+const MIN_WIDTH_FOR_PICTURES = 350;
+
 /** The latest document, with one tap back into it. */
 export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata }): ReactNode {
   const { id, title, wordCount, lastReadAt } = metadata;
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { fontScale } = useTheme();
+  const hasPictures = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_PICTURES;
   const { wpm } = usePreferences();
   const today = useToday();
   const study = useStudy(id);
@@ -26,6 +30,7 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
   const { status, details, timeLeft } = useDocumentSummary(metadata);
   const { continueReading, openSessionSetup } = useStartSession();
   const plan = study && progress && getDailyPlan({ exam: study.exam, wordCount, progress, today });
+  const icon = status?.isFinished ? "refresh" : "play";
 
   function getOverline(): string {
     if (status?.isFinished) return t("shelf.continue.finishedOverline");
@@ -59,7 +64,7 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
   return (
     <Surface style={styles.card}>
       <View style={styles.heading}>
-        {!isLargeText && <Cover documentId={id} title={title} width={68} />}
+        {hasPictures && <Cover documentId={id} title={title} width={68} />}
         <View style={styles.text}>
           <Text variant="overline" color="textSecondary">
             {getOverline()}
@@ -75,7 +80,7 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
       <ProgressBar fraction={status?.fraction ?? 0} />
       <Button
         label={getButtonLabel()}
-        icon={status?.isFinished ? "refresh" : "play"}
+        icon={hasPictures ? icon : undefined}
         onPress={openDocument}
       />
     </Surface>

@@ -86,6 +86,12 @@ describe("Session setup", () => {
     expect(sessions.at(-1).mode).toBe("page");
   });
 
+  it("starts a finished text from the beginning", async () => {
+    await renderApp(SCENARIOS["shelf-long"]);
+    await pressControl(/^Foundations/);
+    expect(screen.getByText("From the beginning")).toBeOnTheScreen();
+  });
+
   it("changes the starting chapter", async () => {
     await renderApp(SCENARIOS["session-setup"]);
     await pressControl(/Change where to start/);

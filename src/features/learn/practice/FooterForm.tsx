@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, TextField } from "@/components/primitives";
+import { useIsShortWindow } from "@/components/shared";
 import { spacing } from "@/theme";
 
 interface FooterFormProps {
@@ -15,15 +16,14 @@ interface FooterFormProps {
 
 /** A field and its button for the footer, where both stay above the keyboard. */
 export function FooterForm({ submitLabel, onSubmit, ...fieldProps }: FooterFormProps): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isRow = useIsShortWindow();
   return (
-    <View style={[styles.form, isLandscape && styles.row]}>
+    <View style={[styles.form, isRow && styles.row]}>
       <TextField
         {...fieldProps}
         onSubmitEditing={onSubmit}
         enterKeyHint="done"
-        containerStyle={isLandscape && styles.field}
+        containerStyle={isRow && styles.field}
       />
       <Button label={submitLabel} onPress={onSubmit} />
     </View>

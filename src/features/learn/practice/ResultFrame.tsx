@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, IconCircle, useAnnouncement } from "@/components/primitives";
-import { Message } from "@/components/shared";
+import { ButtonPair, Message } from "@/components/shared";
 import { MATERIAL_RULES } from "@/domain/practice/material";
 
 import { usePractice } from "./PracticeContext";
@@ -29,10 +29,7 @@ export function ResultFrame({ score, isComplete, onRetry, children }: ResultFram
   // The discard guard lets `popTo` through: Done is the user's answer to its question.
   const finish = { label: t("common.done"), onPress: () => navigation.popTo("Tabs") };
   const footer = (
-    <>
-      <Button {...(isComplete ? finish : retry)} />
-      <Button {...(isComplete ? retry : finish)} variant="plain" size="compact" />
-    </>
+    <ButtonPair main={isComplete ? finish : retry} alternative={isComplete ? retry : finish} />
   );
 
   return (

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Surface, Text } from "@/components/primitives";
-import { Message, Screen, ScreenHeader, SectionLabel } from "@/components/shared";
+import { Surface, Text } from "@/components/primitives";
+import { ButtonPair, Message, Screen, ScreenHeader, SectionLabel } from "@/components/shared";
 import { MATERIAL_RULES } from "@/domain/practice/material";
 import type { Technique } from "@/domain/practice/techniques";
 import { createStylesHook, spacing } from "@/theme";
@@ -28,15 +28,10 @@ export function TechniqueOverview({
   const styles = useStyles();
   const { kind } = MATERIAL_RULES[technique.id];
   const footer = (
-    <>
-      <Button label={t("learn.techniques.trySample")} onPress={onUseSample} />
-      <Button
-        label={t(`learn.practice.input.${kind}.open`)}
-        variant="plain"
-        size="compact"
-        onPress={onUseOwnText}
-      />
-    </>
+    <ButtonPair
+      main={{ label: t("learn.techniques.trySample"), onPress: onUseSample }}
+      alternative={{ label: t(`learn.practice.input.${kind}.open`), onPress: onUseOwnText }}
+    />
   );
 
   return (

@@ -3,8 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, IconCircle, Text } from "@/components/primitives";
-import { ListGroup, Message, Screen, ScreenHeader, useShowToast } from "@/components/shared";
+import { IconCircle, Text } from "@/components/primitives";
+import {
+  ButtonPair,
+  ListGroup,
+  Message,
+  Screen,
+  ScreenHeader,
+  useShowToast,
+} from "@/components/shared";
 import {
   countCorrectAnswers,
   TEST_QUESTIONS,
@@ -37,18 +44,13 @@ export function ResultStage({ answers }: { readonly answers: readonly TestAnswer
   }
 
   const footer = (
-    <>
-      <Button
-        label={t("onboarding.test.result.makeDefault", { mode: modeName })}
-        onPress={applySuggestion}
-      />
-      <Button
-        label={t("onboarding.goToShelf")}
-        variant="plain"
-        size="compact"
-        onPress={openShelf}
-      />
-    </>
+    <ButtonPair
+      main={{
+        label: t("onboarding.test.result.makeDefault", { mode: modeName }),
+        onPress: applySuggestion,
+      }}
+      alternative={{ label: t("onboarding.goToShelf"), onPress: openShelf }}
+    />
   );
 
   return (

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/primitives";
+import { ButtonPair } from "@/components/shared";
 import { FADING_ROUND_COUNT, INITIAL_FADING_STATE } from "@/domain/practice/fading";
 import type { PassageWord } from "@/domain/practice/passage";
 
@@ -29,18 +30,13 @@ export function FadingRounds({ words, onComplete }: FadingRoundsProps): ReactNod
 
   const footer =
     revealedIndexes.length > 0 ? (
-      <>
-        <Button
-          label={t("fading.retry", { count: revealedIndexes.length })}
-          onPress={() => setState({ roundIndex, revealedIndexes: [] })}
-        />
-        <Button
-          label={t("fading.continueAnyway")}
-          variant="plain"
-          size="compact"
-          onPress={finishRound}
-        />
-      </>
+      <ButtonPair
+        main={{
+          label: t("fading.retry", { count: revealedIndexes.length }),
+          onPress: () => setState({ roundIndex, revealedIndexes: [] }),
+        }}
+        alternative={{ label: t("fading.continueAnyway"), onPress: finishRound }}
+      />
     ) : (
       <Button label={t(isLastRound ? "startRecall" : "fading.fade")} onPress={finishRound} />
     );
