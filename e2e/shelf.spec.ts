@@ -70,3 +70,16 @@ for (const [description, text] of [
     await expect(page.getByTestId("word-0").first()).toBeInViewport({ ratio: 0.99 });
   });
 }
+
+test("a field's error scrolls into view above the footer", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 300 });
+  await openScenario(page, "session-recall");
+  await tapButton(page, "Save");
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});
+
+test("the empty Shelf shows both of its buttons in landscape", async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openScenario(page, "shelf-empty");
+  await expect(page.getByRole("button", { name: "Paste text" })).toBeInViewport({ ratio: 1 });
+});

@@ -5,9 +5,9 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 
 import { createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 
+import { ErrorText } from "./ErrorText";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface TextFieldProps extends TextInputProps {
   readonly label: string;
@@ -49,8 +49,6 @@ export function TextField({
     borderColor: emphasisColor,
     boxShadow: `inset 0 0 0 1px ${emphasisColor}`,
   };
-
-  useAnnouncement(errorMessage);
 
   return (
     <View style={[styles.container, containerStyle]}>
@@ -100,11 +98,7 @@ export function TextField({
           </Text>
         )}
       </View>
-      {errorMessage ? (
-        <Text variant="secondary" color="error" role="alert">
-          {errorMessage}
-        </Text>
-      ) : null}
+      {errorMessage ? <ErrorText>{errorMessage}</ErrorText> : null}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, sizes, spacing } from "@/theme";
 
-import { FormScrollView } from "./FormScrollView";
+import { FormScrollView } from "../primitives";
 import { useIsKeyboardOpen } from "./useIsKeyboardOpen";
 import { useIsShortWindow } from "./useIsShortWindow";
 

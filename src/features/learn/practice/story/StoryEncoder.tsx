@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button, TextField, Touchable } from "@/components/primitives";
 import { countLinkedItems } from "@/domain/practice/storyChain";
 
+import { useIsCompactWindow } from "../../useIsCompactWindow";
 import { Instruction } from "../Instruction";
 import { ChipRow, ItemChip } from "../ItemChip";
 import { PracticeFrame } from "../PracticeFrame";
@@ -15,6 +16,7 @@ export function StoryEncoder({ items, onComplete }: ListEncoderProps): ReactNode
   const { t } = useTranslation("translation", { keyPrefix: "learn.practice" });
   const [story, setStory] = useState("");
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isCompactWindow = useIsCompactWindow();
   const linkedCount = countLinkedItems(items, story);
   const previousItem = items[linkedCount - 1];
   const nextItem = items[linkedCount];
@@ -76,7 +78,7 @@ export function StoryEncoder({ items, onComplete }: ListEncoderProps): ReactNode
         onChangeText={updateStory}
         errorMessage={errorMessage}
         multiline
-        style={styles.story}
+        style={isCompactWindow ? styles.shortStory : styles.story}
       />
       <ChipRow>{items.map(renderItem)}</ChipRow>
     </PracticeFrame>
@@ -85,5 +87,6 @@ export function StoryEncoder({ items, onComplete }: ListEncoderProps): ReactNode
 
 const styles = StyleSheet.create({
   story: { height: 148 },
+  shortStory: { height: 100 },
   nextItem: { maxWidth: "100%" },
 });
