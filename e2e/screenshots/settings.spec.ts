@@ -16,6 +16,22 @@ captureState("settings-font", "settings-free", (page) => tapButton(page, /^Defau
 captureState("settings-theme", "settings-free", (page) => tapButton(page, /^Theme/));
 captureState("settings-reminder-time", "settings-reminder", (page) => tapButton(page, /^Time/));
 
+captureState("settings-purchased", "settings-purchased");
+
+captureState("settings-buying", "settings-reminder", async (page) => {
+  await page.evaluate(() => (stillpage.services.billingStore.delayMs = 60_000));
+  await tapButton(page, "Buy once");
+});
+
+captureState("settings-store-unavailable", "settings-reminder", async (page) => {
+  await page.evaluate(() => {
+    stillpage.services.billingStore.answer = "unavailable";
+    stillpage.services.clock.advanceDays(8);
+  });
+  await tapButton(page, "Buy once");
+  await getVisibleText(page, "Store unavailable, try later").waitFor();
+});
+
 captureState("settings-reminder-denied", "settings-reminder", async (page) => {
   await page.evaluate(() => {
     stillpage.services.reminders.permission = "denied";

@@ -139,6 +139,22 @@ describe("the end of the trial", () => {
     expect(screen.queryByText("Your trial has ended")).toBeNull();
   });
 
+  it("keeps an earlier choice when the explanation is dismissed", async () => {
+    const { services } = await renderApp({
+      tier: "trialEnded",
+      async seed({ stores }) {
+        const earlierChoice = { hasExplainedTrialEnd: false, freeDocumentId: "chosen" };
+        stores.updateEntitlement((entitlement) => ({ ...entitlement, ...earlierChoice }));
+        return [];
+      },
+    });
+    await pressControl("Dismiss");
+    expect((await loadStoredState(services)).getEntitlement()).toMatchObject({
+      hasExplainedTrialEnd: true,
+      freeDocumentId: "chosen",
+    });
+  });
+
   it("holds the choice while the chosen document is in use", async () => {
     await endTrialAndKeep("The French Revolution");
     await pressControl(/^Lecture 6/);

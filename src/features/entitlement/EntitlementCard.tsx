@@ -82,6 +82,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     columnGap: spacing.sm,
   },
   trialBar: { marginVertical: spacing.xs, backgroundColor: colors.surface },
-  storeActions: { flexDirection: "row", gap: spacing.sm },
-  storeButton: { flex: 1 },
+  storeActions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  storeButton: { flexGrow: 1 },
 }));

@@ -144,7 +144,7 @@ function LongTextPreview({ text, errorMessage, onClear }: LongTextPreviewProps):
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   // The field takes the free height and scrolls inside, so a long paste does not lengthen the screen.
-  textField: { flexGrow: 1, height: 160 },
+  textField: { flexGrow: 1, height: 128 },
   preview: { paddingTop: spacing.xs },
   previewHeader: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   previewTitle: { flex: 1 },
