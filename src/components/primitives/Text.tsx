@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { type Colors, type TextVariant, useTheme } from "@/theme";
+import { type Colors, createStylesHook, type TextVariant } from "@/theme";
 
 interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -17,18 +17,22 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors, typography } = useTheme();
+  const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       // The theme has already applied the system's font scale.
       allowFontScaling={false}
-      style={[
-        typography[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: "center" },
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const useVariantStyles = createStylesHook(({ typography }) => typography);
+
+const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const styles = StyleSheet.create({ centered: { textAlign: "center" } });

@@ -11,7 +11,7 @@ export function EmptyState({ picture, ...messageProps }: MessageProps): ReactNod
   // In a short window the picture would push the buttons out of sight.
   const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortWindow && styles.wideContainer]}>
       <Message picture={!isShortWindow && picture} {...messageProps} />
     </View>
   );
@@ -27,4 +27,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  wideContainer: { maxWidth: 560 },
 });

@@ -18,14 +18,13 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 }
 
 /**
- * While `hasUnsavedText`, asks before the user goes back from the screen. Leaving by `replace`,
- * `popTo` or `reset`, as a screen does after saving, is not held up.
+ * While `hasUnsavedText`, asks before the screen is removed. Only `popTo`, with which a screen
+ * leaves after saving, is not held up.
  */
 export function useDiscardGuard(hasUnsavedText: boolean): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   usePreventRemove(hasUnsavedText, async ({ data: { action } }) => {
-    const isGoingBack = action.type === "GO_BACK" || action.type === "POP";
-    if (!isGoingBack || (await confirmDiscard())) navigation.dispatch(action);
+    if (action.type === "POP_TO" || (await confirmDiscard())) navigation.dispatch(action);
   });
 }

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { SegmentedControl } from "@/components/primitives";
 import { Screen, TabHeader } from "@/components/shared";
@@ -15,9 +16,15 @@ export function LearnScreen(): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("lessons");
   const [hasSeenDisclaimer, setHasSeenDisclaimer] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function showTechniques(): void {
+    setHasSeenDisclaimer(true);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
-    <Screen header={<TabHeader title={t("learn.title")} />}>
+    <Screen scrollRef={scrollRef} header={<TabHeader title={t("learn.title")} />}>
       <SegmentedControl
         label={t("learn.sectionLabel")}
         options={SECTIONS.map((value) => ({ value, label: t(`learn.sections.${value}`) }))}
@@ -34,7 +41,7 @@ export function LearnScreen(): ReactNode {
         (hasSeenDisclaimer ? (
           <TechniqueList />
         ) : (
-          <TechniqueDisclaimer onContinue={() => setHasSeenDisclaimer(true)} />
+          <TechniqueDisclaimer onContinue={showTechniques} />
         ))}
     </Screen>
   );

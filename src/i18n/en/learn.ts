@@ -139,7 +139,7 @@ export default {
       create: "Make a group",
       ungroup: "Ungroup {{name}}",
       errors: {
-        tooFewItems: "Tap the items that belong in this group first.",
+        tooFewItems: "Tap at least two items that belong together.",
         tooManyItems: "That’s a lot to hold at once. Keep it to {{maxSize}} items.",
         missingName: "Give the group a name that will remind you what is in it.",
       },

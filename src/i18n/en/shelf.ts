@@ -39,6 +39,6 @@ export default {
   delete: {
     title: "Delete “{{title}}”?",
     message: "Its highlights, cards and progress go with it. This can’t be undone.",
-    failed: "Couldn’t delete it. Nothing was changed, so try again.",
+    failed: "Couldn’t delete it. Free up some space on this phone, then try again.",
   },
 } as const;

@@ -30,6 +30,8 @@ export interface SheetProps {
   readonly isFullHeight?: boolean;
   /** False when `onClose` may leave the sheet open, such as to ask about unsaved text. */
   readonly isDraggable?: boolean;
+  /** Taller content scrolls. */
+  readonly maxHeight?: number;
   readonly onHeightChange?: (height: number) => void;
   readonly children: ReactNode;
 }
@@ -41,6 +43,7 @@ export function SheetPanel({
   isDimmed = true,
   isFullHeight = false,
   isDraggable = true,
+  maxHeight,
   onHeightChange,
   children,
 }: SheetProps): ReactNode {
@@ -102,6 +105,7 @@ export function SheetPanel({
         topInset={insets.top + spacing.md}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         enableDynamicSizing={!isFullHeight}
+        maxDynamicContentSize={maxHeight}
         enablePanDownToClose={isDraggable}
         enableContentPanningGesture={!isFullHeight}
         keyboardBehavior={isFullHeight ? "extend" : "interactive"}
