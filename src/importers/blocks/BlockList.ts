@@ -1,5 +1,6 @@
 import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
 
+import { countWords } from "../countWords";
 import { checkLimit } from "../limits";
 import { normalizeBlockText } from "./normalizeBlockText";
 
@@ -29,7 +30,7 @@ export class BlockList {
 
   /** Stops an oversized import early. The tokeniser makes the exact count later. */
   private checkSize(text: string): void {
-    this.wordCount += text.split(" ").length;
+    this.wordCount += countWords(text);
     checkLimit("wordCount", this.wordCount);
     checkLimit("itemCount", this.blocks.length);
   }

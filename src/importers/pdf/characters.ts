@@ -14,7 +14,3 @@ export function fromSuperscript(text: string): string {
 export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text.slice(-6));
 }
-
-export function countWords(text: string): number {
-  return text.split(" ").length;
-}

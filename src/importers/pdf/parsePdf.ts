@@ -1,13 +1,12 @@
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
-import { MAX_WORD_COUNT } from "@/domain/document";
-
 import { toImportFailure } from "../completeDocument";
+import { countWords } from "../countWords";
 import { ImportError } from "../ImportError";
+import { checkLimit } from "../limits";
 import { createParseContext, type ParseContext } from "../parseContext";
 import type { ImportOptions, ParsedDocument } from "../types";
 import { analyzeLayout } from "./analyzeLayout";
-import { countWords } from "./characters";
 import { createPageLayout } from "./page/createPageLayout";
 import { openPdf } from "./pdfjs/openPdf";
 import { readOutline } from "./pdfjs/readOutline";
@@ -27,18 +26,13 @@ async function readPages(pdf: PDFDocumentProxy, context: ParseContext): Promise<
   const pages: PageLayout[] = [];
   let wordCount = 0;
   for (let pageIndex = 0; pageIndex < totalCount; pageIndex += 1) {
+    await context.yieldPoint();
     const content = await readPageContent(await pdf.getPage(pageIndex + 1), context);
     const page = createPageLayout(content, pageIndex);
     pages.push(page);
     for (const { text } of page.lines) wordCount += countWords(text);
-    if (wordCount > MAX_WORD_COUNT) {
-      throw new ImportError(
-        "wordCount",
-        `The first ${pages.length} pages exceed ${MAX_WORD_COUNT} words.`,
-      );
-    }
+    checkLimit("wordCount", wordCount);
     context.reportProgress({ unit: "page", completedCount: pages.length, totalCount });
-    await context.yieldPoint();
   }
   return pages;
 }

@@ -1,4 +1,5 @@
-import { countWords, endsSentence } from "../characters";
+import { countWords } from "../../countWords";
+import { endsSentence } from "../characters";
 import { getSizeRatio, getWidth, isSameSize, MIN_INDENT } from "../geometry";
 import type { Line, LineGroup } from "../types";
 import { continuesSentence } from "./continuesParagraph";

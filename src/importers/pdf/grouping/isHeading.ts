@@ -1,5 +1,5 @@
 import { startsLowercase } from "../../lines/characters";
-import { countWords } from "../characters";
+import { countWords } from "../../countWords";
 import { isSameSize } from "../geometry";
 import type { BodyStyle, LineGroup } from "../types";
 import { getGroupText } from "./lineGroups";

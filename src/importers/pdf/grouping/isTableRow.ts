@@ -1,4 +1,4 @@
-import { countWords } from "../characters";
+import { countWords } from "../../countWords";
 import { getCenter, getWidth } from "../geometry";
 import type { Cell, Line } from "../types";
 import { continuesSentence } from "./continuesParagraph";

@@ -1,4 +1,5 @@
-import { countWords, endsSentence } from "../characters";
+import { countWords } from "../../countWords";
+import { endsSentence } from "../characters";
 import { isSameSize, sharesColumn } from "../geometry";
 import type { BodyStyle, Box, Line, LineGroup } from "../types";
 import { getGroupText, getLastLine, isOverlong } from "./lineGroups";

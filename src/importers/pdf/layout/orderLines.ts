@@ -1,4 +1,4 @@
-import { countWords } from "../characters";
+import { countWords } from "../../countWords";
 import { getWidth, sharesColumn } from "../geometry";
 import { createLineFromCells } from "../page/createLine";
 import type { Line } from "../types";

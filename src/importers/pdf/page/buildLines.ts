@@ -2,6 +2,7 @@ import { normalizeText } from "../../normalizeText";
 import { addToTally, findMode } from "../tally";
 import type { Line, Span } from "../types";
 import { createLine } from "./createLine";
+import { deferMarginNotes } from "./deferMarginNotes";
 
 // Distances are in multiples of the font size.
 const MAX_BASELINE_SHIFT = 0.55;
@@ -101,7 +102,7 @@ function mergeFragments(fragments: readonly Fragment[]): Fragment[] {
 
 /** Groups `spans` into lines, in the order of the content stream. */
 export function buildLines(spans: readonly Span[], pageIndex: number, isRtlPage: boolean): Line[] {
-  return mergeFragments(collectFragments(dropRuby(spans)))
+  return mergeFragments(collectFragments(deferMarginNotes(dropRuby(spans))))
     .map((fragment) => createLine(fragment.spans, pageIndex, isRtlPage))
     .filter(({ text }) => normalizeText(text) !== "");
 }

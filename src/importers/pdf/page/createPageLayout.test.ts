@@ -15,6 +15,14 @@ describe("characters", () => {
     expect(await describeLine({ text, x: 72 })).toBe(`paragraph: ${expected}`);
   });
 
+  it.each([
+    ["quotes and dashes", "the \x10old weir\x11\x16at 65\x1585 m", "the “old weir”—at 65–85 m"],
+    ["letters", "eine gro\xffe Bank und das c\xf7ur", "eine große Bank und das cœur"],
+    ["no dash in a formula", "x \x15 0", "x 0"],
+  ])("reads %s in a bitmap font of TeX", async (_, text, expected) => {
+    expect(await describeLine({ text, x: 72, font: "Bitmap" })).toBe(`paragraph: ${expected}`);
+  });
+
   it("combines an accent with the letter that is drawn under it next", async () => {
     const line = await describeLine({ text: "die Br¨", x: 72 }, { text: "ucke", x: 102 });
     expect(line).toBe("paragraph: die Brücke");
@@ -58,6 +66,23 @@ describe("lines", () => {
       { text: "river", x: 115, y: 100 },
     ]);
     expect(blocks).toEqual(["paragraph: The slow river drops its sand on the bank."]);
+  });
+
+  it.each([
+    ["left", 20],
+    ["right", 270],
+  ])("moves a note in the %s margin out of the sentence", async (_, x) => {
+    const lines = stackLines([
+      "Rivers carry sand from the hills and",
+      "drop it where the current slows, in",
+      "the plain.",
+    ]);
+    const note = stackLines(["Also silt", "and clay."], { x, y: 212, size: 8, pitch: 9 });
+    const blocks = await describePages([...lines.slice(0, 2), ...note, ...lines.slice(2)]);
+    expect(blocks.map((block) => block.replace(/^\w+: /, ""))).toEqual([
+      "Rivers carry sand from the hills and drop it where the current slows, in the plain.",
+      "Also silt and clay.",
+    ]);
   });
 
   it("joins a drop cap to its word", async () => {

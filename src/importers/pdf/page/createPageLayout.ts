@@ -4,6 +4,7 @@ import { addToTally, findMode } from "../tally";
 import type { Extent, PageLayout, Span } from "../types";
 import { buildLines } from "./buildLines";
 import { cleanGlyphText } from "./cleanGlyphText";
+import { decodeTexGlyphs } from "./decodeTexGlyphs";
 import {
   createReadingFrame,
   getDirection,
@@ -82,7 +83,7 @@ function mirror<Shape extends Extent>(shape: Shape, pageWidth: number): Shape {
 /** Turns the text items of a page into lines in the reading frame of its main text direction. */
 export function createPageLayout(content: PageContent, pageIndex: number): PageLayout {
   const { view, styles } = content;
-  const { items, texts } = collectVisibleItems(content.items);
+  const { items, texts } = collectVisibleItems(decodeTexGlyphs(content));
   const traitsByFont = new Map(
     Object.entries(styles).map(([id, style]) => [id, getFontTraits(style)]),
   );

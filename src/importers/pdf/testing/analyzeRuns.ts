@@ -10,11 +10,13 @@ const STYLES = {
   Regular: { name: "Times-Roman", fontFamily: "serif" },
   Bold: { name: "ABCDEF+Times-Bold", fontFamily: "serif" },
   Code: { name: "Courier", fontFamily: "monospace" },
+  Bitmap: { name: "Type3", fontFamily: "sans-serif" },
   Vertical: { name: "Mincho", fontFamily: "monospace", vertical: true },
 };
 
 /** Every character is half as wide as the font size, unless the run has a `width`. */
-interface Run extends TextRun {
+interface Run extends Omit<TextRun, "font"> {
+  readonly font?: keyof typeof STYLES;
   readonly width?: number;
   /** Anticlockwise, in degrees. */
   readonly angle?: number;
