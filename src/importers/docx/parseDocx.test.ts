@@ -193,6 +193,16 @@ describe("content outside the sentence", () => {
     ]);
   });
 
+  it("reads a long text that nested tables only frame once and in order", async () => {
+    const texts = Array.from({ length: 450 }, (_, index) => `The gauge read ${index} that day.`);
+    const innerTable = `<w:tbl>${row([texts.map((text) => paragraph(text)).join("")])}</w:tbl>`;
+    const body = `<w:tbl>${row([paragraph("Before."), innerTable + paragraph("After.")])}</w:tbl>`;
+    const { blocks } = await importDocx(body);
+    expect(blocks.map(({ text }) => text).join(" ")).toBe(
+      ["Before.", ...texts, "After."].join(" "),
+    );
+  });
+
   it("reads a text box once, after its paragraph", async () => {
     const content = `<w:txbxContent>${paragraph("Boxed.")}</w:txbxContent>`;
     const textBox = `<w:r><mc:AlternateContent><mc:Choice Requires="wps"><w:drawing>${content}</w:drawing></mc:Choice>

@@ -1,7 +1,6 @@
 import type { SourceBlock } from "@/domain/document/source";
 
 import { createParsedDocument } from "../blocks/createParsedDocument";
-import { ImportError } from "../ImportError";
 import { parseMarkup } from "../markup/parseMarkup";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
@@ -11,7 +10,7 @@ import {
   getText,
   type MarkupElement,
 } from "../markup/tree";
-import { createPercentReporter, type ParseContext } from "../parseContext";
+import type { ParseContext } from "../parseContext";
 import type { ParsedDocument } from "../types";
 import type { Archive } from "../zip/openArchive";
 import { resolveHref } from "../zip/resolveHref";
@@ -19,11 +18,10 @@ import { ContentReader } from "./ContentReader";
 import { Numbering } from "./Numbering";
 import { ParagraphStyles } from "./ParagraphStyles";
 import { getValue } from "./properties";
+import { readBody } from "./readBody";
 
 /** A table of contents that starts after this many blocks is not front matter. */
 const MAX_FRONT_MATTER_BLOCK_COUNT = 40;
-const STREAMED_ELEMENTS = new Set(["p", "tr", "tbl", "AlternateContent"]);
-const ENCLOSING_ELEMENTS = new Set(["p", "tr", "AlternateContent"]);
 
 interface Relationship {
   readonly id: string;
@@ -89,28 +87,6 @@ function listNotes(root: MarkupElement, name: string): [string, MarkupElement][]
     `${name}Reference:${getAttribute(note, "id")}`,
     note,
   ]);
-}
-
-/** Reads each paragraph and row as soon as it is parsed, so that no tree of the whole is built. */
-async function readBody(
-  xml: readonly string[] | undefined,
-  reader: ContentReader,
-  context: ParseContext,
-): Promise<void> {
-  if (xml === undefined) throw new ImportError("damaged", "The main document part is missing.");
-  const consumeElement = (element: MarkupElement, ancestors: readonly MarkupElement[]): boolean => {
-    const isOutermostBlock =
-      STREAMED_ELEMENTS.has(element.name) &&
-      !ancestors.some(({ name }) => ENCLOSING_ELEMENTS.has(name));
-    if (isOutermostBlock) reader.read(element);
-    return isOutermostBlock;
-  };
-  await parseMarkup(
-    xml,
-    { syntax: "xml", consumeElement, onFractionParsed: createPercentReporter(context) },
-    context,
-  );
-  reader.finishBlock();
 }
 
 function promoteBoldHeadings(

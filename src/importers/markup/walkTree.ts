@@ -2,6 +2,8 @@ import type { ParseContext } from "../parseContext";
 import { isElement, type MarkupElement, type MarkupNode } from "./tree";
 
 const NODES_PER_BATCH = 64;
+/** A text node counts as one further node for each this many characters. */
+const CHARACTERS_PER_NODE = 256;
 
 /** How to go on from an element: the nodes to visit below it, and what to do after them. */
 export interface Visit {
@@ -23,8 +25,10 @@ export async function walkTree(
   context: ParseContext,
 ): Promise<void> {
   const stack = [{ visit: visitor.visitElement(root), nextIndex: 0 }];
+  let batchSize = 0;
 
-  function step(): void {
+  function visitNextNode(): void {
+    batchSize += 1;
     const frame = stack[stack.length - 1];
     if (!frame) return;
     const node = frame.visit.children[frame.nextIndex];
@@ -36,11 +40,13 @@ export async function walkTree(
       stack.push({ visit: visitor.visitElement(node), nextIndex: 0 });
     } else {
       visitor.visitText(node);
+      batchSize += node.length / CHARACTERS_PER_NODE;
     }
   }
 
   while (stack.length > 0) {
-    for (let count = 0; count < NODES_PER_BATCH; count += 1) step();
+    batchSize = 0;
+    while (batchSize < NODES_PER_BATCH) visitNextNode();
     await context.yieldPoint();
   }
 }
