@@ -8,6 +8,7 @@ export {
 } from "./direction";
 export { encodeDocument } from "./encodeDocument";
 export { findLastIndexAtOrBefore } from "./findLastIndexAtOrBefore";
+export { getMainChapterRange } from "./getMainChapterRange";
 export { parseIndex, serializeIndex } from "./indexFormat";
 export { MAX_WORD_COUNT, WordLimitError, WORDS_PER_PAGE } from "./limits";
 export {

@@ -22,11 +22,24 @@ describe("without a quota", () => {
     ["ten minutes when the chapter is long", 1000, "time", 3500],
     ["the end of the text in the last chapter", 19_500, "textEnd", 20_000],
     ["the following chapter's end from a part title", 0, "chapterEnd", 1000],
+    ["ten minutes when only a few sentences of the chapter are left", 950, "time", 3450],
   ])("is %s", (_, wordIndex, kind, end) => {
     expect(getSessionTarget({ ...INPUT, wordIndex })).toEqual({
       kind,
       range: { start: wordIndex, end },
     });
+  });
+
+  it("lies past the short sections of a chapter", () => {
+    const chapters = [1, 2, 2, 1].map((level, i) => ({
+      title: "",
+      level,
+      startWordIndex: i * 300,
+    }));
+
+    const target = getSessionTarget({ ...INPUT, index: { wordCount: 1200, chapters } });
+
+    expect(target).toEqual({ kind: "chapterEnd", range: { start: 100, end: 900 } });
   });
 });
 

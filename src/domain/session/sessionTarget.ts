@@ -1,3 +1,4 @@
+import { getMainChapterRange } from "../document/getMainChapterRange";
 import type { DocumentIndex, WordRange } from "../document/types";
 import type { DailyPlan } from "../plan";
 import { removeRange } from "../progress";
@@ -17,8 +18,8 @@ interface SessionTargetInput {
 }
 
 const TARGET_MINUTES = 10;
-/** A nearer chapter end, such as that of a part title, is not worth a pause. */
-const MIN_CHAPTER_TARGET_WORD_COUNT = 10;
+/** A nearer chapter end, such as that of a title page, is not worth a pause. */
+const MIN_CHAPTER_TARGET_WORD_COUNT = 100;
 
 /** Today's quota where reading on can meet it; else the chapter's end or ten minutes of reading. */
 export function getSessionTarget(input: SessionTargetInput): SessionTarget {
@@ -27,12 +28,9 @@ export function getSessionTarget(input: SessionTargetInput): SessionTarget {
   if (quotaEnd !== null) return { kind: "quota", range: { start, end: quotaEnd } };
 
   const timeEnd = start + TARGET_MINUTES * wpm;
-  const nextChapter = index.chapters.find(
-    (chapter) => chapter.startWordIndex >= start + MIN_CHAPTER_TARGET_WORD_COUNT,
-  );
-  const end = nextChapter?.startWordIndex ?? index.wordCount;
+  const { end } = getMainChapterRange(index, start + MIN_CHAPTER_TARGET_WORD_COUNT);
   if (timeEnd < end) return { kind: "time", range: { start, end: timeEnd } };
-  return { kind: nextChapter ? "chapterEnd" : "textEnd", range: { start, end } };
+  return { kind: end < index.wordCount ? "chapterEnd" : "textEnd", range: { start, end } };
 }
 
 /** Returns null when no quota is left, or too few unread words of the exam follow `wordIndex`. */

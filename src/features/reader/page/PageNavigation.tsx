@@ -5,11 +5,11 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Button, IconButton, Text } from "@/components/primitives";
 import {
   type DocumentIndex,
-  findChapterIndex,
   findPageIndex,
   findSourcePage,
-  getChapterRange,
+  getMainChapterRange,
   type Page,
+  type WordRange,
 } from "@/domain/document";
 import { spacing, useTheme } from "@/theme";
 
@@ -31,8 +31,9 @@ export function PageNavigation({
 }: PageNavigationProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const position = t("page.navigation.position", getPagePosition(index, page));
-  const detail = usePositionDetail(index, page);
+  const chapterRange = getMainChapterRange(index, page.range.end - 1);
+  const position = t("page.navigation.position", getPagePosition(index, page, chapterRange));
+  const detail = usePositionDetail(index, page, chapterRange);
   const isFinish = page.range.end === index.wordCount && onNext !== undefined;
   const nextLabel = t(isFinish ? "page.navigation.finish" : "page.navigation.nextLabel");
   useAnnounceChange(position);
@@ -89,17 +90,25 @@ export function PageNavigation({
 }
 
 /** Counts pages within the chapter, so that the end is always near. */
-function getPagePosition(index: DocumentIndex, page: Page): { number: number; total: number } {
-  const chapterRange = getChapterRange(index, findChapterIndex(index, page.range.end - 1));
+function getPagePosition(
+  index: DocumentIndex,
+  page: Page,
+  chapterRange: WordRange,
+): { number: number; total: number } {
   const firstPageIndex = findPageIndex(index, chapterRange.start);
   const lastPageIndex = findPageIndex(index, chapterRange.end - 1);
   return { number: page.pageIndex - firstPageIndex + 1, total: lastPageIndex - firstPageIndex + 1 };
 }
 
-function usePositionDetail(index: DocumentIndex, page: Page): string | null {
+function usePositionDetail(
+  index: DocumentIndex,
+  page: Page,
+  chapterRange: WordRange,
+): string | null {
   const { t } = useTranslation();
   const last = findSourcePage(index, page.range.end - 1)?.label;
-  if (last === undefined) return index.chapters.length > 1 ? t("page.navigation.inChapter") : null;
+  const isWholeText = chapterRange.end - chapterRange.start === index.wordCount;
+  if (last === undefined) return isWholeText ? null : t("page.navigation.inChapter");
   const first = findSourcePage(index, page.range.start)?.label ?? last;
   return first === last
     ? t("page.navigation.sourcePage", { label: last })

@@ -20,6 +20,8 @@ export interface PlayerOptions {
   readonly clock: Pick<Clock, "now">;
   /** Reports words that were played, spoken, passed over or left with Next. */
   readonly onRead?: (range: WordRange) => void;
+  /** Reports a move that the user asked for, other than Next, before it is made. */
+  readonly onSeek?: (wordIndex: number) => void;
   /** Asked when reading reaches the sentence at `wordIndex`; true pauses there. */
   readonly shouldPauseAt?: (wordIndex: number) => boolean;
 }
@@ -81,6 +83,7 @@ export class Player {
   /** Moves without counting anything as read. Page mode marks the words up to `endWordIndex`. */
   readonly seek = (wordIndex: number, endWordIndex?: number): void => {
     const clampedIndex = Math.max(0, Math.min(wordIndex, this.text.index.wordCount - 1));
+    this.options.onSeek?.(clampedIndex);
     this.requestPageOf(clampedIndex, (page) => this.seekInPage(page, clampedIndex, endWordIndex));
   };
 
@@ -104,7 +107,7 @@ export class Player {
     const isInsideSentence = stop?.kind !== "gap" && wordIndex - start > graceWordCount;
     const sentenceWordIndex = isInsideSentence ? start : Math.max(0, start - 1);
     this.requestPageOf(sentenceWordIndex, (page) =>
-      this.seekInPage(page, getSentenceRange(page, sentenceWordIndex).start),
+      this.seek(getSentenceRange(page, sentenceWordIndex).start),
     );
   };
 

@@ -258,6 +258,23 @@ describe("the target", () => {
     expect(player.store.getState().wordIndex).toBe(160);
   });
 
+  it("is replaced, not reached, when the user steps over it", async () => {
+    const { player, playWords } = await startSession({ wordIndex: 400 });
+    for (let stepCount = 0; stepCount < 20; stepCount++) player.seekNextSentence();
+
+    playWords(50);
+
+    expect(player.store.getState()).toMatchObject({ wordIndex: 650, isPlaying: true });
+  });
+
+  it("follows the user back into the previous chapter", async () => {
+    const { session, player } = await startSession({ wordIndex: 600 });
+
+    player.seekPreviousPage();
+
+    expect(session.store.getState().target.range).toEqual({ start: 300, end: 600 });
+  });
+
   it("pauses only once", async () => {
     const { player, playWords } = await startSession({ exam: EXAM });
     playWords();

@@ -41,6 +41,7 @@ export class ReadingSession {
       ...position,
       clock: stores.services.clock,
       onRead: (range) => this.recordRead(range),
+      onSeek: (wordIndex) => this.updateTargetAfterSeek(wordIndex),
       shouldPauseAt: (wordIndex) => this.checkTarget(wordIndex),
     });
     this.recorder = new SessionRecorder(stores, documentId, () => this.getWordIndex());
@@ -111,11 +112,16 @@ export class ReadingSession {
   };
 
   private seek(wordIndex: number, endWordIndex?: number): void {
-    const { range } = this.store.getState().target;
     const isNearby = Math.abs(wordIndex - this.getWordIndex()) < WORDS_PER_PAGE;
-    const isInTarget = wordIndex >= range.start && wordIndex < range.end;
-    if (!isNearby || !isInTarget) this.store.setState({ target: this.findTarget(wordIndex) });
+    if (!isNearby) this.store.setState({ target: this.findTarget(wordIndex) });
     this.player.seek(wordIndex, endWordIndex);
+  }
+
+  /** A target that the user has stepped out of was not reached by reading, so it is replaced. */
+  private updateTargetAfterSeek(wordIndex: number): void {
+    const { range } = this.store.getState().target;
+    const isInTarget = wordIndex >= range.start && wordIndex < range.end;
+    if (!isInTarget) this.store.setState({ target: this.findTarget(wordIndex) });
   }
 
   private recordRead(range: WordRange): void {
