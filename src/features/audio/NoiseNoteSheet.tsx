@@ -24,6 +24,16 @@ export function NoiseNoteSheet({ isOpen, onClose }: NoiseNoteSheetProps): ReactN
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t("audio.noiseNote.title")}>
+      <ResearchNote />
+      <Button label={t("audio.noiseNote.close")} variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function ResearchNote(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
       <View style={styles.section}>
         <Text role="heading" variant="heading">
           {t("audio.noiseNote.title")}
@@ -51,8 +61,7 @@ export function NoiseNoteSheet({ isOpen, onClose }: NoiseNoteSheetProps): ReactN
           </Text>
         ))}
       </View>
-      <Button label={t("audio.noiseNote.close")} variant="secondary" onPress={onClose} />
-    </Sheet>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useCallback, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +12,7 @@ import {
   getSectionRange,
 } from "@/domain/document";
 import { countWordsInRanges, markRangeRead, markRangeUnread } from "@/domain/progress";
-import type { Progress } from "@/domain/progress/types";
+import { EMPTY_PROGRESS, type Progress } from "@/domain/progress/types";
 import { usePreferences, useProgress, useStores, useToday } from "@/stores";
 import { spacing } from "@/theme";
 
@@ -33,18 +33,24 @@ interface ChapterListProps {
   readonly onSelect: (wordIndex: number) => void;
 }
 
-export function ChapterList({
+export function ChapterList(props: ChapterListProps): ReactNode {
+  const { readRanges } = useProgress(props.documentId) ?? EMPTY_PROGRESS;
+  return <ChapterRows {...props} readRanges={readRanges} />;
+}
+
+/** Memoised, because a jump saves the position while this list is still sliding away. */
+const ChapterRows = memo(function ChapterRows({
   documentId,
   index,
   currentWordIndex,
   onSelect,
-}: ChapterListProps): ReactNode {
+  readRanges,
+}: ChapterListProps & Pick<Progress, "readRanges">): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
   const drawDistance = useListDrawDistance();
   const today = useToday();
   const { wpm } = usePreferences();
-  const progress = useProgress(documentId);
   const [lastMark, setLastMark] = useState<Mark | null>(null);
   const currentChapterIndex = findChapterIndex(index, currentWordIndex);
   const topLevel = Math.min(...index.chapters.map((chapter) => chapter.level));
@@ -62,8 +68,12 @@ export function ChapterList({
     [documentId, index, stores, today],
   );
 
-  function undoMark({ readRanges, dayStart }: Mark): void {
-    stores.updateProgress(documentId, (current) => ({ ...current, readRanges, dayStart }));
+  function undoMark(mark: Mark): void {
+    stores.updateProgress(documentId, (current) => ({
+      ...current,
+      readRanges: mark.readRanges,
+      dayStart: mark.dayStart,
+    }));
     setLastMark(null);
   }
 
@@ -71,7 +81,7 @@ export function ChapterList({
     <>
       <FlashList
         data={index.chapters}
-        extraData={progress}
+        extraData={readRanges}
         drawDistance={drawDistance}
         keyExtractor={(chapter) => String(chapter.startWordIndex)}
         initialScrollIndex={Math.max(0, currentChapterIndex - LEADING_ROW_COUNT)}
@@ -80,7 +90,7 @@ export function ChapterList({
         renderItem={({ item: chapter, index: chapterIndex }) => {
           const range = getSectionRange(index, chapterIndex);
           const wordCount = range.end - range.start;
-          const readWordCount = countWordsInRanges(progress?.readRanges ?? [], range);
+          const readWordCount = countWordsInRanges(readRanges, range);
           return (
             <ChapterRow
               chapter={chapter}
@@ -107,7 +117,7 @@ export function ChapterList({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useCallback, useLayoutEffect, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import type { PageBlock } from "@/domain/document";
 import type { WordBox } from "@/domain/pacing";
 import { sizes } from "@/theme";
 
@@ -11,6 +12,8 @@ import type { PageHighlight } from "./types";
 
 interface HighlightOverlayProps {
   readonly surface: WordSurface;
+  /** The mounted text, which is measured again when it grows. */
+  readonly blocks: readonly PageBlock[];
   readonly highlights: readonly PageHighlight[];
   readonly onPress: (highlight: PageHighlight) => void;
 }
@@ -27,6 +30,7 @@ interface HighlightLine {
  */
 export const HighlightOverlay = memo(function HighlightOverlay({
   surface,
+  blocks,
   highlights,
   onPress,
 }: HighlightOverlayProps): ReactNode {
@@ -45,7 +49,7 @@ export const HighlightOverlay = memo(function HighlightOverlay({
     );
   }, [highlights, surface]);
   // A new font can move words without resizing the content, and `onLayout` then stays silent.
-  useLayoutEffect(measureLines, [measureLines, textStyle]);
+  useLayoutEffect(measureLines, [measureLines, blocks, textStyle]);
 
   return (
     <View aria-hidden onLayout={measureLines} style={styles.overlay}>

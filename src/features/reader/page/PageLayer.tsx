@@ -109,6 +109,7 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
             {highlights.length > 0 && (
               <HighlightOverlay
                 surface={surface}
+                blocks={blocks}
                 highlights={highlights}
                 onPress={props.onHighlightPress}
               />

@@ -70,10 +70,13 @@ export class PageScroller {
 
   restorePinnedWord(isAnimated = false): void {
     const { wordIndex, contextLineCount } = this.pinned;
-    // The first word may have a figure above it.
-    const box = wordIndex === this.range.start ? null : this.surface.measureWord(wordIndex);
-    const offset = box ? box.y - contextLineCount * box.height : 0;
-    this.scrollTo(this.clampOffset(offset), isAnimated);
+    if (wordIndex === this.range.start) {
+      // The top shows any figure above the first word, and a page turn needs no measurement.
+      if (this.offset !== 0 || this.command?.offset) this.scrollTo(0, isAnimated);
+      return;
+    }
+    const { y, height } = this.surface.measureWord(wordIndex);
+    this.scrollTo(this.clampOffset(y - contextLineCount * height), isAnimated);
   }
 
   /** Scrolls only when `wordIndex` is out of view or about to be. */
