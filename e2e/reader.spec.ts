@@ -14,7 +14,7 @@ import {
   selectLookOptions,
 } from "./support/reader";
 import { clearRenderLog, installRenderLog, listWordCommits } from "./support/renderLog";
-import { expect, openScenario, readStoredState, tapButton, test } from "./support/test";
+import { expect, openScenario, readStoredState, tapButton, tapRadio, test } from "./support/test";
 
 async function getSavedWordIndex(page: Page) {
   return (await readStoredState(page)).documents[0]!.progress.progressWord;
@@ -114,6 +114,43 @@ test("Spot keeps the pivot letter and the guides in one position", async ({ page
   expect((await pivot.boundingBox())!.y).toBe(pausedY);
 });
 
+test("Spot centres a word that has no pivot letter on the pivot position", async ({ page }) => {
+  await openScenario(page, "reader-spot");
+  const pivotX = await getCenterX(getPositionMarker(page).locator("[dir]").nth(1));
+  await openScenario(page, "reader-right-to-left");
+
+  await selectLookOptions(page, "Spot");
+
+  expect(await getCenterX(getPositionMarker(page).locator("[dir]"))).toBeCloseTo(pivotX, 0);
+});
+
+test("Line keeps the lines of a verse", async ({ page }) => {
+  await openScenario(page, "reader-verse");
+
+  const firstWord = (await page.getByText("Roots").boundingBox())!;
+  const nextLineWord = (await page.getByText("stems").boundingBox())!;
+
+  expect(nextLineWord).toMatchObject({ x: firstWord.x, y: firstWord.y + firstWord.height });
+});
+
+for (const [name, viewport, fontScale] of [
+  ["on a small phone", { width: 320, height: 568 }, "1"],
+  ["in landscape", { width: 844, height: 390 }, "1"],
+  ["with large text", { width: 390, height: 844 }, "2"],
+] as const) {
+  test(`the Look sheet leaves the Spot word in view ${name}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openScenario(page, "reader-spot", { fontScale });
+    const word = (await getPositionMarker(page).boundingBox())!;
+
+    await tapButton(page, "Look");
+    await tapRadio(page, "Spot");
+
+    const topControl = (await page.getByRole("radio", { name: "Spot" }).boundingBox())!;
+    expect(topControl.y).toBeGreaterThan(word.y + word.height);
+  });
+}
+
 for (const font of ["Book", "System", "Dyslexia"]) {
   test(`Spot fits a long word on a small phone in the ${font} font`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
@@ -208,7 +245,7 @@ test("Line shows a long sentence in parts that fit above the controls", async ({
     .boundingBox())!;
 
   expect(part.y + part.height).toBeLessThanOrEqual(button.y);
-  await expect(page.getByTestId("line-preceding")).toContainText("When a leaf has wilted");
+  await expect(page.getByTestId("preceding-text")).toContainText("When a leaf has wilted");
 });
 
 test("a jump from the contents counts nothing as read and can be taken back", async ({ page }) => {

@@ -69,6 +69,7 @@ function createTextScenario(text: string, options?: ReaderScenarioOptions): Scen
 
 const BOOK = { createSource: createSampleDocument, daysUntilExam: 10, hasOriginal: true };
 const AT_MEMBRANE = { wordIndex: MEMBRANE_WORD_INDEX };
+const VERSE = "Roots drink,\nstems lift,\nleaves let go.";
 const ARABIC_SENTENCE =
   "يتحرك الماء عبر الغشاء نحو الجانب الذي يحتوي على مذاب أكثر. ولا يكلف ذلك الخلية أي طاقة.";
 
@@ -89,10 +90,12 @@ export const READER_SCENARIOS: Scenarios = {
     hasOriginal: true,
   }),
   "reader-long-sentence": createTextScenario(LONG_SENTENCE, { mode: "line", wordIndex: 50 }),
-  "reader-long-word": createTextScenario(
-    "Electroencephalographically.",
-  ),
+  "reader-long-word": createTextScenario("Electroencephalographically."),
   "reader-right-to-left": createTextScenario(ARABIC_SENTENCE, { mode: "line", wordIndex: 13 }),
+  "reader-verse": createReaderScenario({
+    mode: "line",
+    createSource: () => createTestSource([{ kind: "verse", text: VERSE }]),
+  }),
   "reader-repeated-word": createTextScenario("She had had enough.", { preferences: { wpm: 100 } }),
   "reader-one-word": createTextScenario("Breathe."),
   "reader-empty-shelf": { tier: "trial" },

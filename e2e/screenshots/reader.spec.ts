@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { captureState } from "../support/captureState";
 import { selectLookOptions } from "../support/reader";
-import { tapButton, tapRadio } from "../support/test";
+import { expect, readStoredState, tapButton, tapRadio } from "../support/test";
 
 async function playToStop(page: Page, stopTitle: string) {
   await tapButton(page, /^(Play|Go on)$/);
@@ -13,6 +13,9 @@ captureState("spot-paused", "reader-spot");
 captureState("spot-playing", "reader-book", (page) => tapButton(page, "Play"));
 captureState("spot-quota", "reader-book");
 captureState("spot-long-word", "reader-long-word");
+captureState("spot-right-to-left", "reader-right-to-left", (page) =>
+  selectLookOptions(page, "Spot"),
+);
 captureState("spot-dyslexia-font", "reader-spot", (page) => selectLookOptions(page, "Dyslexia"));
 captureState("spot-after-jump", "reader-spot", (page) => page.getByTestId("word-19").tap());
 captureState("spot-tagging", "reader-spot", (page) => tapButton(page, "Highlight this sentence"));
@@ -21,6 +24,7 @@ captureState("line-paused", "reader-line");
 captureState("line-playing", "reader-long-sentence", (page) => tapButton(page, "Play"));
 captureState("line-long-sentence", "reader-long-sentence");
 captureState("line-right-to-left", "reader-right-to-left");
+captureState("line-verse", "reader-verse");
 captureState("line-dyslexia-font", "reader-long-sentence", (page) =>
   selectLookOptions(page, "Dyslexia"),
 );
@@ -47,4 +51,16 @@ captureState("reader-target", "reader-near-quota", (page) =>
 captureState("reader-text-end", "reader-one-word", (page) =>
   playToStop(page, "You’ve reached the end"),
 );
+captureState("reader-loading", "reader-spot", async (page) => {
+  await expect
+    .poll(async () => (await readStoredState(page)).library.documents[0]?.lastReadAt)
+    .toBeTruthy();
+  await page.reload();
+  await page.getByRole("button", { name: /^Continue/ }).waitFor();
+  await page.evaluate(() => {
+    stillpage.services.documentFiles.readText = () => new Promise(() => undefined);
+  });
+  await tapButton(page, /^Continue/);
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+});
 captureState("reader-missing-text", "reader-missing-text");

@@ -4,7 +4,10 @@ const WIDTHS_EM: readonly (readonly [pattern: RegExp, widthEm: number])[] = [
   [/[frstI()[\]-]/, 0.5],
   [/[mwMW@%—жмфшщыюЖМФШЩЫЮ]/, 1.1],
   [/\p{Lu}/u, 0.82],
-  [/[\u0300-\u036f\u200b-\u200d\ufe0f]/, 0],
+  // Accents, Hebrew points, Arabic vowel marks and joiners.
+  [/[\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200d\ufe0f]/, 0],
+  // The narrow Arabic letters, which are also the most frequent.
+  [/[اأإآلبتثنيرز]/, 0.45],
   [/[^\0-\u08ff\u1e00-\u206f]/u, 1.05],
 ];
 const DEFAULT_WIDTH_EM = 0.66;

@@ -1,9 +1,9 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { Button, playHaptic, Text } from "@/components/primitives";
+import { Button, playHaptic, Text, useAnnouncement } from "@/components/primitives";
 import { Screen } from "@/components/shared";
 import { useServices } from "@/stores";
 import { createStylesHook, sizes, spacing, useTheme } from "@/theme";
@@ -42,10 +42,9 @@ export function BreathingScreen({ navigation, route }: ScreenProps<"Breathing">)
   );
 
   useEffect(() => {
-    if (!isRunning) return;
-    playHaptic();
-    AccessibilityInfo.announceForAccessibility(t(`breathing.phases.${phase}.title`));
-  }, [isRunning, phase, t]);
+    if (isRunning) playHaptic();
+  }, [isRunning, phase]);
+  useAnnouncement(isRunning ? t(`breathing.phases.${phase}.title`) : null);
 
   const isFinished = remainingSeconds === 0 || status === "skipped";
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/primitives";
@@ -50,16 +51,19 @@ export function ReaderStage(props: ReaderStageProps): ReactNode {
     );
   }
   if (settings.mode === "page") return <PageStage {...props} />;
-  if (stop?.kind === "gap") return <GapPanel documentId={documentId} gap={stop.gap} />;
+  if (stop?.kind === "gap") return <GapPanel session={session} gap={stop.gap} />;
 
   const PlayedView = settings.mode === "spot" ? SpotView : LineView;
   return (
-    <PlayedView
-      player={player}
-      wpm={settings.isSpeechOn ? null : wpm}
-      onWordPress={session.jumpTo}
-      onHighlight={highlightSentence}
-    />
+    // A tap beside the words plays, as it pauses. Screen readers and keyboards use the Play button.
+    <Pressable accessible={false} tabIndex={-1} onPress={player.play} style={styles.fill}>
+      <PlayedView
+        player={player}
+        wpm={settings.isSpeechOn ? null : wpm}
+        onWordPress={session.jumpTo}
+        onHighlight={highlightSentence}
+      />
+    </Pressable>
   );
 }
 
@@ -93,3 +97,5 @@ function PageStage({
     />
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -10,11 +10,10 @@ import { FadingView } from "./controls/FadingView";
 import { PauseOverlay } from "./controls/PauseOverlay";
 import { PlaybackControls } from "./controls/PlaybackControls";
 import { ProgressFooter } from "./controls/ProgressFooter";
-import { ReaderToolbar } from "./controls/ReaderToolbar";
 import { ReturnOffer } from "./controls/ReturnOffer";
 import type { TextPosition } from "./loading/useTextPosition";
 import { SpeechDriver } from "./playback/SpeechDriver";
-import { type ReaderSheetName, ReaderSheets } from "./ReaderSheets";
+import { ReaderHeader } from "./ReaderHeader";
 import { ReaderStage } from "./ReaderStage";
 import { ReadingSession } from "./session/ReadingSession";
 import { useReadingSettings } from "./session/useReadingSettings";
@@ -36,7 +35,6 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
   const { mode, isSpeechOn } = settings;
   const endSession = useSessionLifecycle(session, settings, params.breathingMin);
   const { handleInterruption, resumeNoise } = useSessionNoise(player, isSpeechOn);
-  const [openSheet, setOpenSheet] = useState<ReaderSheetName | null>(null);
   const [tagTarget, setTagTarget] = useState<TagTarget | null>(null);
   const [tagSheetHeight, setTagSheetHeight] = useState(0);
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
@@ -46,11 +44,6 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
   const hasPlayback = !isPage || isSpeechOn;
   const isTextShown = stopKind !== "textEnd" && stopKind !== "loadError";
   const areControlsVisible = !(mode === "spot" && isPlaying);
-
-  function showSheet(name: ReaderSheetName): void {
-    player.pause();
-    setOpenSheet(name);
-  }
 
   const requestTag = useCallback(
     (target: TagTarget) => {
@@ -69,16 +62,12 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
   return (
     <View onStartShouldSetResponderCapture={handleTouchStart} style={styles.fill}>
       <Screen isScrollable={false}>
-        <FadingView isVisible={areControlsVisible}>
-          <ReaderToolbar
-            player={player}
-            isSpeechOn={isSpeechOn}
-            isSpeechLocked={settings.isSpeechLocked}
-            onToggleSpeech={settings.toggleSpeech}
-            onOpenSheet={showSheet}
-            onEnd={endSession}
-          />
-        </FadingView>
+        <ReaderHeader
+          session={session}
+          settings={settings}
+          isVisible={areControlsVisible}
+          onEnd={endSession}
+        />
         <ReturnOffer session={session} isFloating={!isPage && stopKind === undefined} />
         <View style={styles.fill}>
           <ReaderStage
@@ -114,12 +103,6 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
           onInterruption={handleInterruption}
         />
       )}
-      <ReaderSheets
-        session={session}
-        settings={settings}
-        openSheet={openSheet}
-        onOpenSheetChange={setOpenSheet}
-      />
       <TagSheet
         target={tagTarget}
         onClose={() => setTagTarget(null)}

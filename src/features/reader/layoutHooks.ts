@@ -7,7 +7,7 @@ import { sizes, spacing } from "@/theme";
 
 import { isReversed } from "./text/wordStyles";
 
-const MAX_SHORT_WINDOW_HEIGHT = 600;
+const MAX_COMPACT_HEIGHT = 600;
 
 /** Each font's width against the Book font, for which `estimateWidthEm` is calibrated. */
 const FONT_WIDTH_SCALES: Record<ReadingFont, number> = { book: 1, system: 1, dyslexic: 1.3 };
@@ -21,14 +21,14 @@ interface Size {
 }
 
 /** True on the smallest phones and in landscape, where the Reader's spacing tightens. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+export function useIsCompactHeight(): boolean {
+  return useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
 }
 
 /** True for a phone in landscape, where controls sit side by side. */
 export function useIsLandscapePhone(): boolean {
   const { width, height } = useWindowDimensions();
-  return height <= MAX_SHORT_WINDOW_HEIGHT && width > height;
+  return height <= MAX_COMPACT_HEIGHT && width > height;
 }
 
 export function useFontWidthScale(): number {

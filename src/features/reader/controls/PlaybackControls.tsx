@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { Button, IconButton } from "@/components/primitives";
 import { sizes, spacing } from "@/theme";
 
-import { useIsLandscapePhone, useIsShortWindow } from "../layoutHooks";
+import { useIsLandscapePhone, useIsCompactHeight } from "../layoutHooks";
 import type { Player } from "../playback/Player";
 import { SpeedStepper } from "./SpeedStepper";
 
@@ -26,11 +26,11 @@ export function PlaybackControls({
 }: PlaybackControlsProps): ReactNode {
   const { t } = useTranslation();
   const isLandscapePhone = useIsLandscapePhone();
-  const isShortWindow = useIsShortWindow();
+  const isCompactHeight = useIsCompactHeight();
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const isAtGap = useStore(player.store, (state) => state.stop?.kind === "gap");
   const isOneRow = isMinimal || isLandscapePhone;
-  const buttonSize = isMinimal || isShortWindow ? sizes.button : PLAY_BUTTON_SIZE;
+  const buttonSize = isMinimal || isCompactHeight ? sizes.button : PLAY_BUTTON_SIZE;
 
   const mainButton = isAtGap ? (
     <Button label={t("reader.gap.goOn")} icon="play" onPress={player.play} />
@@ -47,7 +47,7 @@ export function PlaybackControls({
   );
 
   return (
-    <View style={[styles.controls, isShortWindow && styles.tight, isOneRow && styles.oneRow]}>
+    <View style={[styles.controls, isCompactHeight && styles.tight, isOneRow && styles.oneRow]}>
       {isMinimal ? (
         mainButton
       ) : (

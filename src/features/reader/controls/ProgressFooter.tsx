@@ -11,7 +11,7 @@ import { formatMinutes, joinDetails } from "@/i18n/format";
 import { usePreferences, useProgress, useStudy, useToday } from "@/stores";
 import { spacing, useTheme } from "@/theme";
 
-import { useIsShortWindow } from "../layoutHooks";
+import { useIsCompactHeight } from "../layoutHooks";
 import type { ReadingSession } from "../session/ReadingSession";
 import { FadingView } from "./FadingView";
 
@@ -29,7 +29,7 @@ export function ProgressFooter({
   hasSourcePage,
 }: ProgressFooterProps): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useIsShortWindow();
+  const isCompactHeight = useIsCompactHeight();
   const { isLargeText } = useTheme();
   const { wpm } = usePreferences();
   const today = useToday();
@@ -45,7 +45,7 @@ export function ProgressFooter({
   const duration = formatMinutes((totalWordCount - readWordCount) / wpm);
 
   return (
-    <View style={[styles.footer, isShortWindow && styles.shortFooter]}>
+    <View style={[styles.footer, isCompactHeight && styles.shortFooter]}>
       <ProgressBar fraction={readWordCount / totalWordCount} />
       <FadingView isVisible={areLabelsVisible}>
         <View style={styles.labels}>

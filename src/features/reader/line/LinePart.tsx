@@ -45,13 +45,15 @@ export function LinePart({
       testID="line-sentence"
       onLayout={handleLayout}
     >
-      <WordRow
-        ref={rowRef}
-        words={words}
-        startWordIndex={range.start}
-        textStyle={textStyle}
-        onWordPress={onWordPress}
-      />
+      <View aria-hidden>
+        <WordRow
+          ref={rowRef}
+          words={words}
+          startWordIndex={range.start}
+          textStyle={textStyle}
+          onWordPress={onWordPress}
+        />
+      </View>
       <View style={styles.overlay}>
         <LinePointer player={player} wpm={wpm} layout={layout} fontSize={textStyle.fontSize} />
       </View>

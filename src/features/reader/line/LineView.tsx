@@ -1,17 +1,17 @@
 import { type ReactNode, useMemo } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { getTextDirection } from "@/domain/document";
-import { spacing, useTheme } from "@/theme";
+import { spacing } from "@/theme";
 
 import { FadingView } from "../controls/FadingView";
 import { HighlightSentenceButton } from "../controls/HighlightSentenceButton";
-import { useFontWidthScale, useIsShortWindow, useMeasuredSize } from "../layoutHooks";
+import { useFontWidthScale, useIsCompactHeight, useMeasuredSize } from "../layoutHooks";
 import type { PlayedViewProps } from "../playback/PlayedViewProps";
 import { useReadingTextStyle } from "../text";
 import { LinePart } from "./LinePart";
 import { createPartFinder, getPrecedingText } from "./lineText";
+import { PrecedingText } from "./PrecedingText";
 
 const LINE_FONT_SCALE = 1.45;
 /** The largest sizes are reduced until a row is this wide, so that a long word is not broken. */
@@ -21,9 +21,8 @@ const PRECEDING_SIZE_RATIO = 0.66;
 const PRECEDING_HEIGHT_FRACTION = 0.3;
 
 export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewProps): ReactNode {
-  const { colors } = useTheme();
   const fontWidthScale = useFontWidthScale();
-  const gap = useIsShortWindow() ? spacing.xs : spacing.lg;
+  const gap = useIsCompactHeight() ? spacing.xs : spacing.lg;
   const [{ width, height }, handleLayout] = useMeasuredSize();
   const maxScale = width / (MIN_ROW_WIDTH_EM * fontWidthScale * useReadingTextStyle().fontSize);
   const scale = Math.min(LINE_FONT_SCALE, maxScale);
@@ -47,23 +46,12 @@ export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewPr
   );
   const part = useStore(player.store, (state) => findPart(state.page, state.wordIndex));
   const precedingText = getPrecedingText(player.text, page, part.start);
-  const writingDirection = getTextDirection(precedingText);
 
   return (
     <View style={styles.container}>
       <View onLayout={handleLayout} style={[styles.text, { gap }]}>
         <View style={[styles.preceding, { height: precedingHeight }]}>
-          <Text
-            allowFontScaling={false}
-            testID="line-preceding"
-            style={[
-              precedingStyle,
-              styles.precedingText,
-              { color: colors.textSecondary, writingDirection },
-            ]}
-          >
-            {precedingText}
-          </Text>
+          <PrecedingText text={precedingText} style={[precedingStyle, styles.precedingText]} />
         </View>
         <LinePart
           player={player}

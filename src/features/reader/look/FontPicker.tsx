@@ -7,10 +7,13 @@ import { READING_FONTS } from "@/domain/library/types";
 import { usePreferences, useStores } from "@/stores";
 import { readingFontFaces, spacing, useTheme } from "@/theme";
 
+import { useIsCompactHeight } from "../layoutHooks";
+
 /** Shows and changes the reading font in the preferences. */
 export function FontPicker(): ReactNode {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
+  const isCompactHeight = useIsCompactHeight();
   const stores = useStores();
   const preferences = usePreferences();
   return (
@@ -29,7 +32,11 @@ export function FontPicker(): ReactNode {
         >
           <NativeText
             allowFontScaling={false}
-            style={[styles.sample, readingFontFaces[font].regular, { color: colors.text }]}
+            style={[
+              isCompactHeight ? styles.compactSample : styles.sample,
+              readingFontFaces[font].regular,
+              { color: colors.text },
+            ]}
           >
             {t("reader.look.fontSample")}
           </NativeText>
@@ -53,4 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   sample: { fontSize: 26, lineHeight: 38 },
+  compactSample: { fontSize: 20, lineHeight: 28 },
 });

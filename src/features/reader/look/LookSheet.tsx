@@ -1,15 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SegmentedControl, Sheet, Stepper, Text } from "@/components/primitives";
 import { FONT_SIZE_RANGE, LINE_SPACING_RANGE } from "@/domain/library/preferences";
 import { READING_MODES, type ReadingMode } from "@/domain/library/types";
 import { usePreferences, useStores } from "@/stores";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
+import { useIsLandscapePhone, useIsCompactHeight } from "../layoutHooks";
 import { FontPicker } from "./FontPicker";
 import { ThemePicker } from "./ThemePicker";
+
+/** With large text the controls would fill the window, so they scroll in this part of it. */
+const LARGE_TEXT_HEIGHT_FRACTION = 0.55;
 
 interface LookSheetProps {
   readonly isOpen: boolean;
@@ -19,6 +23,7 @@ interface LookSheetProps {
   readonly onModeChange: (mode: ReadingMode) => void;
 }
 
+/** Its changes apply at once, so every layout leaves the text above it in view. */
 export function LookSheet({
   isOpen,
   onClose,
@@ -27,23 +32,62 @@ export function LookSheet({
   onModeChange,
 }: LookSheetProps): ReactNode {
   const { t } = useTranslation();
-  const stores = useStores();
-  const preferences = usePreferences();
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const isCompactHeight = useIsCompactHeight();
+  const isLandscapePhone = useIsLandscapePhone();
   const modeOptions = READING_MODES.map((value) => ({
     value,
     label: t(`common.modes.${value}`),
     isLocked: value === "line" && isLineLocked,
   }));
 
+  const modeControl = (
+    <SegmentedControl
+      label={t("reader.look.mode")}
+      options={modeOptions}
+      value={mode}
+      onChange={onModeChange}
+    />
+  );
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={t("reader.toolbar.look")} isDimmed={false}>
-      <SegmentedControl
-        label={t("reader.look.mode")}
-        options={modeOptions}
-        value={mode}
-        onChange={onModeChange}
-      />
-      <FontPicker />
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      label={t("reader.toolbar.look")}
+      isDimmed={false}
+      maxHeight={isLargeText ? height * LARGE_TEXT_HEIGHT_FRACTION : undefined}
+    >
+      {isLandscapePhone && !isLargeText ? (
+        <View style={styles.columns}>
+          <View style={[styles.column, styles.compactStack]}>
+            {modeControl}
+            <SizeSteppers />
+          </View>
+          <View style={[styles.column, styles.compactStack]}>
+            <FontPicker />
+            <ThemePicker />
+          </View>
+        </View>
+      ) : (
+        <View style={isCompactHeight ? styles.compactStack : styles.stack}>
+          {modeControl}
+          <FontPicker />
+          <SizeSteppers />
+          <ThemePicker />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+function SizeSteppers(): ReactNode {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const preferences = usePreferences();
+  return (
+    <>
       <View style={styles.row}>
         <Text variant="rowTitle">{t("reader.look.fontSize")}</Text>
         <Stepper
@@ -63,12 +107,15 @@ export function LookSheet({
           onChange={(lineSpacing) => stores.updatePreferences({ lineSpacing })}
         />
       </View>
-      <ThemePicker />
-    </Sheet>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  compactStack: { gap: spacing.sm },
+  columns: { flexDirection: "row", gap: spacing.xl },
+  column: { flex: 1, justifyContent: "space-between" },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -15,6 +15,8 @@ import {
   useTheme,
 } from "@/theme";
 
+import { useIsCompactHeight } from "../layoutHooks";
+
 /** Auto's swatch is half light and half dark. */
 const SWATCH_THEMES: Record<ThemePreference, readonly ThemeName[]> = {
   auto: ["light", "dark"],
@@ -28,6 +30,7 @@ export function ThemePicker(): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const styles = useStyles();
+  const isCompactHeight = useIsCompactHeight();
   const stores = useStores();
   const preferences = usePreferences();
   return (
@@ -46,7 +49,13 @@ export function ThemePicker(): ReactNode {
             }}
             style={[styles.option, isLargeText && styles.wideOption]}
           >
-            <View style={[styles.swatch, isSelected && styles.selectedSwatch]}>
+            <View
+              style={[
+                styles.swatch,
+                isCompactHeight && styles.compactSwatch,
+                isSelected && styles.selectedSwatch,
+              ]}
+            >
               {SWATCH_THEMES[theme].map((name) => (
                 <View
                   key={name}
@@ -84,6 +93,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.divider,
     borderRadius: radii.button,
   },
+  compactSwatch: { height: 36 },
   selectedSwatch: { borderWidth: 2, borderColor: colors.primary },
   swatchPart: { flex: 1, alignItems: "center", justifyContent: "center" },
   sample: { fontFamily: fontFamilies.serifSemibold, fontSize: 16, lineHeight: 22 },

@@ -4,17 +4,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Divider, Text, Touchable } from "@/components/primitives";
 import { ListSheet, SectionLabel } from "@/components/shared";
-import {
-  getRangeText,
-  getSentenceRange,
-  getTextDirection,
-  type Page,
-  type WordRange,
-} from "@/domain/document";
+import { getRangeText, getSentenceRange, type Page, type WordRange } from "@/domain/document";
 import { TagBadge } from "@/features/highlights";
 import { usePreferences } from "@/stores";
 import { readingFontFaces, spacing } from "@/theme";
 
+import { getDirectionStyle } from "../text";
 import type { PageHighlight } from "./types";
 import { usePageHighlights } from "./usePageHighlights";
 
@@ -92,10 +87,7 @@ function PassageRow({ text, highlight, onPress }: PassageRowProps): ReactNode {
       <Divider />
       <Touchable onPress={onPress} style={styles.row}>
         {highlight && <TagBadge tag={highlight.tag} />}
-        <Text
-          variant="excerpt"
-          style={[readingFontFaces[font].regular, { writingDirection: getTextDirection(text) }]}
-        >
+        <Text variant="excerpt" style={[readingFontFaces[font].regular, getDirectionStyle(text)]}>
           {text}
         </Text>
       </Touchable>

@@ -8,12 +8,13 @@ import {
   findChapterIndex,
   findPageIndex,
   findSourcePage,
-  getTextDirection,
   type SearchMatch,
 } from "@/domain/document";
 import { joinDetails } from "@/i18n/format";
 import { usePreferences } from "@/stores";
 import { createStylesHook, readingFontFaces, spacing } from "@/theme";
+
+import { getDirectionStyle } from "../text";
 
 interface MatchRowProps {
   readonly index: DocumentIndex;
@@ -39,10 +40,7 @@ export function MatchRow({ index, match, onPress }: MatchRowProps): ReactNode {
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {location}
       </Text>
-      <Text
-        variant="excerpt"
-        style={[fontFaces.regular, { writingDirection: getTextDirection(excerpt) }]}
-      >
+      <Text variant="excerpt" style={[fontFaces.regular, getDirectionStyle(excerpt)]}>
         {match.before}
         <NativeText style={[fontFaces.bold, styles.match]}>{match.text}</NativeText>
         {match.after}

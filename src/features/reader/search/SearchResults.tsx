@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 
-import { IconCircle, Text } from "@/components/primitives";
+import { IconCircle, Text, useAnnouncement } from "@/components/primitives";
 import { Banner, Message, useListDrawDistance } from "@/components/shared";
 import { type DocumentIndex, MAX_MATCH_COUNT, type WordRange } from "@/domain/document";
 import { spacing, useTheme } from "@/theme";
@@ -21,19 +21,20 @@ export function SearchResults({ index, search, onSelect }: SearchResultsProps): 
   const { t } = useTranslation();
   const drawDistance = useListDrawDistance();
   const { status, matches } = search;
+  useAnnouncement(
+    status === "done" ? t("page.search.matchCount", { count: matches.length }) : null,
+  );
 
   if (status === "idle" || (status === "done" && matches.length === 0)) {
     const state = status === "idle" ? "intro" : "empty";
     return (
       // At the top, so that the keyboard does not cover it.
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
-        <View aria-live="polite">
-          <Message
-            picture={<IconCircle icon={status === "idle" ? "search-outline" : "help-outline"} />}
-            title={t(`page.search.${state}Title`)}
-            message={t(`page.search.${state}Message`)}
-          />
-        </View>
+        <Message
+          picture={<IconCircle icon={status === "idle" ? "search-outline" : "help-outline"} />}
+          title={t(`page.search.${state}Title`)}
+          message={t(`page.search.${state}Message`)}
+        />
       </ScrollView>
     );
   }
@@ -76,7 +77,7 @@ function SearchStatus({ search }: { readonly search: TextSearch }): ReactNode {
   return (
     <View style={styles.status}>
       {isSearching && <ActivityIndicator aria-hidden color={colors.primary} />}
-      <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.statusText}>
+      <Text variant="secondary" color="textSecondary" style={styles.statusText}>
         {isSearching ? t("page.search.searching") : t(countKey, { count })}
       </Text>
     </View>

@@ -7,7 +7,7 @@ import { createStylesHook, spacing } from "@/theme";
 import {
   LEFT_TO_RIGHT_STYLE,
   useFontWidthScale,
-  useIsShortWindow,
+  useIsCompactHeight,
   useMeasuredSize,
 } from "../layoutHooks";
 import type { Player } from "../playback/Player";
@@ -15,7 +15,7 @@ import { useReadingTextStyle } from "../text";
 import { SpotWord } from "./SpotWord";
 
 const SPOT_FONT_SCALE = 2.3;
-const SHORT_WINDOW_MAX_FONT_SIZE = 44;
+const COMPACT_MAX_FONT_SIZE = 44;
 const MAX_FONT_SIZE = 80;
 const LINE_HEIGHT_EM = 1.7;
 const TICK_WIDTH = 2;
@@ -29,18 +29,18 @@ interface SpotDisplayProps {
 /** The current word between two guides whose ticks mark the pivot. */
 export function SpotDisplay({ player, wpm }: SpotDisplayProps): ReactNode {
   const styles = useStyles();
-  const isShortWindow = useIsShortWindow();
+  const isCompactHeight = useIsCompactHeight();
   const fontWidthScale = useFontWidthScale();
   const readingStyle = useReadingTextStyle(SPOT_FONT_SCALE);
   const [{ width }, handleLayout] = useMeasuredSize();
 
-  const maxFontSize = isShortWindow ? SHORT_WINDOW_MAX_FONT_SIZE : MAX_FONT_SIZE;
+  const maxFontSize = isCompactHeight ? COMPACT_MAX_FONT_SIZE : MAX_FONT_SIZE;
   const fontSize = Math.min(readingStyle.fontSize, maxFontSize);
   const textStyle = { ...readingStyle, fontSize, lineHeight: fontSize * LINE_HEIGHT_EM };
-  const tick = <View style={[styles.tick, isShortWindow && styles.shortTick]} />;
+  const tick = <View style={[styles.tick, isCompactHeight && styles.shortTick]} />;
 
   return (
-    <View onLayout={handleLayout} style={[styles.guides, !isShortWindow && styles.roomyGuides]}>
+    <View onLayout={handleLayout} style={[styles.guides, !isCompactHeight && styles.roomyGuides]}>
       {tick}
       <SpotWord
         player={player}

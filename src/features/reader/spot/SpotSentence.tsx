@@ -49,15 +49,17 @@ export function SpotSentence({ player, onWordPress }: SpotSentenceProps): ReactN
       style={styles.scroll}
     >
       <View accessible role="group" aria-label={joinWords(words)}>
-        <WordRow
-          ref={rowRef}
-          words={words}
-          startWordIndex={start}
-          textStyle={textStyle}
-          isCentered
-          markedWordIndex={wordIndex}
-          onWordPress={onWordPress}
-        />
+        <View aria-hidden>
+          <WordRow
+            ref={rowRef}
+            words={words}
+            startWordIndex={start}
+            textStyle={textStyle}
+            isCentered
+            markedWordIndex={wordIndex}
+            onWordPress={onWordPress}
+          />
+        </View>
       </View>
     </ScrollView>
   );

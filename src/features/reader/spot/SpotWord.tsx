@@ -1,16 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { getWord } from "@/domain/document";
-import {
-  estimateWidthEm,
-  getRequiredWidthEm,
-  isInRepeatBlank,
-  PIVOT_POSITION,
-  splitAtPivot,
-} from "@/domain/pacing";
+import { getRequiredWidthEm, isInRepeatBlank, PIVOT_POSITION, splitAtPivot } from "@/domain/pacing";
 import { useTheme } from "@/theme";
 
 import type { Player } from "../playback/Player";
@@ -40,7 +34,7 @@ export function SpotWord({ player, wpm, textStyle, widthEm }: SpotWordProps): Re
 
   const { text } = getWord(page, wordIndex);
   const split = splitAtPivot(text);
-  const requiredWidthEm = split ? getRequiredWidthEm(split) : estimateWidthEm(text);
+  const requiredWidthEm = getRequiredWidthEm(split ?? { prefix: "", pivot: text, suffix: "" });
   const fontSize = Math.max(
     MIN_FONT_SIZE,
     textStyle.fontSize * Math.min(1, widthEm / requiredWidthEm),
@@ -54,10 +48,10 @@ export function SpotWord({ player, wpm, textStyle, widthEm }: SpotWordProps): Re
       role="group"
       aria-label={text}
       testID={`spot-word-${wordIndex}`}
-      style={blankStyle}
+      style={[styles.pivotRow, blankStyle]}
     >
       {split ? (
-        <View style={styles.pivotRow}>
+        <>
           <Text {...textProps} style={[fittedStyle, styles.prefix]}>
             {split.prefix}
           </Text>
@@ -67,7 +61,7 @@ export function SpotWord({ player, wpm, textStyle, widthEm }: SpotWordProps): Re
           <Text {...textProps} style={[fittedStyle, styles.suffix]}>
             {split.suffix}
           </Text>
-        </View>
+        </>
       ) : (
         <Text {...textProps} style={[fittedStyle, styles.wholeWord]}>
           {text}
@@ -79,9 +73,9 @@ export function SpotWord({ player, wpm, textStyle, widthEm }: SpotWordProps): Re
 
 const styles = StyleSheet.create({
   // The row extends past the left edge so that its middle is the pivot position. Its two sides are
-  // equally wide, which centres the pivot letter there without measuring it.
+  // equally wide, which centres the pivot letter, or a whole word, there without measuring it.
   pivotRow: { flexDirection: "row", marginLeft: `${(2 * PIVOT_POSITION - 1) * 100}%` },
   prefix: { flex: 1, textAlign: "right" },
   suffix: { flex: 1, textAlign: "left" },
-  wholeWord: { textAlign: "center" },
+  wholeWord: { flex: 1, textAlign: "center" },
 });

@@ -1,28 +1,38 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useStore } from "zustand";
 
 import { SectionLabel } from "@/components/shared";
 import type { PlaybackGap } from "@/domain/pacing";
 import { spacing } from "@/theme";
 
-import { BlockList } from "../text";
+import { useIsCompactHeight } from "../layoutHooks";
+import { getPrecedingText } from "../line/lineText";
+import { PrecedingText } from "../line/PrecedingText";
+import type { ReadingSession } from "../session/ReadingSession";
+import { BlockList, useReadingTextStyle } from "../text";
 import { useOpenOriginal } from "../useOpenOriginal";
 
 interface GapPanelProps {
-  readonly documentId: string;
+  readonly session: ReadingSession;
   readonly gap: PlaybackGap;
 }
 
-/** The figure, table or code that playback has paused at. */
-export function GapPanel({ documentId, gap }: GapPanelProps): ReactNode {
+/** The figure, table or code that playback has paused at, below the sentence that introduced it. */
+export function GapPanel({ session: { documentId, player }, gap }: GapPanelProps): ReactNode {
   const { t } = useTranslation();
   const openOriginal = useOpenOriginal(documentId);
+  const textStyle = useReadingTextStyle();
+  const isCompactHeight = useIsCompactHeight();
+  const page = useStore(player.store, (state) => state.page);
+  const precedingText = isCompactHeight ? "" : getPrecedingText(player.text, page, gap.range.start);
   const kind = gap.shownBlocks[0]?.kind;
   const titleKey = kind === "tableRow" || kind === "preformatted" ? kind : "figure";
   return (
     <ScrollView key={gap.range.start} contentContainerStyle={styles.content}>
       <SectionLabel>{t(`reader.gap.${titleKey}`)}</SectionLabel>
+      {precedingText !== "" && <PrecedingText text={precedingText} style={textStyle} />}
       <BlockList blocks={gap.shownBlocks} onOpenOriginal={openOriginal} />
     </ScrollView>
   );

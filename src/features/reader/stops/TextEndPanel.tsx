@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/primitives";
 import { EmptyState, OpenBookIllustration } from "@/components/shared";
 
-import { useIsShortWindow } from "../layoutHooks";
+import { useIsCompactHeight } from "../layoutHooks";
 import type { ReadingSession } from "../session/ReadingSession";
 
 interface TextEndPanelProps {
@@ -15,11 +15,11 @@ interface TextEndPanelProps {
 
 export function TextEndPanel({ session, onEnd }: TextEndPanelProps): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useIsShortWindow();
+  const isCompactHeight = useIsCompactHeight();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
-        picture={!isShortWindow && <OpenBookIllustration />}
+        picture={!isCompactHeight && <OpenBookIllustration />}
         title={t("reader.textEnd.title")}
         message={t("reader.textEnd.message")}
       >

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { Text as NativeText, View } from "react-native";
 
 import { Button, Icon, Text } from "@/components/primitives";
-import { getTextDirection, type PageBlock } from "@/domain/document";
+import type { PageBlock } from "@/domain/document";
 import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
 import type { ReadingTypography } from "./readingTypography";
+import { getDirectionStyle } from "./wordStyles";
 
 interface FigureMarkerProps {
   readonly block: PageBlock;
@@ -33,7 +34,7 @@ export function FigureMarker({ block, typography, onOpenOriginal }: FigureMarker
       {figureText ? (
         <NativeText
           allowFontScaling={false}
-          style={[typography.small, { writingDirection: getTextDirection(figureText) }]}
+          style={[typography.small, getDirectionStyle(figureText)]}
         >
           {figureText}
         </NativeText>

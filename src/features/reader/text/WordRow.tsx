@@ -86,9 +86,9 @@ export const WordRow = memo(function WordRow({
 
   function renderWords(run: DirectionRun): ReactNode[] {
     const wordStyles = getWordStyles(textStyle, run.direction);
-    return words.slice(run.start, run.end).map((word, index) => {
+    return words.slice(run.start, run.end).flatMap((word, index) => {
       const wordIndex = startWordIndex + run.start + index;
-      return (
+      const wordText = (
         <WordText
           key={wordIndex}
           text={word.text}
@@ -99,6 +99,8 @@ export const WordRow = memo(function WordRow({
           onPress={onWordPress}
         />
       );
+      if (!word.separator.includes("\n")) return wordText;
+      return [wordText, <View key={`break-${wordIndex}`} style={styles.lineBreak} />];
     });
   }
 
@@ -158,4 +160,7 @@ function useMarks(surface: WordSurface, rowRange: WordRange): WordMark[] {
   );
 }
 
-const styles = StyleSheet.create({ centered: { justifyContent: "center" } });
+const styles = StyleSheet.create({
+  centered: { justifyContent: "center" },
+  lineBreak: { width: "100%" },
+});

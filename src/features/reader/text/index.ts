@@ -2,4 +2,4 @@ export { BlockList } from "./BlockList";
 export { type ReadingTextStyle, useReadingTextStyle } from "./readingTypography";
 export { WordRow, type WordRowHandle } from "./WordRow";
 export { type WordMark, WordSurface, WordSurfaceContext } from "./WordSurface";
-export { isReversed } from "./wordStyles";
+export { getDirectionStyle, isReversed } from "./wordStyles";

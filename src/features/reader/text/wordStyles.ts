@@ -1,6 +1,6 @@
 import { I18nManager, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 
-import type { TextDirection } from "@/domain/document";
+import { getTextDirection, type TextDirection } from "@/domain/document";
 import { fontFamilies } from "@/theme";
 
 import { MONOSPACE_FONT_FAMILY, type ReadingTextStyle } from "./readingTypography";
@@ -34,6 +34,12 @@ export function getWordGap({ fontFamily = "", fontSize }: ReadingTextStyle): num
 /** True when `direction` is opposite to the layout direction that the system gives to rows. */
 export function isReversed(direction: TextDirection): boolean {
   return (direction === "rtl") !== I18nManager.getConstants().isRTL;
+}
+
+/** For a paragraph in one `Text`. Android aligns it by the system's direction unless told otherwise. */
+export function getDirectionStyle(text: string): TextStyle {
+  const writingDirection = getTextDirection(text);
+  return { writingDirection, textAlign: isReversed(writingDirection) ? "right" : "left" };
 }
 
 /** All the words of one `textStyle` share these objects, which keeps their props comparable. */
