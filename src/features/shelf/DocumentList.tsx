@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, startTransition, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,6 +16,8 @@ import { DocumentMenu } from "./DocumentMenu";
 import { DocumentRow } from "./DocumentRow";
 
 const MIN_FILTERABLE_COUNT = 8;
+/** Fills a phone below the header. The list itself would mount three times as many at launch. */
+const FIRST_FRAME_ROW_COUNT = 5;
 const POSITION_OPTIONS = { disabled: true };
 
 interface DocumentListProps {
@@ -29,12 +31,14 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
   const [query, setQuery] = useState("");
   const [isFilterFocused, setIsFilterFocused] = useState(false);
   const isKeyboardOpen = useIsKeyboardOpen();
+  const [hasLoaded, setHasLoaded] = useState(false);
   const [menuDocument, setMenuDocument] = useState<DocumentMetadata | null>(null);
   const sortedDocuments = useMemo(() => sortByRecentUse(documents), [documents]);
   const hasFilter = documents.length >= MIN_FILTERABLE_COUNT;
   const isFiltering = hasFilter && query !== "";
   // The card makes way for the field and its matches, which the keyboard would otherwise cover.
   const isCardHidden = isFiltering || (isFilterFocused && isKeyboardOpen);
+  const matches = isFiltering ? filterByTitle(sortedDocuments, query) : sortedDocuments;
   const isReadable = ({ id }: DocumentMetadata): boolean =>
     canUse({ feature: "readDocument", documentId: id });
   const latestReadable = sortedDocuments.find(isReadable);
@@ -81,7 +85,7 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
   return (
     <>
       <FlashList
-        data={isFiltering ? filterByTitle(sortedDocuments, query) : sortedDocuments}
+        data={hasLoaded ? matches : matches.slice(0, FIRST_FRAME_ROW_COUNT)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DocumentRow metadata={item} onOpenMenu={setMenuDocument} />}
         ItemSeparatorComponent={RowSeparator}
@@ -96,6 +100,7 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
             )}
           </View>
         }
+        onLoad={() => startTransition(() => setHasLoaded(true))}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

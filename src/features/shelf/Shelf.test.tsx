@@ -42,6 +42,15 @@ describe("the Shelf", () => {
     expect(await getStoredTitles(services)).toEqual(["Biology of the Cell"]);
   });
 
+  it("does not add the starter again after its deletion", async () => {
+    const { services } = await renderApp(SCENARIOS["shelf-starter"]);
+    await chooseMenuItem("Two Months Without a Clock", "Delete");
+    await pressControl("Delete");
+    screen.unmount();
+    await renderApp(undefined, services);
+    expect(screen.getByText("Import a file or paste text")).toBeOnTheScreen();
+  });
+
   it("filters a long list by title", async () => {
     await renderApp(SCENARIOS["shelf-long"]);
     fireEvent.changeText(screen.getByLabelText("Filter by title"), "week 7");
@@ -92,6 +101,18 @@ describe("Session setup", () => {
     expect(screen.getByText("From the beginning")).toBeOnTheScreen();
   });
 
+  it("falls back to Spot while the remembered Line mode is locked", async () => {
+    const { seed } = SCENARIOS["session-setup-free"];
+    await renderApp({
+      tier: "free",
+      seed(context) {
+        context.stores.updatePreferences({ defaultMode: "line" });
+        return seed(context);
+      },
+    });
+    expect(screen.getByRole("radio", { name: "Spot" })).toBeChecked();
+  });
+
   it("changes the starting chapter", async () => {
     await renderApp(SCENARIOS["session-setup"]);
     await pressControl(/Change where to start/);
@@ -105,6 +126,14 @@ describe("Recall", () => {
     await renderApp(SCENARIOS["session-recall"]);
     await pressControl("Save");
     expect(screen.getByText("Write a few words, or skip this time.")).toBeOnTheScreen();
+  });
+
+  it("asks before a tapped reminder discards a typed sentence", async () => {
+    const { services } = await renderApp(SCENARIOS["session-recall"]);
+    fireEvent.changeText(screen.getByLabelText("Your sentence"), "Water moves.");
+    act(() => services.reminders.simulateTap());
+    await pressControl("Keep writing");
+    expect(screen.getByDisplayValue("Water moves.")).toBeOnTheScreen();
   });
 
   it("asks before Skip discards a typed sentence", async () => {
