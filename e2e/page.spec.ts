@@ -272,3 +272,25 @@ test.describe("layout", () => {
     }
   });
 });
+
+test("a hidden page mounts one screen of words, and the rest once it is shown", async ({
+  page,
+}) => {
+  await openPageScenario(page, "page-start");
+  const hiddenWords = page
+    .getByTestId("page-scroll-view")
+    .nth(1)
+    .getByTestId(/^word-/);
+  await hiddenWords.first().waitFor({ state: "attached" });
+  const hiddenWordCount = await hiddenWords.count();
+
+  await tapButton(page, "Next page");
+
+  await expect
+    .poll(() =>
+      getCurrentPage(page)
+        .getByTestId(/^word-/)
+        .count(),
+    )
+    .toBeGreaterThan(1.5 * hiddenWordCount);
+});

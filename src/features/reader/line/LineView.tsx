@@ -18,7 +18,7 @@ const LINE_FONT_SCALE = 1.45;
 const MIN_ROW_WIDTH_EM = 7;
 const PRECEDING_SIZE_RATIO = 0.66;
 /** The share of the height above the current sentence, which always starts at the same point. */
-const PRECEDING_HEIGHT_FRACTION = 0.3;
+const PRECEDING_HEIGHT_FRACTION = 0.25;
 
 export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewProps): ReactNode {
   const fontWidthScale = useFontWidthScale();

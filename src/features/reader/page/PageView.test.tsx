@@ -143,7 +143,7 @@ describe("pages", () => {
     expect(screen.queryByLabelText("Tables, code and figures")).toBeNull();
   });
 
-  it("turns the page without rendering a word, and announces it", async () => {
+  it("shows the mounted next page without rendering a word again, and announces it", async () => {
     await renderApp(PAGE_SCENARIOS["page-start"]);
     const renderText = jest.spyOn(Text.prototype, "render");
 
