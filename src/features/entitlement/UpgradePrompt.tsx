@@ -24,7 +24,7 @@ export function UpgradePrompt({ request, canStartTrial, onClose }: UpgradePrompt
   const { beginTrial } = useUnlock();
   return (
     <>
-      <View>
+      <View style={styles.heading}>
         <View style={styles.row}>
           <Text variant="heading" style={styles.rowText}>
             {t(`entitlement.prompt.${request.feature}.title`)}
@@ -49,11 +49,11 @@ export function UpgradePrompt({ request, canStartTrial, onClose }: UpgradePrompt
           </View>
         ))}
       </View>
+      {request.feature === "readDocument" && <FreeDocumentButton documentId={request.documentId} />}
       {canStartTrial && (
         <Button label={t("entitlement.tryFree", { count: TRIAL_DAY_COUNT })} onPress={beginTrial} />
       )}
       <BuyButton variant={canStartTrial ? "secondary" : "primary"} />
-      {request.feature === "readDocument" && <FreeDocumentButton documentId={request.documentId} />}
       <Text variant="caption" color="textSecondary" isCentered>
         {t(canStartTrial ? "entitlement.trialTerms" : "entitlement.purchaseTerms")}
       </Text>
@@ -62,6 +62,7 @@ export function UpgradePrompt({ request, canStartTrial, onClose }: UpgradePrompt
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   rowText: { flex: 1 },
   closeButton: { marginRight: -spacing.md },

@@ -3,8 +3,14 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Surface, Text, TextField } from "@/components/primitives";
-import { Screen, ScreenHeader, useDiscardGuard, useShowToast } from "@/components/shared";
+import { Button, ErrorText, Surface, Text, TextField } from "@/components/primitives";
+import {
+  Screen,
+  ScreenHeader,
+  useDiscardGuard,
+  useIsShortWindow,
+  useShowToast,
+} from "@/components/shared";
 import { MAX_TITLE_LENGTH } from "@/domain/shelf/title";
 import { useFeatureAccess } from "@/features/entitlement";
 import { importPastedText } from "@/importers";
@@ -28,6 +34,7 @@ export function PasteScreen({ navigation }: ScreenProps<"Paste">): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
   const showToast = useShowToast();
+  const isShortWindow = useIsShortWindow();
   const { requireFeature } = useFeatureAccess();
   const [title, setTitle] = useState("");
   const [text, setText] = useState("");
@@ -68,15 +75,29 @@ export function PasteScreen({ navigation }: ScreenProps<"Paste">): ReactNode {
     }
   }
 
+  // A short window would hide it below the field, so there it is in the footer.
+  const clipboardButton = text === "" && (
+    <Button
+      label={t("import.paste.fromClipboard")}
+      icon="clipboard-outline"
+      variant="secondary"
+      onPress={pasteFromClipboard}
+    />
+  );
+
   return (
     <Screen
       header={<ScreenHeader leading="close" title={t("import.pasteText")} />}
       footer={
-        <Button
-          label={t("import.paste.add")}
-          isBusy={isSaving}
-          onPress={() => requireFeature({ feature: "addDocument" }, saveText)}
-        />
+        <View style={styles.footer}>
+          {isShortWindow && clipboardButton}
+          <Button
+            label={t("import.paste.add")}
+            isBusy={isSaving}
+            onPress={() => requireFeature({ feature: "addDocument" }, saveText)}
+            style={styles.addButton}
+          />
+        </View>
       }
       contentStyle={styles.content}
     >
@@ -101,14 +122,7 @@ export function PasteScreen({ navigation }: ScreenProps<"Paste">): ReactNode {
           containerStyle={styles.textField}
         />
       )}
-      {text === "" && (
-        <Button
-          label={t("import.paste.fromClipboard")}
-          icon="clipboard-outline"
-          variant="secondary"
-          onPress={pasteFromClipboard}
-        />
-      )}
+      {!isShortWindow && clipboardButton}
     </Screen>
   );
 }
@@ -129,11 +143,7 @@ function LongTextPreview({ text, errorMessage, onClear }: LongTextPreviewProps):
         </Text>
         <Button label={t("import.paste.clear")} variant="plain" size="link" onPress={onClear} />
       </View>
-      {errorMessage !== null && (
-        <Text variant="secondary" color="error" role="alert">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== null && <ErrorText>{errorMessage}</ErrorText>}
       <Text variant="excerpt" color="textSecondary" numberOfLines={10}>
         {text.slice(0, PREVIEW_LENGTH).trim()}
       </Text>
@@ -143,6 +153,8 @@ function LongTextPreview({ text, errorMessage, onClear }: LongTextPreviewProps):
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  footer: { flexDirection: "row", gap: spacing.sm },
+  addButton: { flex: 1 },
   // The field takes the free height and scrolls inside, so a long paste does not lengthen the screen.
   textField: { flexGrow: 1, height: 128 },
   preview: { paddingTop: spacing.xs },
