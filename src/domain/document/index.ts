@@ -1,4 +1,3 @@
-export { parseChunk } from "./chunkFormat";
 export { createDocumentText } from "./createDocumentText";
 export {
   findStrongDirection,

@@ -6,6 +6,7 @@ import {
   type WordRange,
 } from "@/domain/document";
 import { findGapAround, type PlaybackGap } from "@/domain/pacing";
+import type { SpeechPassage } from "@/domain/speech/types";
 
 /** Why playback cannot simply continue with the current word. */
 export type PlayerStop =
@@ -13,11 +14,6 @@ export type PlayerStop =
   | { readonly kind: "target" }
   | { readonly kind: "textEnd" }
   | { readonly kind: "loadError"; readonly retry: () => void };
-
-export interface Passage {
-  readonly startWordIndex: number;
-  readonly words: readonly Word[];
-}
 
 export interface PlayerState {
   /** Always holds `wordIndex`. */
@@ -28,7 +24,7 @@ export interface PlayerState {
   /** Where Page mode scrolls to. Replaced by every seek, page change and gap. */
   readonly anchor: { readonly wordIndex: number; readonly endWordIndex?: number };
   /** What speech says. Replaced by every seek, start of playback and new sentence. */
-  readonly passage: Passage;
+  readonly passage: SpeechPassage;
   readonly isPlaying: boolean;
   readonly stop: PlayerStop | null;
 }
@@ -39,7 +35,7 @@ export function getWords(page: Page, range: WordRange): readonly Word[] {
 }
 
 /** Returns the words from `wordIndex` to the end of its sentence. */
-export function getPassage(page: Page, wordIndex: number): Passage {
+export function getPassage(page: Page, wordIndex: number): SpeechPassage {
   const { end } = getSentenceRange(page, wordIndex);
   return { startWordIndex: wordIndex, words: getWords(page, { start: wordIndex, end }) };
 }
