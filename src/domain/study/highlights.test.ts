@@ -2,6 +2,7 @@ import {
   addHighlight,
   deleteHighlight,
   editCard,
+  findChapterTitle,
   findHighlight,
   listHighlights,
   recordGrade,
@@ -139,4 +140,18 @@ it("lists highlights in reading order", () => {
     "earlier",
     "highlight",
   ]);
+});
+
+it.each([
+  [0, "Cells"],
+  [20, "Cells › Summary"],
+  [40, "Genes › Summary"],
+])("locates the highlight at word %i in %j", (startWord, expectedTitle) => {
+  const chapters = [
+    { title: "Cells", level: 1, startWordIndex: 0 },
+    { title: "Summary", level: 2, startWordIndex: 20 },
+    { title: "Genes", level: 1, startWordIndex: 30 },
+    { title: "Summary", level: 2, startWordIndex: 40 },
+  ];
+  expect(findChapterTitle({ chapters }, buildHighlight({ startWord }))).toBe(expectedTitle);
 });

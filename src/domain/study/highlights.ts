@@ -22,10 +22,19 @@ export function getHighlightRange(highlight: Highlight): WordRange {
   return { start: highlight.startWord, end: highlight.endWord };
 }
 
-/** Returns null when `index` is unavailable or the document has a single chapter. */
+/**
+ * Names a section after its chapter too, since titles such as "Summary" recur. Returns null when
+ * `index` is unavailable or the document has a single chapter.
+ */
 export function findChapterTitle(index: DocumentIndex | null, highlight: Highlight): string | null {
   if (index === null || index.chapters.length === 1) return null;
-  return index.chapters[findChapterIndex(index, highlight.startWord)]?.title ?? null;
+  const chapterIndex = findChapterIndex(index, highlight.startWord);
+  const chapter = index.chapters[chapterIndex];
+  if (!chapter) return null;
+  const parent = index.chapters
+    .slice(0, chapterIndex)
+    .findLast(({ level }) => level < chapter.level);
+  return parent ? `${parent.title} › ${chapter.title}` : chapter.title;
 }
 
 export function findHighlight(study: Study, highlightId: string): HighlightWithCard | null {

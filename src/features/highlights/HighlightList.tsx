@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -21,6 +21,7 @@ import { RecallRow } from "./RecallRow";
 import { RECALL_ICON, TAG_ICONS } from "./tagIcons";
 import { TagSheet, type TagTarget } from "./TagSheet";
 
+const DRAW_DISTANCE = 250;
 const FILTERS = ["all", "unclear", "definition", "date", "keypoint", "recall"] as const;
 type Filter = (typeof FILTERS)[number];
 type Item = HighlightWithCard | RecallSentence;
@@ -42,31 +43,42 @@ export function HighlightList({
   const navigation = useNavigation();
   const [filter, setFilter] = useState<Filter>("all");
   const [tagTarget, setTagTarget] = useState<TagTarget | null>(null);
+  // The first frame renders only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   const allItems = [...entries, ...recallSentences];
   const filterItems = (value: Filter): Item[] =>
     allItems.filter((item) => value === "all" || getItemKind(item) === value);
   const items = filterItems(filter);
 
-  function showInText({ highlight }: HighlightWithCard): void {
-    const { documentId } = highlight;
-    navigation.navigate("Reread", { documentId, range: getHighlightRange(highlight) });
-  }
+  const showInText = useCallback(
+    ({ highlight }: HighlightWithCard) => {
+      const { documentId } = highlight;
+      navigation.navigate("Reread", { documentId, range: getHighlightRange(highlight) });
+    },
+    [navigation],
+  );
 
-  function renderItem({ item }: { readonly item: Item }): ReactNode {
-    if (!("highlight" in item)) return <RecallRow recallSentence={item} />;
-    const target = { documentId: item.highlight.documentId, highlightId: item.highlight.id };
-    return (
-      <HighlightRow
-        entry={item}
-        exam={exam}
-        chapterTitle={findChapterTitle(index, item.highlight)}
-        onOpen={() => setTagTarget(target)}
-        onReread={() => showInText(item)}
-        onUnderstood={() => setTagTarget({ ...target, isUnderstood: true })}
-      />
-    );
-  }
+  // A stable function keeps the rows from rendering again when the tag sheet opens.
+  const renderItem = useCallback(
+    ({ item }: { readonly item: Item }) => (
+      <View style={styles.item}>
+        {"highlight" in item ? (
+          <HighlightRow
+            entry={item}
+            exam={exam}
+            chapterTitle={findChapterTitle(index, item.highlight)}
+            onOpen={() => setTagTarget(getTagTarget(item))}
+            onReread={() => showInText(item)}
+            onUnderstood={() => setTagTarget({ ...getTagTarget(item), isUnderstood: true })}
+          />
+        ) : (
+          <RecallRow recallSentence={item} />
+        )}
+      </View>
+    ),
+    [exam, index, showInText],
+  );
 
   return (
     <>
@@ -105,13 +117,18 @@ export function HighlightList({
           data={items}
           keyExtractor={(item) => ("highlight" in item ? item.highlight.id : item.sessionId)}
           getItemType={getItemKind}
-          renderItem={(info) => <View style={styles.item}>{renderItem(info)}</View>}
+          renderItem={renderItem}
+          drawDistance={drawDistance}
           contentContainerStyle={styles.listContent}
         />
       )}
       <TagSheet target={tagTarget} onClose={() => setTagTarget(null)} onShowInText={showInText} />
     </>
   );
+}
+
+function getTagTarget({ highlight }: HighlightWithCard): TagTarget {
+  return { documentId: highlight.documentId, highlightId: highlight.id };
 }
 
 function getItemKind(item: Item): Filter {
