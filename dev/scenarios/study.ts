@@ -114,6 +114,19 @@ export const STUDY_SCENARIOS: Scenarios = {
     cards: 0,
     daysUntilExam: 10,
   }),
+  "study-sections": {
+    tier: "free",
+    async seed({ stores, today }) {
+      const source = createSampleDocument({ chapterCount: 4 });
+      const chapters = source.chapters.map((chapter, index) => ({
+        ...chapter,
+        level: 1 + (index % 2),
+      }));
+      const { id } = await stores.addDocument({ ...source, chapters });
+      stores.updateStudy(id, (study) => setExamDate(study, addCalendarDays(today, 10), today));
+      return createRoutes(id, "Study");
+    },
+  },
   "study-locked": {
     tier: "trialEnded",
     async seed(context) {

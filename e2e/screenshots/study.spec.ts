@@ -36,3 +36,8 @@ captureState("study-chapters", "study", async (page) => {
   await tapButton(page, /^Cell structure/);
   await tapButton(page, /^Energy and enzymes/);
 });
+
+captureState("study-sections", "study-sections", async (page) => {
+  await tapButton(page, /^Exam covers/);
+  await page.getByRole("switch", { name: "Show sections" }).tap();
+});

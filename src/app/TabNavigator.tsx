@@ -5,7 +5,7 @@ import { TrialEndSheet } from "@/features/entitlement";
 import { LearnScreen } from "@/features/learn";
 import { useReminderSync } from "@/features/settings";
 import { ShelfScreen, useStarterDocument } from "@/features/shelf";
-import { StudyScreen } from "@/features/study";
+import { StudyPreloader, StudyScreen } from "@/features/study";
 
 import { renderKeyboardLayout } from "./KeyboardLayout";
 import type { TabParamList } from "./routes";
@@ -27,6 +27,7 @@ export function TabNavigator(): ReactNode {
         <Tabs.Screen name="Study" component={StudyScreen} />
         <Tabs.Screen name="Learn" component={LearnScreen} />
       </Tabs.Navigator>
+      <StudyPreloader />
       <TrialEndSheet />
     </>
   );

@@ -1,3 +1,4 @@
+import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
@@ -5,12 +6,7 @@ import { endOfMonth } from "date-fns/endOfMonth";
 import { parseISO } from "date-fns/parseISO";
 import { startOfMonth } from "date-fns/startOfMonth";
 
-import {
-  addCalendarDays,
-  type CalendarDate,
-  countDaysBetween,
-  toCalendarDate,
-} from "../calendar/calendarDate";
+import { type CalendarDate, countDaysBetween, toCalendarDate } from "../calendar/calendarDate";
 
 const DAYS_PER_WEEK = 7;
 const MONDAY = 1;
@@ -66,7 +62,7 @@ function listWeeks(firstDate: CalendarDate, lastDate: CalendarDate): CalendarDat
   const interval = { start: parseISO(firstDate), end: parseISO(lastDate) };
   return eachWeekOfInterval(interval, { weekStartsOn: MONDAY }).map((weekStart) =>
     Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
-      addCalendarDays(toCalendarDate(weekStart), dayIndex),
+      toCalendarDate(addDays(weekStart, dayIndex)),
     ),
   );
 }

@@ -1,4 +1,9 @@
-import { getChapterSpan, getSpanRange, moveSpanBoundary } from "./chapterSpan";
+import {
+  findClosingChapterIndex,
+  getChapterSpan,
+  getSpanRange,
+  moveSpanBoundary,
+} from "./chapterSpan";
 
 /** Five chapters of 100 words; the third and fourth are sections of the second. */
 const INDEX = {
@@ -15,6 +20,14 @@ it.each([
 ])("converts between the span %j and the range %j", (span, range) => {
   expect(getSpanRange(INDEX, span)).toEqual(range);
   expect(getChapterSpan(INDEX, range)).toEqual(span);
+});
+
+it.each([
+  [{ first: 0, last: 3 }, 1],
+  [{ first: 0, last: 2 }, 2],
+  [{ first: 2, last: 3 }, 3],
+])("names the end of the span %j after chapter %i", (span, expectedIndex) => {
+  expect(findClosingChapterIndex(INDEX, span)).toBe(expectedIndex);
 });
 
 it("includes the sections of the last chapter", () => {

@@ -1,9 +1,31 @@
-import { type DocumentIndex, findChapterIndex, getChapterRange, type WordRange } from "../document";
+import {
+  type DocumentIndex,
+  findChapterIndex,
+  getChapterRange,
+  getSectionRange,
+  type WordRange,
+} from "../document";
 
 /** Indexes into `DocumentIndex.chapters`; both ends are included. */
 export interface ChapterSpan {
   readonly first: number;
   readonly last: number;
+}
+
+interface OutlineEntry {
+  readonly chapterIndex: number;
+  readonly title: string;
+  /** 0 for an outermost chapter. */
+  readonly depth: number;
+}
+
+export function listOutlineEntries({ chapters }: DocumentIndex): OutlineEntry[] {
+  const topLevel = chapters.reduce((lowest, { level }) => Math.min(lowest, level), Infinity);
+  return chapters.map(({ title, level }, chapterIndex) => ({
+    chapterIndex,
+    title,
+    depth: level - topLevel,
+  }));
 }
 
 /** A null `range` is the whole document. */
@@ -35,10 +57,14 @@ export function moveSpanBoundary(
     : { first: Math.min(span.first, chapterIndex), last };
 }
 
-function findLastSubchapter({ chapters }: DocumentIndex, chapterIndex: number): number {
-  const level = chapters[chapterIndex]?.level ?? 1;
-  const nextIndex = chapters.findIndex(
-    (chapter, index) => index > chapterIndex && chapter.level <= level,
-  );
-  return (nextIndex === -1 ? chapters.length : nextIndex) - 1;
+/** Returns the outermost chapter that ends `span`: "Chapter 9", not its last section, "Exercises". */
+export function findClosingChapterIndex(index: DocumentIndex, span: ChapterSpan): number {
+  for (let chapterIndex = span.first; chapterIndex < span.last; chapterIndex += 1) {
+    if (findLastSubchapter(index, chapterIndex) === span.last) return chapterIndex;
+  }
+  return span.last;
+}
+
+function findLastSubchapter(index: DocumentIndex, chapterIndex: number): number {
+  return findChapterIndex(index, getSectionRange(index, chapterIndex).end - 1);
 }

@@ -7,4 +7,11 @@ export {
   getMonthPage,
   getPlanPage,
 } from "./calendarPages";
-export { type ChapterSpan, getChapterSpan, getSpanRange, moveSpanBoundary } from "./chapterSpan";
+export {
+  type ChapterSpan,
+  findClosingChapterIndex,
+  getChapterSpan,
+  getSpanRange,
+  listOutlineEntries,
+  moveSpanBoundary,
+} from "./chapterSpan";

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "../calendar/calendarDate";
 import type { WordRange } from "../document/types";
 import { createExam } from "../plan";
-import { rescheduleCard } from "../scheduling";
+import { areReviewsSuspended, rescheduleCard } from "../scheduling";
 import type { Exam, Study } from "./types";
 
 /** Sets or moves the exam and reschedules the cards. Throws when `examDate` is before `today`. */
@@ -12,6 +12,11 @@ export function setExamDate(study: Study, examDate: CalendarDate, today: Calenda
 
 export function clearExam(study: Study, today: CalendarDate): Study {
   return study.exam ? replaceExam(study, null, today) : study;
+}
+
+/** Undoes `clearExam`, with the chapters and review-only days that `exam` had. */
+export function restoreExam(study: Study, exam: Exam, today: CalendarDate): Study {
+  return areReviewsSuspended(exam, today) ? { ...study, exam } : replaceExam(study, exam, today);
 }
 
 /** Limits the exam to `range`; null is the whole document. */

@@ -1,5 +1,5 @@
 export { editCard, listBlankFields, recordGrade, restoreCard } from "./cards";
-export { clearExam, setExamDate, setExamRange } from "./exam";
+export { clearExam, restoreExam, setExamDate, setExamRange } from "./exam";
 export {
   addHighlight,
   deleteHighlight,

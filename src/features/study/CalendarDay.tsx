@@ -34,10 +34,12 @@ export function CalendarDay({
     ? getPlanDayColors(theme, kind)
     : { fill: "transparent", text: isAvailable ? colors.text : colors.textSecondary };
 
+  const dayStyle = [
+    styles.day,
+    { backgroundColor: fill, borderColor: isToday ? colors.primary : fill },
+  ];
   const content = (
-    <View
-      style={[styles.day, { backgroundColor: fill, borderColor: isToday ? colors.primary : fill }]}
-    >
+    <>
       {monthName !== null && (
         <Text variant="badge" style={[styles.month, { color: text }]}>
           {monthName}
@@ -55,13 +57,13 @@ export function CalendarDay({
       >
         {Number(date.slice(-2))}
       </Text>
-    </View>
+    </>
   );
 
   if (onSelect) {
     return (
       <Touchable aria-label={label} onPress={() => onSelect(date)} style={styles.cell}>
-        {content}
+        <View style={dayStyle}>{content}</View>
       </Touchable>
     );
   }
@@ -69,7 +71,7 @@ export function CalendarDay({
     ? ({ accessible: true, role: "img", "aria-label": label } as const)
     : { "aria-hidden": true };
   return (
-    <View {...accessibilityProps} style={styles.cell}>
+    <View {...accessibilityProps} style={[dayStyle, styles.cell]}>
       {content}
     </View>
   );

@@ -1,67 +1,70 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Button, Icon, SegmentedControl, Text, Touchable } from "@/components/primitives";
-import type { Chapter, DocumentIndex, WordRange } from "@/domain/document";
-import { type ChapterSpan, getSpanRange, moveSpanBoundary } from "@/domain/plan";
-import { createStylesHook, spacing, useTheme } from "@/theme";
+import { Button, SegmentedControl, Switch, Text, useAnnouncement } from "@/components/primitives";
+import { ListRow, useListDrawDistance } from "@/components/shared";
+import type { DocumentIndex, WordRange } from "@/domain/document";
+import {
+  type ChapterSpan,
+  findClosingChapterIndex,
+  getSpanRange,
+  listOutlineEntries,
+  moveSpanBoundary,
+} from "@/domain/plan";
+import { spacing } from "@/theme";
 
-import { SheetTitle } from "./SheetTitle";
+import { ChapterOption } from "./ChapterOption";
 
 const BOUNDARIES = ["first", "last"] as const;
-const MAX_INDENT_LEVEL = 3;
 
 interface ChapterRangeFormProps {
   readonly index: DocumentIndex;
   readonly initialSpan: ChapterSpan;
   /** Null is the whole document. */
   readonly onSave: (range: WordRange | null) => void;
-  readonly onClose: () => void;
 }
 
 /** The first tap chooses the first chapter, and later taps the last. */
-export function ChapterRangeForm({
-  index,
-  initialSpan,
-  onSave,
-  onClose,
-}: ChapterRangeFormProps): ReactNode {
+export function ChapterRangeForm({ index, initialSpan, onSave }: ChapterRangeFormProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
+  const drawDistance = useListDrawDistance();
   const [span, setSpan] = useState(initialSpan);
   const [boundary, setBoundary] = useState<keyof ChapterSpan>("first");
   const range = getSpanRange(index, span);
   const wordCount = range ? range.end - range.start : index.wordCount;
+  const hint = t(`study.chapters.${boundary}Hint`);
+  useAnnouncement(boundary === "last" ? hint : null);
 
-  function renderChapter({ title, level }: Chapter, chapterIndex: number): ReactElement {
-    const isIncluded = span.first <= chapterIndex && chapterIndex <= span.last;
-    const indent = (Math.min(level, MAX_INDENT_LEVEL) - 1) * spacing.lg;
-    return (
-      <Touchable
-        aria-label={isIncluded ? t("study.chapters.included", { title }) : title}
-        onPress={() => {
-          setSpan(moveSpanBoundary(index, span, boundary, chapterIndex));
-          setBoundary("last");
-        }}
-        style={[styles.chapter, isIncluded && styles.includedChapter]}
-      >
-        <Icon
-          name={isIncluded ? "checkmark-circle" : "ellipse-outline"}
-          color={isIncluded ? colors.primary : colors.textSecondary}
-        />
-        <Text numberOfLines={3} style={[styles.chapterTitle, { marginLeft: indent }]}>
-          {title}
-        </Text>
-      </Touchable>
-    );
-  }
+  // A textbook has hundreds of sections, so they are listed only on request or when one is chosen.
+  const allEntries = listOutlineEntries(index);
+  const outerEntries = allEntries.filter(({ depth }) => depth === 0);
+  const hasSections = outerEntries.length > 1 && outerEntries.length < allEntries.length;
+  const [areSectionsShown, setAreSectionsShown] = useState(() =>
+    [span.first, findClosingChapterIndex(index, span)].some(
+      (chapterIndex) => allEntries[chapterIndex]?.depth !== 0,
+    ),
+  );
+  const entries = hasSections && !areSectionsShown ? outerEntries : allEntries;
+
+  const sectionsRow = (
+    <View style={styles.sectionsRow}>
+      <ListRow
+        title={t("study.chapters.showSections")}
+        trailing={
+          <Switch
+            label={t("study.chapters.showSections")}
+            isOn={areSectionsShown}
+            onChange={setAreSectionsShown}
+          />
+        }
+      />
+    </View>
+  );
 
   return (
     <>
-      <SheetTitle title={t("study.chapters.title")} onClose={onClose} />
       <View style={styles.controls}>
         <SegmentedControl
           label={t("study.chapters.boundary")}
@@ -69,11 +72,31 @@ export function ChapterRangeForm({
           value={boundary}
           onChange={setBoundary}
         />
+        <Text variant="secondary" color="textSecondary">
+          {hint}
+        </Text>
       </View>
       <FlashList
-        data={index.chapters}
-        initialScrollIndex={initialSpan.first}
-        renderItem={({ item, index: chapterIndex }) => renderChapter(item, chapterIndex)}
+        data={entries}
+        drawDistance={drawDistance}
+        keyExtractor={({ chapterIndex }) => String(chapterIndex)}
+        initialScrollIndex={
+          initialSpan.first === 0
+            ? undefined
+            : entries.findLastIndex(({ chapterIndex }) => chapterIndex <= initialSpan.first)
+        }
+        ListHeaderComponent={hasSections ? sectionsRow : null}
+        renderItem={({ item: { chapterIndex, title, depth } }) => (
+          <ChapterOption
+            title={title}
+            depth={depth}
+            isIncluded={span.first <= chapterIndex && chapterIndex <= span.last}
+            onPress={() => {
+              setSpan(moveSpanBoundary(index, span, boundary, chapterIndex));
+              setBoundary("last");
+            }}
+          />
+        )}
       />
       <View style={[styles.controls, styles.actions]}>
         <Button
@@ -92,17 +115,9 @@ export function ChapterRangeForm({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  controls: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-  chapter: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
-  },
-  includedChapter: { backgroundColor: colors.primaryTint },
-  chapterTitle: { flex: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  sectionsRow: { paddingHorizontal: spacing.screen },
+  actions: { flexDirection: "row", flexWrap: "wrap" },
   action: { flexGrow: 1 },
-}));
+});

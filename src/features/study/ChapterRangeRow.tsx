@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Sheet } from "@/components/primitives";
-import { ListRow } from "@/components/shared";
+import { ListRow, ListSheet } from "@/components/shared";
 import type { DocumentIndex, WordRange } from "@/domain/document";
-import { getChapterSpan } from "@/domain/plan";
+import { findClosingChapterIndex, getChapterSpan } from "@/domain/plan";
 import { setExamRange } from "@/domain/study";
 import { useStores } from "@/stores";
 
@@ -26,8 +25,9 @@ export function ChapterRangeRow({ documentId, index, range }: ChapterRangeRowPro
   function describeRange(): string {
     if (range === null) return t("study.chapters.whole");
     const first = index.chapters[span.first]?.title ?? "";
-    const last = index.chapters[span.last]?.title ?? "";
-    return span.first === span.last ? first : t("study.chapters.span", { first, last });
+    const closingIndex = findClosingChapterIndex(index, span);
+    const last = index.chapters[closingIndex]?.title ?? "";
+    return span.first === closingIndex ? first : t("study.chapters.span", { first, last });
   }
 
   function saveRange(nextRange: WordRange | null): void {
@@ -43,19 +43,9 @@ export function ChapterRangeRow({ documentId, index, range }: ChapterRangeRowPro
         subtitle={describeRange()}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        label={t("study.chapters.title")}
-        isFullHeight
-      >
-        <ChapterRangeForm
-          index={index}
-          initialSpan={span}
-          onSave={saveRange}
-          onClose={() => setIsOpen(false)}
-        />
-      </Sheet>
+      <ListSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t("study.chapters.title")}>
+        <ChapterRangeForm index={index} initialSpan={span} onSave={saveRange} />
+      </ListSheet>
     </>
   );
 }

@@ -4,41 +4,32 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Divider } from "@/components/primitives";
-import { ListRow } from "@/components/shared";
+import { ListRow, useListDrawDistance } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { spacing } from "@/theme";
-
-import { SheetTitle } from "./SheetTitle";
 
 interface DocumentListProps {
   readonly documents: readonly DocumentMetadata[];
   readonly getDueCount: (documentId: string) => number;
   readonly onSelect: (documentId: string) => void;
-  readonly onClose: () => void;
 }
 
-export function DocumentList({
-  documents,
-  getDueCount,
-  onSelect,
-  onClose,
-}: DocumentListProps): ReactNode {
+export function DocumentList({ documents, getDueCount, onSelect }: DocumentListProps): ReactNode {
   const { t } = useTranslation();
+  const drawDistance = useListDrawDistance();
   return (
-    <>
-      <SheetTitle title={t("study.documents.showAll")} onClose={onClose} />
-      <FlashList
-        data={documents}
-        keyExtractor={({ id }) => id}
-        ItemSeparatorComponent={Divider}
-        contentContainerStyle={styles.list}
-        renderItem={({ item: { id, title } }) => {
-          const count = getDueCount(id);
-          const dueLabel = count > 0 ? t("study.documents.due", { count }) : undefined;
-          return <ListRow title={title} value={dueLabel} onPress={() => onSelect(id)} />;
-        }}
-      />
-    </>
+    <FlashList
+      data={documents}
+      drawDistance={drawDistance}
+      keyExtractor={({ id }) => id}
+      ItemSeparatorComponent={Divider}
+      contentContainerStyle={styles.list}
+      renderItem={({ item: { id, title } }) => {
+        const count = getDueCount(id);
+        const dueLabel = count > 0 ? t("study.documents.due", { count }) : undefined;
+        return <ListRow title={title} value={dueLabel} onPress={() => onSelect(id)} />;
+      }}
+    />
   );
 }
 

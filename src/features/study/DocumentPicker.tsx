@@ -2,7 +2,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChipGroup, IconButton, Sheet } from "@/components/primitives";
+import { ChipGroup, IconButton } from "@/components/primitives";
+import { ListSheet } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { countDueCards } from "@/domain/scheduling";
 import { useAllStudies, useToday } from "@/stores";
@@ -66,11 +67,10 @@ export function DocumentPicker({
           style={styles.listButton}
         />
       )}
-      <Sheet
+      <ListSheet
         isOpen={isListOpen}
         onClose={() => setIsListOpen(false)}
-        label={t("study.documents.showAll")}
-        isFullHeight
+        title={t("study.documents.showAll")}
       >
         <DocumentList
           documents={documents}
@@ -79,9 +79,8 @@ export function DocumentPicker({
             setIsListOpen(false);
             onSelect(documentId);
           }}
-          onClose={() => setIsListOpen(false)}
         />
-      </Sheet>
+      </ListSheet>
     </View>
   );
 }

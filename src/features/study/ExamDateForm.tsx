@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Button, playHaptic, Text } from "@/components/primitives";
+import { Button, ErrorText, playHaptic, Text } from "@/components/primitives";
 import type { CalendarDate } from "@/domain/calendar/calendarDate";
 import {
   countMonthsBetween,
@@ -51,9 +51,6 @@ export function ExamDateForm({ exam, wordCount, progress, onSave }: ExamDateForm
   function selectDate(date: CalendarDate): void {
     playHaptic();
     setExamDate(date);
-    if (!isValidExamDate(date, today)) {
-      AccessibilityInfo.announceForAccessibility(t("study.datePicker.pastDate"));
-    }
   }
 
   function renderPreview(previewExam: Exam | null): ReactNode {
@@ -61,11 +58,7 @@ export function ExamDateForm({ exam, wordCount, progress, onSave }: ExamDateForm
       return <PlanLegend plan={getDailyPlan({ exam: previewExam, wordCount, progress, today })} />;
     }
     if (examDate !== null && !previewExam) {
-      return (
-        <Text role="alert" variant="secondary" color="error">
-          {t("study.datePicker.pastDate")}
-        </Text>
-      );
+      return <ErrorText>{t("study.datePicker.pastDate")}</ErrorText>;
     }
     return (
       <Text variant="secondary" color="textSecondary">

@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton, Text } from "@/components/primitives";
+import { IconButton, Text, useAnnouncement } from "@/components/primitives";
 import type { CalendarDate } from "@/domain/calendar/calendarDate";
 import { formatCalendarDate } from "@/i18n/formatCalendarDate";
 
@@ -21,6 +21,15 @@ export function MonthStepper({
   onChange,
 }: MonthStepperProps): ReactNode {
   const { t } = useTranslation();
+  const [hasStepped, setHasStepped] = useState(false);
+  const monthName = formatCalendarDate(date, t("study.calendar.monthFormat"));
+  useAnnouncement(hasStepped ? monthName : null);
+
+  function stepMonth(offset: number): void {
+    setHasStepped(true);
+    onChange(pageIndex + offset);
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -28,17 +37,17 @@ export function MonthStepper({
         iconSize={20}
         label={t("study.calendar.previousMonth")}
         isDisabled={pageIndex === 0}
-        onPress={() => onChange(pageIndex - 1)}
+        onPress={() => stepMonth(-1)}
       />
-      <Text variant="smallLabel" aria-live="polite" isCentered style={styles.month}>
-        {formatCalendarDate(date, t("study.calendar.monthFormat"))}
+      <Text variant="smallLabel" isCentered style={styles.month}>
+        {monthName}
       </Text>
       <IconButton
         icon="chevron-forward"
         iconSize={20}
         label={t("study.calendar.nextMonth")}
         isDisabled={pageIndex >= pageCount - 1}
-        onPress={() => onChange(pageIndex + 1)}
+        onPress={() => stepMonth(1)}
       />
     </View>
   );

@@ -49,7 +49,7 @@ export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
     return {
       amount: null,
       label: t("study.reading.allRead"),
-      details: [t("study.reading.allReadDetail")],
+      details: [t(`study.reading.${status === "noExam" ? "allRead" : "examRead"}Detail`)],
       action: t("study.reading.readAgain"),
     };
   }

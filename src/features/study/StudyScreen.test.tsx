@@ -21,7 +21,7 @@ it.each([
   ["study-today-done", "Done for today"],
   ["study-all-read", "All read"],
   ["study-exam-today", "Exam today"],
-  ["study-exam-passed", "Exam passed"],
+  ["study-exam-passed", "Exam is over"],
 ])("in %s, shows %j", async (scenario, text) => {
   await renderApp(STUDY_SCENARIOS[scenario]);
   expect(screen.getByText(text)).toBeOnTheScreen();
@@ -70,6 +70,32 @@ it("limits the plan to the chosen chapters", async () => {
   await pressControl("Save · 4,000 words");
   expect(screen.getByText("500")).toBeOnTheScreen();
   expect((await loadExam(services)).range).toEqual({ start: 2_000, end: 6_000 });
+});
+
+it("lists a chapter's sections only on request", async () => {
+  await renderApp(STUDY_SCENARIOS["study-sections"]);
+  await pressControl(/^Exam covers/);
+  expect(screen.queryByText("Cell structure")).toBeNull();
+  await pressControl("Show sections", "switch");
+  expect(screen.getByText("Cell structure")).toBeOnTheScreen();
+});
+
+it("names the chosen chapter, not its last section", async () => {
+  await renderApp(STUDY_SCENARIOS["study-sections"]);
+  await pressControl(/^Exam covers/);
+  await pressControl(/^Energy and enzymes/);
+  await pressControl(/^Save/);
+  expect(screen.getByRole("button", { name: "Exam covers, Energy and enzymes" })).toBeOnTheScreen();
+});
+
+it("undoes clearing the exam, with its review-only days", async () => {
+  const { services } = await renderApp(createStudyScenario({ daysUntilExam: 30 }));
+  const exam = await loadExam(services);
+  await advanceDays(services, 20);
+  await pressControl("Change the exam date");
+  await pressControl("Clear the date");
+  await pressControl("Undo");
+  expect(await loadExam(services)).toEqual(exam);
 });
 
 it("pages a long plan by month", async () => {

@@ -10,13 +10,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/primitives";
 import { EmptyState, Screen, TabHeader } from "@/components/shared";
-import { sortDocumentsByUrgency } from "@/domain/study";
-import { useAllStudies, useLibrary, useToday } from "@/stores";
 import { spacing } from "@/theme";
 
 import { CalendarIllustration } from "./CalendarIllustration";
 import { DocumentPicker } from "./DocumentPicker";
 import { DocumentStudy } from "./DocumentStudy";
+import { useDocumentsByUrgency } from "./useDocumentsByUrgency";
 
 type StudyParamList = { Shelf: undefined; Study: { documentId: string } | undefined };
 
@@ -24,13 +23,7 @@ export function StudyScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<StudyParamList, "Study">>();
   const route = useRoute<RouteProp<StudyParamList, "Study">>();
-  const studies = useAllStudies();
-  const today = useToday();
-  const documents = sortDocumentsByUrgency(
-    useLibrary((library) => library.documents),
-    studies,
-    today,
-  );
+  const documents = useDocumentsByUrgency();
   const selected = documents.find(({ id }) => id === route.params?.documentId) ?? documents[0];
   const selectDocument = (documentId: string): void => navigation.setParams({ documentId });
 

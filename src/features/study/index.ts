@@ -1,2 +1,3 @@
+export { StudyPreloader } from "./StudyPreloader";
 export { StudyScreen } from "./StudyScreen";
 export { useDueCardCount } from "./useDueCardCount";

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { countDueCards } from "@/domain/scheduling";
 import { useAllStudies, useToday } from "@/stores";
 
@@ -5,8 +7,12 @@ import { useAllStudies, useToday } from "@/stores";
 export function useDueCardCount(): number {
   const studies = useAllStudies();
   const today = useToday();
-  return Object.values(studies).reduce(
-    (total, study) => total + (study ? countDueCards(study, today) : 0),
-    0,
+  return useMemo(
+    () =>
+      Object.values(studies).reduce(
+        (total, study) => total + (study ? countDueCards(study, today) : 0),
+        0,
+      ),
+    [studies, today],
   );
 }
