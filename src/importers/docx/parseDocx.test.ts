@@ -1,4 +1,4 @@
-import { buildDocx, createParagraph as paragraph, createRun as run } from "../testing/buildDocx";
+import { buildDocx, createParagraph, createRun } from "../testing/buildDocx";
 import { describeBlocks, importFixture } from "../testing/importFixture";
 
 type Parts = Omit<Parameters<typeof buildDocx>[0], "body">;
@@ -10,35 +10,36 @@ const importDocx = (body: string, parts: Parts = {}) =>
 const readBlocks = async (body: string, parts?: Parts) =>
   describeBlocks(await importDocx(body, parts));
 
-const styled = (text: string, id: string) => paragraph(text, `<w:pStyle w:val="${id}"/>`);
+const createStyledParagraph = (text: string, id: string) =>
+  createParagraph(text, `<w:pStyle w:val="${id}"/>`);
 const defineStyle = (id: string, name: string, content = "") =>
   `<w:style w:styleId="${id}"><w:name w:val="${name}"/>${content}</w:style>`;
-const fieldMark = (type: string) => `<w:r><w:fldChar w:fldCharType="${type}"/></w:r>`;
-const row = (cells: string[], properties = "") =>
+const createFieldMark = (type: string) => `<w:r><w:fldChar w:fldCharType="${type}"/></w:r>`;
+const createRow = (cells: string[], properties = "") =>
   `<w:tr><w:trPr>${properties}</w:trPr>${cells.map((cell) => `<w:tc>${cell}</w:tc>`).join("")}</w:tr>`;
-const picture = (description: string) =>
-  paragraph(`<w:r><w:drawing><wp:docPr descr="${description}"/><a:blip/></w:drawing></w:r>`);
+const createPicture = (description: string) =>
+  createParagraph(`<w:r><w:drawing><wp:docPr descr="${description}"/><a:blip/></w:drawing></w:r>`);
 
 describe("runs", () => {
   it.each([
     [
       "split words",
-      run("Sa") + run("nd ") + `<w:hyperlink>${run("settles")}</w:hyperlink>`,
+      createRun("Sa") + createRun("nd ") + `<w:hyperlink>${createRun("settles")}</w:hyperlink>`,
       "Sand settles",
     ],
     [
       "tracked changes",
-      `<w:del><w:r><w:delText>Clay</w:delText></w:r></w:del><w:moveFrom>${run("Silt")}</w:moveFrom><w:ins>${run("Sand")}</w:ins>`,
+      `<w:del><w:r><w:delText>Clay</w:delText></w:r></w:del><w:moveFrom>${createRun("Silt")}</w:moveFrom><w:ins>${createRun("Sand")}</w:ins>`,
       "Sand",
     ],
     [
       "a citation field",
-      `${fieldMark("begin")}<w:r><w:instrText>ADDIN {"id":1}</w:instrText></w:r>${fieldMark("separate")}${run("(Lee, 2020)")}${fieldMark("end")}`,
+      `${createFieldMark("begin")}<w:r><w:instrText>ADDIN {"id":1}</w:instrText></w:r>${createFieldMark("separate")}${createRun("(Lee, 2020)")}${createFieldMark("end")}`,
       "(Lee, 2020)",
     ],
     [
       "hidden text",
-      run("Sand") + run("!", "<w:vanish/>") + run("?", '<w:vanish w:val="0"/>'),
+      createRun("Sand") + createRun("!", "<w:vanish/>") + createRun("?", '<w:vanish w:val="0"/>'),
       "Sand?",
     ],
     [
@@ -53,29 +54,36 @@ describe("runs", () => {
     ],
     [
       "runs in the Symbol font",
-      run("5 ") + run("m", SYMBOL_FONT) + run("m ") + run("\uf0ce \uf041\uf0f2", SYMBOL_FONT),
+      createRun("5 ") +
+        createRun("m", SYMBOL_FONT) +
+        createRun("m ") +
+        createRun("\uf0ce \uf041\uf0f2", SYMBOL_FONT),
       "5 μm ∈ Α∫",
     ],
     ["a symbol of an ordinary font", '<w:r><w:sym w:font="Arial" w:char="2264"/></w:r>', "≤"],
     [
       "ruby",
-      `<w:r><w:ruby><w:rt>${run("かわ")}</w:rt><w:rubyBase>${run("川")}</w:rubyBase></w:ruby></w:r>`,
+      `<w:r><w:ruby><w:rt>${createRun("かわ")}</w:rt><w:rubyBase>${createRun("川")}</w:rubyBase></w:ruby></w:r>`,
       "川",
     ],
-    ["an exponent", run("10") + run("-6", '<w:vertAlign w:val="superscript"/>'), "10⁻⁶"],
+    [
+      "an exponent",
+      createRun("10") + createRun("-6", '<w:vertAlign w:val="superscript"/>'),
+      "10⁻⁶",
+    ],
     [
       "an equation",
       "<m:oMath><m:sSup><m:sSupPr/><m:e><m:r><m:t>x</m:t></m:r></m:e><m:sup><m:r><m:t>2</m:t></m:r></m:sup></m:sSup></m:oMath>",
       "x^2",
     ],
   ])("reads %s", async (_, content, expectedText) => {
-    expect(await readBlocks(paragraph(content))).toEqual([`paragraph: ${expectedText}`]);
+    expect(await readBlocks(createParagraph(content))).toEqual([`paragraph: ${expectedText}`]);
   });
 
   it("goes on after a field that never ends", async () => {
-    expect(await readBlocks(paragraph(fieldMark("begin")) + paragraph("Sand."))).toEqual([
-      "paragraph: Sand.",
-    ]);
+    expect(
+      await readBlocks(createParagraph(createFieldMark("begin")) + createParagraph("Sand.")),
+    ).toEqual(["paragraph: Sand."]);
   });
 });
 
@@ -85,9 +93,9 @@ describe("paragraphs", () => {
       defineStyle("berschrift2", "heading 2") +
       defineStyle("Mine", "Mine", '<w:basedOn w:val="berschrift2"/>');
     const body =
-      styled("Sand", "berschrift2") +
-      styled("Clay", "Mine") +
-      paragraph("Silt", '<w:outlineLvl w:val="0"/>');
+      createStyledParagraph("Sand", "berschrift2") +
+      createStyledParagraph("Clay", "Mine") +
+      createParagraph("Silt", '<w:outlineLvl w:val="0"/>');
     expect(await readBlocks(body, { styles })).toEqual([
       "heading2: Sand",
       "heading2: Clay",
@@ -97,7 +105,8 @@ describe("paragraphs", () => {
 
   it("takes short bold paragraphs as the headings of a file without styles", async () => {
     const body =
-      paragraph(run("Sand", "<w:b/>")) + paragraph(run("Silt:", "<w:b/>") + run(" fine"));
+      createParagraph(createRun("Sand", "<w:b/>")) +
+      createParagraph(createRun("Silt:", "<w:b/>") + createRun(" fine"));
     expect(await readBlocks(body)).toEqual(["heading2: Sand", "paragraph: Silt: fine"]);
   });
 
@@ -105,21 +114,24 @@ describe("paragraphs", () => {
     ["a deleted paragraph mark", "<w:rPr><w:del/></w:rPr>"],
     ["a drop capital", '<w:framePr w:dropCap="drop"/>'],
   ])("joins paragraphs at %s", async (_, properties) => {
-    expect(await readBlocks(paragraph("S", properties) + paragraph("and."))).toEqual([
+    expect(await readBlocks(createParagraph("S", properties) + createParagraph("and."))).toEqual([
       "paragraph: Sand.",
     ]);
   });
 
   it("does not give the style of a moved heading to the next paragraph", async () => {
-    const moved = paragraph(
-      `<w:moveFrom>${run("Clay")}</w:moveFrom>`,
+    const moved = createParagraph(
+      `<w:moveFrom>${createRun("Clay")}</w:moveFrom>`,
       '<w:pStyle w:val="Heading1"/><w:rPr><w:moveFrom/></w:rPr>',
     );
-    expect(await readBlocks(moved + paragraph("Sand."))).toEqual(["paragraph: Sand."]);
+    expect(await readBlocks(moved + createParagraph("Sand."))).toEqual(["paragraph: Sand."]);
   });
 
   it("joins the lines of a code listing", async () => {
-    const body = styled("if wet:", "C") + styled("  wait()", "C") + paragraph("Done.");
+    const body =
+      createStyledParagraph("if wet:", "C") +
+      createStyledParagraph("  wait()", "C") +
+      createParagraph("Done.");
     expect(await readBlocks(body, { styles: defineStyle("C", "Source Code") })).toEqual([
       "preformatted: if wet:\n  wait()",
       "paragraph: Done.",
@@ -128,7 +140,8 @@ describe("paragraphs", () => {
 
   it("starts the body after a table of contents, which loses its page numbers", async () => {
     const body =
-      styled(`${run("Sand")}<w:r><w:tab/></w:r>${run("3")}`, "TOC1") + styled("Sand", "Heading1");
+      createStyledParagraph(`${createRun("Sand")}<w:r><w:tab/></w:r>${createRun("3")}`, "TOC1") +
+      createStyledParagraph("Sand", "Heading1");
     const document = await importDocx(body);
     expect([document.bodyStartBlockIndex, document.blocks[0]?.text]).toEqual([1, "Sand"]);
   });
@@ -141,14 +154,14 @@ describe("numbering", () => {
     <w:lvl w:ilvl="2"><w:numFmt w:val="bullet"/><w:lvlText w:val="o"/></w:lvl></w:abstractNum>
     <w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num>
     <w:num w:numId="2"><w:abstractNumId w:val="0"/><w:lvlOverride w:ilvl="0"><w:startOverride w:val="4"/></w:lvlOverride></w:num>`;
-  const item = (listId: number, level: number, properties = "") =>
-    paragraph(
+  const createItem = (listId: number, level: number, properties = "") =>
+    createParagraph(
       "Sand",
       `${properties}<w:numPr><w:ilvl w:val="${level}"/><w:numId w:val="${listId}"/></w:numPr>`,
     );
 
   it("counts each level and restarts the deeper ones", async () => {
-    const body = [0, 1, 2, 0, 1].map((level) => item(1, level)).join("");
+    const body = [0, 1, 2, 0, 1].map((level) => createItem(1, level)).join("");
     expect(await readBlocks(body, { numbering })).toEqual([
       "listItem1: I. Sand",
       "listItem2: I.a) Sand",
@@ -159,32 +172,39 @@ describe("numbering", () => {
   });
 
   it("restarts a list at its override", async () => {
-    const { blocks } = await importDocx(item(1, 0) + item(2, 0) + item(2, 0), { numbering });
+    const { blocks } = await importDocx(createItem(1, 0) + createItem(2, 0) + createItem(2, 0), {
+      numbering,
+    });
     expect(blocks.map(({ marker }) => marker)).toEqual(["I.", "IV.", "V."]);
   });
 
   it("puts the number of a heading into its text", async () => {
-    expect(await readBlocks(item(1, 0, '<w:pStyle w:val="Heading1"/>'), { numbering })).toEqual([
-      "heading1: I. Sand",
-    ]);
+    expect(
+      await readBlocks(createItem(1, 0, '<w:pStyle w:val="Heading1"/>'), { numbering }),
+    ).toEqual(["heading1: I. Sand"]);
   });
 });
 
 describe("content outside the sentence", () => {
-  const footnotes = `<w:footnote w:id="2">${paragraph("Quartz.")}</w:footnote>`;
+  const footnotes = `<w:footnote w:id="2">${createParagraph("Quartz.")}</w:footnote>`;
   const reference = '<w:r><w:footnoteReference w:id="2"/></w:r>';
 
   it("puts a note after its paragraph", async () => {
     expect(
-      await readBlocks(paragraph(run("Sand") + reference + run(" settles.")), { footnotes }),
+      await readBlocks(createParagraph(createRun("Sand") + reference + createRun(" settles.")), {
+        footnotes,
+      }),
     ).toEqual(["paragraph: Sand settles.", "note: Quartz."]);
   });
 
   it("reads a table row by row, without deleted rows, and then its notes", async () => {
     const rows = [
-      row([paragraph(run("Sand") + reference), paragraph("1") + paragraph("2")]),
-      row([paragraph("Silt"), paragraph("3")], "<w:del/>"),
-      row([paragraph("Clay"), paragraph("4")]),
+      createRow([
+        createParagraph(createRun("Sand") + reference),
+        createParagraph("1") + createParagraph("2"),
+      ]),
+      createRow([createParagraph("Silt"), createParagraph("3")], "<w:del/>"),
+      createRow([createParagraph("Clay"), createParagraph("4")]),
     ];
     expect(await readBlocks(`<w:tbl>${rows.join("")}</w:tbl>`, { footnotes })).toEqual([
       "tableRow: Sand\t1 2",
@@ -195,8 +215,8 @@ describe("content outside the sentence", () => {
 
   it("reads a long text that nested tables only frame once and in order", async () => {
     const texts = Array.from({ length: 450 }, (_, index) => `The gauge read ${index} that day.`);
-    const innerTable = `<w:tbl>${row([texts.map((text) => paragraph(text)).join("")])}</w:tbl>`;
-    const body = `<w:tbl>${row([paragraph("Before."), innerTable + paragraph("After.")])}</w:tbl>`;
+    const innerTable = `<w:tbl>${createRow([texts.map((text) => createParagraph(text)).join("")])}</w:tbl>`;
+    const body = `<w:tbl>${createRow([createParagraph("Before."), innerTable + createParagraph("After.")])}</w:tbl>`;
     const { blocks } = await importDocx(body);
     expect(blocks.map(({ text }) => text).join(" ")).toBe(
       ["Before.", ...texts, "After."].join(" "),
@@ -204,23 +224,22 @@ describe("content outside the sentence", () => {
   });
 
   it("reads a text box once, after its paragraph", async () => {
-    const content = `<w:txbxContent>${paragraph("Boxed.")}</w:txbxContent>`;
+    const content = `<w:txbxContent>${createParagraph("Boxed.")}</w:txbxContent>`;
     const textBox = `<w:r><mc:AlternateContent><mc:Choice Requires="wps"><w:drawing>${content}</w:drawing></mc:Choice>
       <mc:Fallback><w:pict>${content}</w:pict></mc:Fallback></mc:AlternateContent></w:r>`;
-    expect(await readBlocks(paragraph(run("Sand") + textBox + run(" settles.")))).toEqual([
-      "paragraph: Sand settles.",
-      "paragraph: Boxed.",
-    ]);
+    expect(
+      await readBlocks(createParagraph(createRun("Sand") + textBox + createRun(" settles."))),
+    ).toEqual(["paragraph: Sand settles.", "paragraph: Boxed."]);
   });
 
   it("reads the text of a SmartArt diagram after its marker", async () => {
-    const point = (text: string) => `<dgm:pt><dgm:t><a:p>${text}</a:p></dgm:t></dgm:pt>`;
+    const createPoint = (text: string) => `<dgm:pt><dgm:t><a:p>${text}</a:p></dgm:t></dgm:pt>`;
     const entries = {
       "word/_rels/document.xml.rels": `<Relationships><Relationship Id="r4" Type="x/diagramData" Target="diagrams/data1.xml"/></Relationships>`,
-      "word/diagrams/data1.xml": `<dgm:dataModel><dgm:ptLst>${point("<a:r><a:t>Erosion</a:t></a:r>")}${point("")}
-        ${point("<a:r><a:t>Sand</a:t></a:r><a:br/><a:r><a:t>bank</a:t></a:r>")}</dgm:ptLst></dgm:dataModel>`,
+      "word/diagrams/data1.xml": `<dgm:dataModel><dgm:ptLst>${createPoint("<a:r><a:t>Erosion</a:t></a:r>")}${createPoint("")}
+        ${createPoint("<a:r><a:t>Sand</a:t></a:r><a:br/><a:r><a:t>bank</a:t></a:r>")}</dgm:ptLst></dgm:dataModel>`,
     };
-    const body = paragraph('<w:r><w:drawing><dgm:relIds r:dm="r4"/></w:drawing></w:r>');
+    const body = createParagraph('<w:r><w:drawing><dgm:relIds r:dm="r4"/></w:drawing></w:r>');
     expect(await readBlocks(body, { entries })).toEqual([
       "figure: ",
       "paragraph: Erosion",
@@ -229,7 +248,7 @@ describe("content outside the sentence", () => {
   });
 
   it("gives a picture its caption, or else its description", async () => {
-    const body = `${picture("A bank Description automatically generated")}${paragraph("Sand.")}${picture("A bay")}${styled("Figure 2", "Caption")}`;
+    const body = `${createPicture("A bank Description automatically generated")}${createParagraph("Sand.")}${createPicture("A bay")}${createStyledParagraph("Figure 2", "Caption")}`;
     expect(await readBlocks(body)).toEqual([
       "figure: A bank",
       "paragraph: Sand.",
@@ -239,7 +258,7 @@ describe("content outside the sentence", () => {
 });
 
 it("finds a main part that is not called document.xml", async () => {
-  expect(await readBlocks(paragraph("Sand."), { documentName: "document2.xml" })).toEqual([
+  expect(await readBlocks(createParagraph("Sand."), { documentName: "document2.xml" })).toEqual([
     "paragraph: Sand.",
   ]);
 });

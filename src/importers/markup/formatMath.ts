@@ -14,7 +14,7 @@ export function formatMath(node: MarkupNode): string {
   switch (node.name) {
     case "mfrac":
     case "f":
-      return `${group(first)}/${group(second)}`;
+      return `${groupOperand(first)}/${groupOperand(second)}`;
     case "msup":
     case "sSup":
       return first + formatScript("^", second);
@@ -26,11 +26,11 @@ export function formatMath(node: MarkupNode): string {
     case "sSubSup":
       return first + formatScript("_", second) + formatScript("^", third);
     case "msqrt":
-      return `√${group(operands.join(""))}`;
+      return `√${groupOperand(operands.join(""))}`;
     case "mroot":
-      return `${second}√${group(first)}`;
+      return `${second}√${groupOperand(first)}`;
     case "rad":
-      return `${first}√${group(second)}`;
+      return `${first}√${groupOperand(second)}`;
     case "nary":
       return `${getProperty(node, "chr") ?? "∫"}${formatScript("_", first)}${formatScript("^", second)} ${third}`;
     case "mfenced":
@@ -53,9 +53,9 @@ function getProperty(element: MarkupElement, name: string): string | undefined {
 }
 
 function formatScript(operator: string, script: string): string {
-  return script === "" ? "" : operator + group(script);
+  return script === "" ? "" : operator + groupOperand(script);
 }
 
-function group(operand: string): string {
+function groupOperand(operand: string): string {
   return /^(.|[\d.]+|\([^()]*\))$/.test(operand) ? operand : `(${operand})`;
 }

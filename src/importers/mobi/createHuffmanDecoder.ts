@@ -47,12 +47,12 @@ export function createHuffmanDecoder(
       CDIC_HEADER_LENGTH + view.getUint16(CDIC_HEADER_LENGTH + (index % phrasesPerRecord) * 2);
     const header = view.getUint16(offset);
     const bytes = record.subarray(offset + 2, offset + 2 + (header & ~IS_LITERAL_FLAG));
-    const phrase = header & IS_LITERAL_FLAG ? bytes : decode(bytes, outputStart, depth + 1);
+    const phrase = header & IS_LITERAL_FLAG ? bytes : decodeBytes(bytes, outputStart, depth + 1);
     phrases.set(index, phrase);
     return phrase;
   }
 
-  function decode(input: Uint8Array, outputStart: number, depth: number): Uint8Array {
+  function decodeBytes(input: Uint8Array, outputStart: number, depth: number): Uint8Array {
     const bitCount = input.length * 8;
     let outputEnd = outputStart;
     for (let bitOffset = 0; bitOffset < bitCount;) {
@@ -83,7 +83,7 @@ export function createHuffmanDecoder(
     return output.slice(outputStart, outputEnd);
   }
 
-  return (input) => decode(input, 0, 0);
+  return (input) => decodeBytes(input, 0, 0);
 }
 
 function read32Bits(bytes: Uint8Array, bitOffset: number): number {

@@ -11,13 +11,13 @@ const SENTENCE = "The river carries sand.";
 const TEXT_PAGE = drawText({ text: SENTENCE, x: 72, y: 200 });
 const SCANNED_PAGE = drawImage(0, 0, 612, 792);
 
-const parse = (bytes, options = {}) => parsePdf(bytes, { loadCMap, ...options });
-const parseTexts = async (bytes) => (await parse(bytes)).blocks.map(({ text }) => text);
+const parseBytes = (bytes, options = {}) => parsePdf(bytes, { loadCMap, ...options });
+const parseTexts = async (bytes) => (await parseBytes(bytes)).blocks.map(({ text }) => text);
 
 describe("text", () => {
   it("is rebuilt exactly from a book with headers, page numbers and hyphenation", async () => {
     const chapters = createSampleChapters(6000);
-    const document = await parse(buildSamplePdf(6000));
+    const document = await parseBytes(buildSamplePdf(6000));
     expect(document.blocks.map(({ text }) => text)).toEqual(
       chapters.flatMap(({ title, paragraphs }) => [title, ...paragraphs]),
     );
@@ -47,19 +47,21 @@ describe("text", () => {
       drawText({ text: "Sand", x: 72, y: 170, font: "Bold" }) +
       TEXT_PAGE +
       drawText({ text: "read()", x: 72, y: 230, font: "Code" });
-    const { blocks } = await parse(buildPdf({ pages: [page] }));
+    const { blocks } = await parseBytes(buildPdf({ pages: [page] }));
     expect(blocks.map(({ kind }) => kind)).toEqual(["heading", "paragraph", "preformatted"]);
   });
 });
 
 describe("metadata", () => {
   it("gives a UTF-16 title", async () => {
-    expect((await parse(buildPdf({ pages: [TEXT_PAGE], title: "Река" }))).title).toBe("Река");
+    expect((await parseBytes(buildPdf({ pages: [TEXT_PAGE], title: "Река" }))).title).toBe("Река");
   });
 
   it("gives the declared page labels and the start of the body", async () => {
     const pages = ["Preface.", "Sand.", "Silt."].map((text) => drawText({ text, x: 72, y: 300 }));
-    const { blocks, bodyStartBlockIndex } = await parse(buildPdf({ pages, frontPageCount: 1 }));
+    const { blocks, bodyStartBlockIndex } = await parseBytes(
+      buildPdf({ pages, frontPageCount: 1 }),
+    );
     expect(blocks.map((block) => block.sourcePageStarts[0].label)).toEqual(["i", "1", "2"]);
     expect(bodyStartBlockIndex).toBe(1);
   });
@@ -67,13 +69,15 @@ describe("metadata", () => {
 
 describe("scans", () => {
   it("are counted when other pages have text, and blank pages are not", async () => {
-    const document = await parse(buildPdf({ pages: [TEXT_PAGE, SCANNED_PAGE, "", SCANNED_PAGE] }));
+    const document = await parseBytes(
+      buildPdf({ pages: [TEXT_PAGE, SCANNED_PAGE, "", SCANNED_PAGE] }),
+    );
     expect(document.textlessPageCount).toBe(2);
   });
 
   it("are refused when only a scanner's stamp is text", async () => {
     const page = SCANNED_PAGE + drawText({ text: "Scanned with a phone", x: 400, y: 780 });
-    await expect(parse(buildPdf({ pages: [page, page] }))).rejects.toMatchObject({
+    await expect(parseBytes(buildPdf({ pages: [page, page] }))).rejects.toMatchObject({
       reason: "scanned",
     });
   });
@@ -87,7 +91,7 @@ describe("refusals", () => {
     ["wordCount", () => ({ pages: Array(25_001).fill("") })],
     ["unpackedSize", () => ({ pages: [new Uint8Array(65 * 2 ** 20).fill(0x20)] })],
   ])("name the reason %s", async (reason, getOptions) => {
-    await expect(parse(buildPdf(getOptions()))).rejects.toMatchObject({ reason });
+    await expect(parseBytes(buildPdf(getOptions()))).rejects.toMatchObject({ reason });
   });
 
   it("spare a file with only an owner password", async () => {
@@ -102,7 +106,7 @@ describe("while it runs", () => {
 
   it("reports each page", async () => {
     const onProgress = jest.fn();
-    await parse(bytes, { onProgress });
+    await parseBytes(bytes, { onProgress });
     expect(onProgress.mock.calls.flat()).toEqual(
       [1, 2, 3].map((completedCount) => ({ unit: "page", completedCount, totalCount: 3 })),
     );
@@ -111,7 +115,9 @@ describe("while it runs", () => {
   it("stops at the page on which it is cancelled", async () => {
     const controller = new AbortController();
     const onProgress = jest.fn(() => controller.abort());
-    await expect(parse(bytes, { onProgress, signal: controller.signal })).rejects.toMatchObject({
+    await expect(
+      parseBytes(bytes, { onProgress, signal: controller.signal }),
+    ).rejects.toMatchObject({
       name: "AbortError",
     });
     expect(onProgress).toHaveBeenCalledTimes(1);
@@ -128,14 +134,14 @@ describe("while it runs", () => {
     ).join("");
     const onProgress = jest.fn();
     await expect(
-      parse(buildPdf({ pages: [page] }), { onProgress, signal: AbortSignal.abort() }),
+      parseBytes(buildPdf({ pages: [page] }), { onProgress, signal: AbortSignal.abort() }),
     ).rejects.toMatchObject({ name: "AbortError" });
     expect(onProgress).not.toHaveBeenCalled();
   });
 
   it("leaves the bytes intact, because they are stored as the original", async () => {
     const copy = bytes.slice();
-    await parse(bytes);
+    await parseBytes(bytes);
     expect(bytes).toEqual(copy);
   });
 });
@@ -156,7 +162,7 @@ it.each([
     async (length, changes) => {
       const damagedBytes = bytes.slice();
       for (const [offset, value] of changes) damagedBytes[offset] = value;
-      const outcome = await parse(damagedBytes.slice(0, length ?? bytes.length)).catch(
+      const outcome = await parseBytes(damagedBytes.slice(0, length ?? bytes.length)).catch(
         (error) => error,
       );
       return outcome instanceof ImportError || outcome.blocks.length > 0;

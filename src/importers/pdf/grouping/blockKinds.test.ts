@@ -74,15 +74,15 @@ describe("tables", () => {
   });
 
   it("are not found in loosely justified prose", async () => {
-    const spread = (y, words) => words.map(([text, x]) => ({ text, x, y }));
+    const spreadWords = (y, words) => words.map(([text, x]) => ({ text, x, y }));
     const blocks = await describePage(
-      spread(200, [
+      spreadWords(200, [
         ["Sand", 72],
         ["from", 107],
         ["every", 142],
         ["hill", 182],
       ]),
-      spread(212, [
+      spreadWords(212, [
         ["will", 72],
         ["settle", 107],
         ["in", 152],

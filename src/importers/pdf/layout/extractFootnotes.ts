@@ -87,10 +87,10 @@ function findContinuation(
 
 function removeReferences(line: Line, markers: ReadonlySet<string>): Line {
   if (!SUPERSCRIPT.test(line.text)) return line;
-  const strip = (text: string): string =>
+  const stripMarker = (text: string): string =>
     text.replace(REFERENCE, (reference, marker: string) => (markers.has(marker) ? "" : reference));
-  const cells = line.cells.map((cell) => ({ ...cell, text: strip(cell.text) }));
-  return { ...line, text: strip(line.text), cells };
+  const cells = line.cells.map((cell) => ({ ...cell, text: stripMarker(cell.text) }));
+  return { ...line, text: stripMarker(line.text), cells };
 }
 
 function formatFirstLine(line: Line): Line {

@@ -100,12 +100,12 @@ export function orderLines(streamLines: readonly Line[]): readonly Line[] {
   if (regions.length > MAX_REGION_COUNT) return lines;
   const visitedRegions = new Set<Region>();
   const orderedRegions: Region[] = [];
-  const visit = (region: Region): void => {
+  const visitRegion = (region: Region): void => {
     if (visitedRegions.has(region)) return;
     visitedRegions.add(region);
-    regions.filter((other) => mustPrecede(other, region)).forEach(visit);
+    regions.filter((other) => mustPrecede(other, region)).forEach(visitRegion);
     orderedRegions.push(region);
   };
-  regions.forEach(visit);
+  regions.forEach(visitRegion);
   return orderedRegions.flatMap((region) => region.lines);
 }

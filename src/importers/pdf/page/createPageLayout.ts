@@ -76,7 +76,7 @@ function collectVisibleItems(items: readonly TextItem[]): { items: TextItem[]; t
   return { items: visibleItems, texts };
 }
 
-function mirror<Shape extends Extent>(shape: Shape, pageWidth: number): Shape {
+function mirrorShape<Shape extends Extent>(shape: Shape, pageWidth: number): Shape {
   return { ...shape, left: pageWidth - shape.right, right: pageWidth - shape.left };
 }
 
@@ -117,12 +117,12 @@ export function createPageLayout(content: PageContent, pageIndex: number): PageL
     lines: removeLineNumbers(
       buildLines(
         isRtl
-          ? spans.map((span) => mirror({ ...span, text: span.text.trim() }, frame.width))
+          ? spans.map((span) => mirrorShape({ ...span, text: span.text.trim() }, frame.width))
           : spans,
         pageIndex,
         isRtl,
       ),
     ),
-    images: isRtl ? images.map((image) => mirror(image, frame.width)) : images,
+    images: isRtl ? images.map((image) => mirrorShape(image, frame.width)) : images,
   };
 }

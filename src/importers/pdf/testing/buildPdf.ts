@@ -70,15 +70,15 @@ export function drawImage(x: number, y: number, width: number, height: number): 
 
 function applyRc4(key: Buffer, data: Buffer): Buffer {
   const state = Array.from({ length: 256 }, (_, index) => index);
-  const swap = (first: number, second: number) =>
+  const swapBytes = (first: number, second: number) =>
     ([state[first], state[second]] = [state[second]!, state[first]!]);
   for (let i = 0, j = 0; i < 256; i += 1)
-    swap(i, (j = (j + state[i]! + key[i % key.length]!) % 256));
+    swapBytes(i, (j = (j + state[i]! + key[i % key.length]!) % 256));
   let j = 0;
   return Buffer.from(
     data.map((byte, index) => {
       const i = (index + 1) % 256;
-      swap(i, (j = (j + state[i]!) % 256));
+      swapBytes(i, (j = (j + state[i]!) % 256));
       return byte ^ state[(state[i]! + state[j]!) % 256]!;
     }),
   );
@@ -86,21 +86,21 @@ function applyRc4(key: Buffer, data: Buffer): Buffer {
 
 /** The 40-bit standard security handler of PDF 1.1. */
 function createEncryption(userPassword: string) {
-  const hash = (...parts: Buffer[]) => createHash("md5").update(Buffer.concat(parts)).digest();
+  const hashBytes = (...parts: Buffer[]) => createHash("md5").update(Buffer.concat(parts)).digest();
   const ownerEntry = Buffer.alloc(32, 7);
   const paddedPassword = Buffer.concat([Buffer.from(userPassword), PASSWORD_PADDING], 32);
   const permissions = Buffer.from([0xc0, 0xff, 0xff, 0xff]);
-  const key = hash(paddedPassword, ownerEntry, permissions, Buffer.from("id")).subarray(0, 5);
+  const key = hashBytes(paddedPassword, ownerEntry, permissions, Buffer.from("id")).subarray(0, 5);
   const userEntry = applyRc4(key, PASSWORD_PADDING);
   return {
     trailer: `/ID [(id) (id)] /Encrypt << /Filter /Standard /V 1 /R 2 /P -64
       /O <${ownerEntry.toString("hex")}> /U <${userEntry.toString("hex")}> >>`,
     encrypt: (data: Buffer, id: number) =>
-      applyRc4(hash(key, Buffer.from([id, id >> 8, 0, 0, 0])).subarray(0, 10), data),
+      applyRc4(hashBytes(key, Buffer.from([id, id >> 8, 0, 0, 0])).subarray(0, 10), data),
   };
 }
 
-function serialize(objects: readonly string[], trailer: string): Uint8Array {
+function serializeObjects(objects: readonly string[], trailer: string): Uint8Array {
   let file = "%PDF-1.4\n";
   const entries = objects.map((object, index) => {
     const entry = `${String(file.length).padStart(10, "0")} 00000 n \n`;
@@ -165,5 +165,5 @@ export function buildPdf(options: PdfOptions): Uint8Array {
     : "";
   const catalog = addObject(`<< /Type /Catalog /Pages 1 0 R ${outline} ${labels} >>`);
   const info = title ? `/Info ${addObject(`<< /Title <feff${toUtf16Hex(title)}> >>`)}` : "";
-  return serialize(objects, `/Root ${catalog} ${info} ${encryption?.trailer ?? ""}`);
+  return serializeObjects(objects, `/Root ${catalog} ${info} ${encryption?.trailer ?? ""}`);
 }
