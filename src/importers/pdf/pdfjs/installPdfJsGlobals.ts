@@ -1,6 +1,9 @@
 // Evaluated before pdf.js, which expects these browser globals and finds none of them on Hermes.
 import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 
+// It records the built-ins before pdf.js replaces them.
+import "./restoreBuiltins";
+
 // Only rendering uses DOMMatrix, but pdf.js constructs one while it loads.
 if (!("DOMMatrix" in globalThis)) Object.assign(globalThis, { DOMMatrix: Object });
 

@@ -10,6 +10,7 @@ import { WorkerMessageHandler } from "pdfjs-dist/legacy/build/pdf.worker.mjs";
 
 import type { ImportOptions } from "../../types";
 import { createLoopbackPort } from "./createLoopbackPort";
+import { restoreBuiltins } from "./restoreBuiltins";
 
 /** Starts loading `bytes` for text extraction. The caller must `destroy()` the returned task. */
 export function openPdf(
@@ -24,7 +25,7 @@ export function openPdf(
 
   const port = createLoopbackPort();
   WorkerMessageHandler.initializeFromPort(port);
-  return getDocument({
+  const loadingTask = getDocument({
     // pdf.js refuses Node's Buffer subclass.
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
     // pdf.js declares a DOM Worker here but uses only the two methods of `LoopbackPort`.
@@ -37,4 +38,6 @@ export function openPdf(
     useWorkerFetch: false,
     useWasm: false,
   });
+  restoreBuiltins();
+  return loadingTask;
 }
