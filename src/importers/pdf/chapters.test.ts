@@ -42,6 +42,25 @@ describe("headings", () => {
 });
 
 describe("chapters", () => {
+  it("get the printed number that their bookmark omits", async () => {
+    const pages = ["Chapter 3 Rivers", "3.1 Sand", "4 Lakes", "A Delta"].map((text, seed) =>
+      createPage(seed, text),
+    );
+    const outline = ["Rivers", "Sand", "4 Lakes", "A Delta"].map((title, pageIndex) => ({
+      title,
+      level: 1,
+      pageIndex,
+      y: null,
+    }));
+    const { chapters } = await analyzeRuns(pages, { outline });
+    expect(chapters.map(({ title }) => title)).toEqual([
+      "Chapter 3 Rivers",
+      "3.1 Sand",
+      "4 Lakes",
+      "A Delta",
+    ]);
+  });
+
   it("come from the headings when there is no outline, once for a repeated title", async () => {
     const { chapters } = await analyzeRuns([
       createPage(0, "Rivers"),
@@ -64,7 +83,7 @@ describe("chapters", () => {
       { title: "Sand", level: 2, pageIndex: 1, y: null },
     ];
     const { chapters, blocks } = await analyzeRuns(pages, { outline });
-    expect(chapters[1]).toEqual({ title: "Sand", level: 2, startBlockIndex: 3 });
+    expect(chapters[1]).toEqual({ title: "1.1 Sand", level: 2, startBlockIndex: 3 });
     expect(blocks[3]).toEqual({ kind: "heading", level: 2, text: "1.1 Sand" });
   });
 

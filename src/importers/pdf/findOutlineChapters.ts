@@ -14,6 +14,9 @@ const DESTINATION_TOLERANCE = 4;
 /** Bookmarks that scanners and converters make for each page or source file. */
 const PAGE_BOOKMARK = /^(?:(?:page|slide|seite|folie|scan|image)[ _]?)\d+$|\.(?:pdf|jpe?g|tiff?)$/i;
 
+/** Such as "Chapter 3 ", "Appendix B " or "3.1. ". */
+const HEADING_LABEL = /^(?:\p{L}+ )?(?:\d+|[IVX]+|[A-Z])(?:\.\d+)*[.:]? /u;
+
 const toComparable = (text: string): string =>
   text.toLowerCase().replace(/[\s!-/:-@\u2010-\u2027]+/g, "");
 
@@ -65,6 +68,13 @@ function resolveBookmark(
   );
 }
 
+/** Bookmarks often omit the number that the page prints, by which an exam's chapters are set. */
+function addHeadingLabel(title: string, group: LineGroup): string {
+  const text = group.kind === "heading" ? getGroupText(group) : "";
+  const label = HEADING_LABEL.exec(text)?.[0] ?? "";
+  return toComparable(text.slice(label.length)) === toComparable(title) ? label + title : title;
+}
+
 /** Makes chapters of the bookmarks in `outline`; returns none when fewer than two are usable. */
 export async function findOutlineChapters(
   outline: readonly OutlineEntry[],
@@ -83,7 +93,12 @@ export async function findOutlineChapters(
   const chapters: SourceChapter[] = [];
   await forEachInBatches(groups, context, (group, startBlockIndex) => {
     const entry = entriesByGroup.get(group);
-    if (entry) chapters.push({ title: entry.title, level: entry.level, startBlockIndex });
+    if (entry)
+      chapters.push({
+        title: addHeadingLabel(entry.title, group),
+        level: entry.level,
+        startBlockIndex,
+      });
   });
   return chapters.length > 1 ? chapters : [];
 }
