@@ -30,7 +30,7 @@ export function RecallScreen({ navigation, route }: ScreenProps<"Recall">): Reac
   const [sentence, setSentence] = useState("");
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isBlank = sentence.trim() === "";
-  const lineCount = isShortWindow ? 2 : 4;
+  const lineCount = isShortWindow ? 2 : 3;
   const summary = study && summarizeSession(study, sessionId);
 
   useDiscardGuard(!isBlank);
