@@ -20,7 +20,8 @@ export interface Clause {
 const OPENING_WORDS = createWordSet(
   "first second third fourth next last overall here put recall remember note definition",
 );
-const REPORTING_CLAUSE = /^(?:\S+ ){0,4}?(?:recall|remember|note|say|said|know|learned|saw) that /i;
+const REPORTING_CLAUSE =
+  /^(?:\S+ ){0,4}?(?:recall|remember|note|say|said|know|learned|saw|believed|argued|proposed|noted) that /i;
 const MAX_CLAUSE_START_COUNT = 6;
 const MAX_SUBJECT_WORD_COUNT = 14;
 

@@ -80,6 +80,11 @@ it.each([
   "People who share a trait but never meet are considered [a category], or a class.",
   "[Skeletal or striated muscle] is tissue that moves bones.",
   "[A tendon], or sinew, attaches to bone.",
+  "Freud called the urges, fears, and wishes that we hide [the unconscious].",
+  "Keynes argued that [aggregate demand] is the driver of output.",
+  "In wet climates, rock is worn by [hydrolysis], a reaction with water.",
+  "Another idea is the concept of [cultural lag].",
+  "Atoms bond to form [molecules], which are the units of a compound.",
   "There are two kinds; [explicit memory] is the kind that we recall consciously.",
 ])("finds the term of %j", (markedText) => {
   const { question } = createDefinitionQuestion(markedText.replace(/[[\]]/g, ""));

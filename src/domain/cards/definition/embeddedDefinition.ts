@@ -8,7 +8,8 @@ import {
 } from "./nounPhrase";
 import type { Definition } from "./types";
 
-const COPULA = /[ —](is|are|was|were) (?:considered )?(its |their |that of )?/g;
+const COPULA =
+  /[ —](is|are|was|were) (?:considered )?(its |their |that of |the (?:concept|idea|notion) of )?/g;
 const EXPLANATION_START = /^(?: \([^()]*\))?(?:, (?:\w+ )?(?:which|where\w*|an?|the|or)\b|:| ?—)/;
 const SENTENCE_END = /^(?: \([^()]*\))?\.?$/;
 const APPOSITION =
@@ -26,12 +27,12 @@ const MAX_LIST_ITEM_WORD_COUNT = 3;
 
 /** Opening phrases that set a place, a time or a point of view, and name no term. */
 const SETTING =
-  /^(?:the |(?:an? )?[A-Z\d])|\b(?:addition|contrast|comparison|general|fact|short|brief|summary|essence|practice|reality|particular|turn|time|terms|words|years|cases?|sense|way|nutshell|\w+(?:ology|ics|istry))$/;
+  /^(?:the |order |(?:an? )?[A-Z\d])|\b(?:addition|contrast|comparison|general|fact|short|brief|summary|essence|practice|reality|particular|turn|time|terms|words|years|cases?|sense|way|nutshell|\w+(?:ology|ics|istry))$/;
 
 /** Finds a term after the copula, as in "Another kind of bond is the ionic bond, in which…". */
 export function findComplementTerm(text: string): Definition | null {
   for (const match of text.matchAll(COPULA)) {
-    const [copulaPhrase, verb, possessive] = match;
+    const [copulaPhrase, verb, leadIn] = match;
     const subject = text.slice(0, match.index);
     const rest = text.slice(match.index + copulaPhrase.length);
     const term = readLeadingTerm(rest);
@@ -40,7 +41,7 @@ export function findComplementTerm(text: string): Definition | null {
     const hasArticle = /^(?:an?|the) /.test(term);
     const isDescribed =
       isClassifyingPhrase(subject) ||
-      possessive !== undefined ||
+      leadIn !== undefined ||
       (hasArticle && /^(?:The|An?) /.test(subject));
     if (EXPLANATION_START.test(textAfter) || (isDescribed && SENTENCE_END.test(textAfter))) {
       return { term, verb, meaning: joinMeaning(subject, textAfter) ?? text };

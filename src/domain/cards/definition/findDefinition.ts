@@ -19,14 +19,14 @@ export function findDefinition(text: string): Definition | null {
   const subject = findSubjectDefinition(text);
   const [firstSentence = text] = text.split(SENTENCE_BREAK, 1);
   const isPlainEquation = subject?.verbKind === "equating" && !findPassiveNaming(firstSentence);
+  const weakDefinition = findOpeningTerm(text) ?? subject;
   return (
     findGlossaryEntry(text) ??
     (isPlainEquation ? subject : null) ??
     findPassiveNaming(text) ??
     findNamingPhrase(text) ??
     (subject?.verbKind === "describing" ? subject : null) ??
-    findOpeningTerm(text) ??
-    (subject && preferExplainedTerm(subject)) ??
+    (weakDefinition && preferExplainedTerm(weakDefinition)) ??
     findComplementTerm(text) ??
     findLaterDefinition(text) ??
     findExplainedTerm(text) ??
@@ -36,14 +36,14 @@ export function findDefinition(text: string): Definition | null {
 
 /**
  * Returns the term that an apposition explains, as in "Loudness is measured in decibels, a unit…",
- * when the verb of `subject` is passive or an auxiliary, or that term is a means; else `subject`.
+ * unless `fallback` is the subject of an active main verb and that term is not a means.
  */
-function preferExplainedTerm(subject: Definition): Definition {
-  const { meaning, verb = "", isPredicate } = subject;
+function preferExplainedTerm(fallback: Definition): Definition {
+  const { meaning, verb = "", isPredicate } = fallback;
   const explained = findExplainedTerm(meaning);
-  if (!explained || explained.isPredicate) return subject;
+  if (!explained || explained.isPredicate) return fallback;
   const isMeans = MEANS_PREPOSITION.test(meaning.slice(0, meaning.indexOf(explained.term)));
-  return !isPredicate || AUXILIARIES.has(verb) || isMeans ? explained : subject;
+  return !isPredicate || AUXILIARIES.has(verb) || isMeans ? explained : fallback;
 }
 
 function findExplainedTerm(text: string): Definition | null {

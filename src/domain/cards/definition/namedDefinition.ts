@@ -32,6 +32,7 @@ const NAMING_PHRASES: readonly RegExp[] = [
   `\\b${CALL} ${DEMONSTRATIVE} (?:(?:[\\w-]+ ){1,4}?${TERM_START}|${GENERIC_NOUN} (?=\\w))?`,
   `\\b(?:what|which|that) (?:[\\w.]+ ){1,3}(?:${CALL}|refer(?:s|red)? to as) `,
   `${EXPERTS}call [^.;]{1,150} (?:its |their |${TERM_START})`,
+  `^[A-Z][a-z]*[a-rt-z] (?:called|termed) the [^.;]{1,150} ${TERM_START}`,
   `\\b${NAMING_PARTICIPLE} `,
   "\\bdefine[sd]? (?=[^,.;]{1,50} as )",
 ].map((source) => new RegExp(source, "g"));

@@ -7,7 +7,7 @@ import {
   isFunctionWord,
   PREPOSITIONS,
 } from "../englishWords";
-import { isAdverb, isFiniteVerb, isParticiple } from "./verbs";
+import { isAdverb, isFiniteVerb, isParticiple, isVerbBase } from "./verbs";
 
 const MAX_TERM_WORD_COUNT = 9;
 const MAX_UNMARKED_TERM_WORD_COUNT = 4;
@@ -101,7 +101,10 @@ function isShortConjunct(words: readonly string[]): boolean {
 export function readTrailingTerm(text: string): string | null {
   const words = splitWords(text);
   const boundaryIndex = words.findLastIndex(
-    (word, index) => (isFunctionWord(word) && word !== "of") || isFiniteVerb(words, index),
+    (word, index) =>
+      (isFunctionWord(word) && word !== "of") ||
+      isFiniteVerb(words, index) ||
+      isInfinitive(words, index),
   );
   const boundaryWord = words[boundaryIndex] ?? "";
   const phrase = words.slice(boundaryIndex + Number(!ARTICLES.has(boundaryWord))).join(" ");
@@ -110,4 +113,8 @@ export function readTrailingTerm(text: string): string | null {
   const isShort =
     splitWords(term.replace(/^(?:an?|the) /, "")).length <= MAX_UNMARKED_TERM_WORD_COUNT;
   return isShort && !isComplement && isTerm(term) ? term : null;
+}
+
+function isInfinitive(words: readonly string[], index: number): boolean {
+  return words[index - 1] === "to" && index < words.length - 1 && isVerbBase(words[index] ?? "");
 }

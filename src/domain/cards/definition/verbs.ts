@@ -32,7 +32,9 @@ const IRREGULAR_PAST_FORMS = createWordSet(
 /** Words that begin an object or a clause, so that the inflected word before them is a verb. */
 const OBJECT_STARTS = createWordSet("how its their whether what");
 
-const PARTICIPLES = createWordSet("built found given held known made seen shown taken written");
+const PARTICIPLES = createWordSet(
+  "broken built chosen drawn driven found given held kept known made seen sent shown taken worn written",
+);
 
 export function isParticiple(word: string): boolean {
   return /^[a-z]{2,}[^e]ed$|^used$/.test(word) || PARTICIPLES.has(word);
@@ -99,6 +101,6 @@ function isCommonVerb(inflectedWord: string): boolean {
   return baseForms.some(isVerbBase);
 }
 
-function isVerbBase(word: string): boolean {
+export function isVerbBase(word: string): boolean {
   return COMMON_VERBS.has(word) || /^[a-z]{3,}(?:ize|yze|yse|ify|ulate|itate|erate)$/.test(word);
 }
