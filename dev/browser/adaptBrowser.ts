@@ -20,6 +20,8 @@ function addMissingMethods(): void {
       // A phone keeps the keyboard's focus apart from the screen reader's; a browser has only one.
       if (document.activeElement?.matches("input, textarea")) return;
       if (element.tabIndex < 0) element.tabIndex = -1;
+      // A phone draws this focus only while a screen reader runs.
+      if (element.role === "heading") element.style.outline = "none";
       element.focus({ preventScroll: true });
     },
   });

@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from "react";
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
@@ -17,12 +17,14 @@ export function ListGroup({ title, children }: ListGroupProps): ReactNode {
     <View style={styles.group}>
       {title !== undefined && <SectionLabel>{title}</SectionLabel>}
       <Surface style={styles.rows}>
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && <Divider />}
+              {row}
+            </Fragment>
+          ))}
       </Surface>
     </View>
   );
