@@ -57,4 +57,6 @@ export interface SourceDocument {
   readonly bodyStartBlockIndex: number;
   /** Number of PDF pages that hold only a scan; 0 for other formats. */
   readonly textlessPageCount: number;
+  /** Number of parts that the file lists but whose text could not be read. */
+  readonly missingPartCount?: number;
 }

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime, loadStoredState, pressControl, renderApp } from "@/app/testing/renderApp";
 import { MAX_FILE_BYTES } from "@/importers";
+import { createEpubEntries } from "@/importers/testing/buildEpub";
+import { buildZip } from "@/importers/testing/buildZip";
 
 import { createFakeFile } from "../../../dev/fakes/fakeFileExchange";
 import { SCENARIOS } from "../../../dev/scenarios";
@@ -55,6 +57,17 @@ describe("importing a file", () => {
     const file = createFakeFile("a.txt", NOTES, MAX_FILE_BYTES + 1);
     await pickFile(services, file);
     expect(file.isReleased).toBe(true);
+  });
+
+  it("says how many parts of a book are missing", async () => {
+    const entries = createEpubEntries({ bodies: { "one.xhtml": NOTES, "two.xhtml": NOTES } });
+    const keptEntries = Object.entries(entries).filter(([path]) => !path.endsWith("two.xhtml"));
+    jest.useRealTimers();
+    const bytes = await buildZip(Object.fromEntries(keptEntries));
+    jest.useFakeTimers();
+    const { services } = await renderApp(SCENARIOS["shelf-empty"]);
+    await pickFile(services, createFakeFile("Cells.epub", bytes));
+    expect(await screen.findByText("1 part couldn’t be read")).toBeOnTheScreen();
   });
 
   it("reports a full disk", async () => {

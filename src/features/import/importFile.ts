@@ -1,4 +1,5 @@
 import { AbortError } from "@/domain/createYieldPoint";
+import type { SourceDocument } from "@/domain/document";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { importDocument, type ImportProgress, MAX_FILE_BYTES } from "@/importers";
 import type { ExternalFile } from "@/services/types";
@@ -9,11 +10,13 @@ import { getImportFailure, getReadFailure, type ImportFailure } from "./importFa
 
 export type ImportStep = "opening" | ImportProgress | "saving";
 
+export type ImportOmissions = Pick<SourceDocument, "textlessPageCount" | "missingPartCount">;
+
 export type ImportOutcome =
   | {
       readonly kind: "added";
       readonly metadata: DocumentMetadata;
-      readonly textlessPageCount: number;
+      readonly omissions: ImportOmissions;
     }
   | { readonly kind: "duplicate"; readonly metadata: DocumentMetadata }
   | { readonly kind: "failed"; readonly failure: ImportFailure }
@@ -77,15 +80,16 @@ async function importBytes(
     onProgress: onStep,
     signal,
   });
-  const { textlessPageCount } = source;
+  const { textlessPageCount, missingPartCount } = source;
+  const omissions = { textlessPageCount, missingPartCount };
   const options = { original: { fileName, bytes }, fingerprint, signal };
   onStep("saving");
   if (existing) {
     // The file brings back a lost text, so that its highlights and cards stay usable.
     if (await stores.repairDocument(existing, source, options)) {
-      return { kind: "added", metadata: existing, textlessPageCount };
+      return { kind: "added", metadata: existing, omissions };
     }
     if (!(await requestAccess())) return CANCELLED;
   }
-  return { kind: "added", metadata: await stores.addDocument(source, options), textlessPageCount };
+  return { kind: "added", metadata: await stores.addDocument(source, options), omissions };
 }

@@ -9,7 +9,7 @@ import type { ExternalFile } from "@/services/types";
 import { useStores } from "@/stores";
 
 import type { ImportFailure } from "./importFailure";
-import { importFile, type ImportStep } from "./importFile";
+import { importFile, type ImportOmissions, type ImportStep } from "./importFile";
 
 export type ImportState =
   | { readonly status: "idle" }
@@ -56,14 +56,16 @@ export function useFileImport(): FileImport {
 
   async function announceAdded(
     { title }: DocumentMetadata,
-    textlessPageCount: number,
+    { textlessPageCount, missingPartCount = 0 }: ImportOmissions,
   ): Promise<void> {
-    if (textlessPageCount === 0) return showToast({ message: t("import.added", { title }) });
+    const count = textlessPageCount + missingPartCount;
+    const notice = textlessPageCount > 0 ? "partlyScanned" : "partlyMissing";
+    if (count === 0) return showToast({ message: t("import.added", { title }) });
     await showDialog({
-      icon: "scan-outline",
-      title: t("import.partlyScanned.title", { count: textlessPageCount }),
-      message: t("import.partlyScanned.message", { title }),
-      confirmLabel: t("import.partlyScanned.confirm"),
+      icon: "alert-circle-outline",
+      title: t(`import.${notice}.title`, { count }),
+      message: t(`import.${notice}.message`, { title }),
+      confirmLabel: t("import.acknowledge"),
       cancelLabel: null,
     });
   }
@@ -100,7 +102,7 @@ export function useFileImport(): FileImport {
         : IDLE,
     );
     if (outcome.kind === "duplicate") await offerToOpen(outcome.metadata);
-    if (outcome.kind === "added") await announceAdded(outcome.metadata, outcome.textlessPageCount);
+    if (outcome.kind === "added") await announceAdded(outcome.metadata, outcome.omissions);
   }
 
   return {

@@ -16,8 +16,14 @@ export default {
     title_other: "{{count, number}} pages had no text",
     message:
       "“{{title}}” is on your shelf, without the pages that are only pictures. To see those, choose “Open the original” in the Reader’s menu.",
-    confirm: "Got it",
   },
+  partlyMissing: {
+    title_one: "{{count}} part couldn’t be read",
+    title_other: "{{count, number}} parts couldn’t be read",
+    message:
+      "The rest of “{{title}}” is on your shelf. If you miss something, download or save the file again and import that copy.",
+  },
+  acknowledge: "Got it",
   duplicate: {
     title: "Already on your shelf",
     message: "You added this file before, as “{{title}}”.",

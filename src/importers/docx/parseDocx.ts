@@ -60,12 +60,15 @@ export async function parseDocx(archive: Archive, context: ParseContext): Promis
     findPath(packageParts, "core-properties") ?? "docProps/core.xml",
   );
   const { start = Infinity, end = 0 } = reader.contentsRange ?? {};
-  return createParsedDocument({
+  const parsed = createParsedDocument({
     blocks: promoteBoldHeadings(reader.writer.blocks, reader.boldBlockIndexes),
     title: getText(findDescendant(parseMetadataXml(coreXml), "title") ?? ""),
     languageTag: getValue(findDescendant(findDescendant(stylesRoot, "rPrDefault"), "rPr"), "lang"),
     bodyStartBlockIndex: start <= MAX_FRONT_MATTER_BLOCK_COUNT ? end : 0,
   });
+  // An `altChunk` embeds content in another format, which only Word converts.
+  const missingPartCount = documentParts.filter(({ type }) => type === "aFChunk").length;
+  return { ...parsed, missingPartCount };
 }
 
 /** Returns the parts that the part at `partPath` refers to. */

@@ -117,6 +117,11 @@ describe("a carelessly packed book", () => {
     expect(blocks).toHaveLength(4);
   });
 
+  it("counts the spine items that are missing", async () => {
+    const document = await importEntries(entries.filter(([path]) => !path.includes("cover")));
+    expect(document.missingPartCount).toBe(1);
+  });
+
   it("is damaged when most of the spine is missing", async () => {
     await expect(
       importEntries(entries.filter(([path]) => !path.includes("text/"))),

@@ -25,12 +25,18 @@ export async function parseEpub(archive: Archive, context: ParseContext): Promis
   await checkEncryption(archive, epubPackage);
   const navigation = await readNavigation(archive, epubPackage, context);
   const writer = new BlockWriter();
-  await writeSpine(archive, epubPackage, navigation.pageLabels, writer, context);
+  const missingPartCount = await writeSpine(
+    archive,
+    epubPackage,
+    navigation.pageLabels,
+    writer,
+    context,
+  );
 
   // A link to an id that does not exist still leads to the start of its file.
   const findBlockIndex = (href: string): number | undefined =>
     writer.anchorBlockIndexes.get(href) ?? writer.anchorBlockIndexes.get(href.replace(/#.*/, ""));
-  return createParsedDocument({
+  const parsed = createParsedDocument({
     blocks: writer.blocks,
     title: epubPackage.title,
     languageTag: epubPackage.languageTag,
@@ -40,6 +46,7 @@ export async function parseEpub(archive: Archive, context: ParseContext): Promis
     }),
     bodyStartBlockIndex: findBlockIndex(navigation.bodyStartHref ?? BODY_MATTER_ANCHOR),
   });
+  return { ...parsed, missingPartCount };
 }
 
 /** Throws when the text is encrypted. The same file also lists fonts that are only obfuscated. */
@@ -58,13 +65,14 @@ async function checkEncryption(archive: Archive, { rootPath, spine }: EpubPackag
   }
 }
 
+/** Returns the number of spine items that the archive lacks. */
 async function writeSpine(
   archive: Archive,
   { spine }: EpubPackage,
   pageLabels: ReadonlyMap<string, string>,
   writer: BlockWriter,
   context: ParseContext,
-): Promise<void> {
+): Promise<number> {
   const items = [...new Map(spine.map((item) => [item.path, item])).values()];
   let missingCount = 0;
   for (const [index, { path, mediaType }] of items.entries()) {
@@ -90,6 +98,7 @@ async function writeSpine(
   if (missingCount * 2 > items.length || items.length === 0) {
     throw new ImportError("damaged", `${missingCount} of ${items.length} spine items are missing.`);
   }
+  return missingCount;
 }
 
 async function readContentDocument(archive: Archive, path: string): Promise<string[] | undefined> {
