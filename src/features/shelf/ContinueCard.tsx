@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -6,6 +7,7 @@ import { Button, ProgressBar, Surface, Text } from "@/components/primitives";
 import { Cover } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { getDailyPlan } from "@/domain/plan";
+import { countDueCards } from "@/domain/scheduling";
 import { getContinueWordIndex } from "@/domain/shelf/startWordIndex";
 import { useStartSession } from "@/features/session";
 import { formatMinutes, joinDetails } from "@/i18n/format";
@@ -21,6 +23,7 @@ const MIN_WIDTH_FOR_PICTURES = 350;
 export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata }): ReactNode {
   const { id, title, wordCount, lastReadAt } = metadata;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { fontScale } = useTheme();
   const hasPictures = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_PICTURES;
   const { wpm } = usePreferences();
@@ -30,6 +33,9 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
   const { status, details, timeLeft } = useDocumentSummary(metadata);
   const { continueReading, openSessionSetup } = useStartSession();
   const plan = study && progress && getDailyPlan({ exam: study.exam, wordCount, progress, today });
+  // While today's amount is open, reading stays the card's only action.
+  const hasReviewAction = plan && plan.status !== "noExam" && plan.status !== "reading";
+  const dueCardCount = study && hasReviewAction ? countDueCards(study, today) : 0;
   const icon = status?.isFinished ? "refresh" : "play";
 
   function getOverline(): string {
@@ -83,6 +89,13 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
         icon={hasPictures ? icon : undefined}
         onPress={openDocument}
       />
+      {dueCardCount > 0 && (
+        <Button
+          label={t("shelf.continue.review", { count: dueCardCount })}
+          variant="secondary"
+          onPress={() => navigation.navigate("Review", { documentId: id })}
+        />
+      )}
     </Surface>
   );
 }

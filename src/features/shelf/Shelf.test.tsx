@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { advanceTime, loadStoredState, pressControl, renderApp } from "@/app/testing/renderApp";
 
@@ -63,6 +64,13 @@ describe("Continue", () => {
   it("shows the time left of today's amount", async () => {
     await renderApp(SCENARIOS.shelf);
     expect(screen.getByRole("button", { name: "Continue · 3 min left today" })).toBeOnTheScreen();
+  });
+
+  it("offers the due cards on a review-only day", async () => {
+    await renderApp(SCENARIOS["study-review-only"]);
+    await pressControl("Shelf", Platform.OS === "ios" ? "button" : "tab");
+    await pressControl(/^Review \d+ cards$/);
+    expect(screen.getByRole("button", { name: "Show answer" })).toBeOnTheScreen();
   });
 
   it("offers breathing before the day's first session", async () => {

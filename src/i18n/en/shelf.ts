@@ -26,6 +26,8 @@ export default {
     start: "Start reading",
     resume: "Continue",
     resumeToday: "Continue · {{duration}} left today",
+    review_one: "Review {{count}} card",
+    review_other: "Review {{count, number}} cards",
     readAgain: "Read it again",
   },
   chooseFreeText: "One of your texts can stay readable for free. Tap the one you want.",
