@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import { advanceTime, loadStoredState, pressControl, renderApp } from "@/app/testing/renderApp";
 
@@ -68,7 +67,7 @@ describe("Continue", () => {
 
   it("offers the due cards on a review-only day", async () => {
     await renderApp(SCENARIOS["study-review-only"]);
-    await pressControl("Shelf", Platform.OS === "ios" ? "button" : "tab");
+    await pressControl("Shelf", "tab");
     await pressControl(/^Review \d+ cards$/);
     expect(screen.getByRole("button", { name: "Show answer" })).toBeOnTheScreen();
   });
