@@ -2,13 +2,13 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect, useSyncExternalStore } from "react";
 
-import { useLibrary, useServices } from "@/stores";
+import { usePreference, useServices } from "@/stores";
 import { ThemeProvider, useTheme } from "@/theme";
 
 /** Applies the stored theme and the phone's text size to the app and to the system bars. */
 export function AppTheme({ children }: { readonly children: ReactNode }): ReactNode {
   const { systemFont } = useServices();
-  const preference = useLibrary((library) => library.preferences.theme);
+  const preference = usePreference("theme");
   const systemFontScale = useSyncExternalStore(systemFont.subscribe, systemFont.getScale);
   return (
     <ThemeProvider preference={preference} systemFontScale={systemFontScale}>

@@ -22,8 +22,9 @@ export function useLibrary<Selection>(selector: (library: Library) => Selection)
   return useStore(useStores().state.library.state, selector);
 }
 
-export function usePreferences(): Preferences {
-  return useLibrary((library) => library.preferences);
+/** Subscribes to one preference, so that a change of another renders nothing. */
+export function usePreference<Key extends keyof Preferences>(key: Key): Preferences[Key] {
+  return useLibrary((library) => library.preferences[key]);
 }
 
 /** Undefined once the document is deleted. */

@@ -5,7 +5,7 @@ export {
   useLibrary,
   useLoadStatus,
   useNow,
-  usePreferences,
+  usePreference,
   useToday,
 } from "./appHooks";
 export {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton, Stepper, Switch } from "@/components/primitives";
 import { ListRow } from "@/components/shared";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 import { spacing, useTheme } from "@/theme";
 
 const VOLUME_RANGE = { min: 0.1, max: 1, step: 0.1 };
@@ -13,7 +13,8 @@ const VOLUME_RANGE = { min: 0.1, max: 1, step: 0.1 };
 export function NoiseControls({ onOpenNote }: { readonly onOpenNote: () => void }): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
-  const { isNoiseOn, noiseVolume } = usePreferences();
+  const isNoiseOn = usePreference("isNoiseOn");
+  const noiseVolume = usePreference("noiseVolume");
   const { isLargeText } = useTheme();
 
   const volumeStepper = (

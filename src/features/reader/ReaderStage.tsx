@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { Button } from "@/components/primitives";
 import { getRangeText, getSentenceRange, type WordRange } from "@/domain/document";
 import type { TagTarget } from "@/features/highlights";
-import { useLibrary } from "@/stores";
+import { usePreference } from "@/stores";
 
 import { LineView } from "./line/LineView";
 import { TextLoadError } from "./loading/TextLoadError";
@@ -33,7 +33,7 @@ export function ReaderStage(props: ReaderStageProps): ReactNode {
   const { t } = useTranslation();
   const { session, settings, onTagRequest, onEnd } = props;
   const { documentId, player } = session;
-  const wpm = useLibrary((library) => library.preferences.wpm);
+  const wpm = usePreference("wpm");
   const stop = useStore(player.store, (state) => state.stop);
 
   function highlightSentence(): void {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions, type ViewStyle } from "react-native";
 
 import type { ReadingFont } from "@/domain/library/types";
-import { useLibrary } from "@/stores";
+import { usePreference } from "@/stores";
 import { sizes, spacing } from "@/theme";
 
 import { isReversed } from "./text/wordStyles";
@@ -32,7 +32,7 @@ export function useIsLandscapePhone(): boolean {
 }
 
 export function useFontWidthScale(): number {
-  return FONT_WIDTH_SCALES[useLibrary((library) => library.preferences.font)];
+  return FONT_WIDTH_SCALES[usePreference("font")];
 }
 
 /** Returns a view's size and its `onLayout`. Until then the size is estimated from the window. */

@@ -8,14 +8,16 @@ import { BREATHING_MINUTES } from "@/domain/library/types";
 import { NoiseControls, NoiseNoteSheet } from "@/features/audio";
 import { useFeatureAccess } from "@/features/entitlement";
 import { formatMinutes } from "@/i18n/format";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 import { spacing } from "@/theme";
 
 /** Breathing, noise and speech. Each choice is remembered for the next session. */
 export function SessionOptions(): ReactNode {
   const { t } = useTranslation();
   const { updatePreferences } = useStores();
-  const preferences = usePreferences();
+  const isBreathingOn = usePreference("isBreathingOn");
+  const breathingMinutes = usePreference("breathingMinutes");
+  const isSpeechOn = usePreference("isSpeechOn");
   const { canUse, requireFeature } = useFeatureAccess();
   const [isNoiseNoteOpen, setIsNoiseNoteOpen] = useState(false);
   const isSpeechLocked = !canUse({ feature: "speech" });
@@ -32,18 +34,18 @@ export function SessionOptions(): ReactNode {
             trailing={
               <Switch
                 label={t("session.setup.breathing")}
-                isOn={preferences.isBreathingOn}
-                onChange={(isBreathingOn) => updatePreferences({ isBreathingOn })}
+                isOn={isBreathingOn}
+                onChange={(isOn) => updatePreferences({ isBreathingOn: isOn })}
               />
             }
           />
-          {preferences.isBreathingOn && (
+          {isBreathingOn && (
             <View style={styles.breathingLength}>
               <SegmentedControl
                 label={t("session.setup.breathingLength")}
                 options={BREATHING_MINUTES.map((value) => ({ value, label: formatMinutes(value) }))}
-                value={preferences.breathingMinutes}
-                onChange={(breathingMinutes) => updatePreferences({ breathingMinutes })}
+                value={breathingMinutes}
+                onChange={(minutes) => updatePreferences({ breathingMinutes: minutes })}
               />
             </View>
           )}
@@ -58,9 +60,9 @@ export function SessionOptions(): ReactNode {
           trailing={
             <Switch
               label={isSpeechLocked ? t("common.lockedLabel", { label: speechLabel }) : speechLabel}
-              isOn={preferences.isSpeechOn && !isSpeechLocked}
-              onChange={(isSpeechOn) =>
-                requireFeature({ feature: "speech" }, () => updatePreferences({ isSpeechOn }))
+              isOn={isSpeechOn && !isSpeechLocked}
+              onChange={(isOn) =>
+                requireFeature({ feature: "speech" }, () => updatePreferences({ isSpeechOn: isOn }))
               }
             />
           }

@@ -12,6 +12,7 @@ import { createStylesHook, spacing } from "@/theme";
 import { ModePicker } from "./ModePicker";
 import { SessionOptions } from "./SessionOptions";
 import { StartingPoint } from "./StartingPoint";
+import { useDefaultMode } from "./useDefaultMode";
 import { useStartSession } from "./useStartSession";
 
 export function SessionSetupScreen({ navigation, route }: ScreenProps<"SessionSetup">): ReactNode {
@@ -21,7 +22,8 @@ export function SessionSetupScreen({ navigation, route }: ScreenProps<"SessionSe
   const { title = "", wordCount = 0 } = useDocument(documentId) ?? {};
   const progress = useProgress(documentId);
   const study = useStudy(documentId);
-  const { mode, startFromSetup } = useStartSession();
+  const mode = useDefaultMode();
+  const { startFromSetup } = useStartSession();
   const [chosenWordIndex, setChosenWordIndex] = useState(route.params.startWordIndex);
   const startWordIndex = chosenWordIndex ?? (progress && getResumeWordIndex(wordCount, progress));
   const lastRecall = study && listRecallSentences(study)[0];

@@ -1,16 +1,13 @@
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
 
 import { toCalendarDate } from "@/domain/calendar/calendarDate";
-import type { ReadingMode } from "@/domain/library/types";
 import { useFeatureAccess } from "@/features/entitlement";
-import { useLibrary, useStores } from "@/stores";
+import { useStores } from "@/stores";
 
 /** `startWordIndex` overrides the resume position. A locked document opens the upgrade prompt. */
 type StartAction = (documentId: string, startWordIndex?: number) => void;
 
 interface SessionStarter {
-  /** The remembered mode, or Spot while that one is locked. */
-  readonly mode: ReadingMode;
   readonly openSessionSetup: StartAction;
   /** Starts with the last settings; breathing comes only before the day's first session. */
   readonly continueReading: StartAction;
@@ -21,20 +18,18 @@ interface SessionStarter {
 export function useStartSession(): SessionStarter {
   const stores = useStores();
   const navigation = useNavigation();
-  const { canUse, requireFeature } = useFeatureAccess();
-  const defaultMode = useLibrary((library) => library.preferences.defaultMode);
-  const mode = defaultMode === "line" && !canUse({ feature: "lineMode" }) ? "spot" : defaultMode;
+  const { requireFeature } = useFeatureAccess();
 
   function getFirstScreen(
     documentId: string,
     startWordIndex: number | undefined,
     canBreathe: boolean,
   ): ["Breathing" | "Reader", object] {
-    const { isBreathingOn, breathingMinutes } = stores.getLibrary().preferences;
+    const { defaultMode, isBreathingOn, breathingMinutes } = stores.getLibrary().preferences;
     const breathingMin = isBreathingOn && canBreathe ? breathingMinutes : 0;
     return [
       breathingMin > 0 ? "Breathing" : "Reader",
-      { documentId, mode, startWordIndex, breathingMin },
+      { documentId, mode: defaultMode, startWordIndex, breathingMin },
     ];
   }
 
@@ -55,7 +50,6 @@ export function useStartSession(): SessionStarter {
   }
 
   return {
-    mode,
     openSessionSetup: guardAction((documentId, startWordIndex) =>
       navigation.navigate("SessionSetup", { documentId, startWordIndex }),
     ),

@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { Text } from "@/components/primitives";
 import { ListGroup, ListRow } from "@/components/shared";
 import { FontPicker, ThemePicker } from "@/features/reader";
-import { ModePicker, useStartSession } from "@/features/session";
-import { usePreferences } from "@/stores";
+import { ModePicker, useDefaultMode } from "@/features/session";
+import { usePreference } from "@/stores";
 import { readingFontFaces } from "@/theme";
 
 import { SettingSheet } from "./SettingSheet";
 
 export function ReadingSection(): ReactNode {
   const { t } = useTranslation();
-  const { font, theme } = usePreferences();
-  const { mode } = useStartSession();
+  const font = usePreference("font");
+  const theme = usePreference("theme");
+  const mode = useDefaultMode();
   const [openSetting, setOpenSetting] = useState<"mode" | "font" | "theme" | null>(null);
 
   function closeSheet(): void {

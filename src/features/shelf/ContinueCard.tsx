@@ -11,7 +11,7 @@ import { countDueCards } from "@/domain/scheduling";
 import { getContinueWordIndex } from "@/domain/shelf/startWordIndex";
 import { useStartSession } from "@/features/session";
 import { formatMinutes, joinDetails } from "@/i18n/format";
-import { usePreferences, useProgress, useStudy, useToday } from "@/stores";
+import { usePreference, useProgress, useStudy, useToday } from "@/stores";
 import { spacing, useTheme } from "@/theme";
 
 import { useDocumentSummary } from "./useDocumentSummary";
@@ -26,7 +26,7 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
   const navigation = useNavigation();
   const { fontScale } = useTheme();
   const hasPictures = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_PICTURES;
-  const { wpm } = usePreferences();
+  const wpm = usePreference("wpm");
   const today = useToday();
   const study = useStudy(id);
   const progress = useProgress(id);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { getReadingStatus, type ReadingStatus } from "@/domain/shelf/getReadingStatus";
 import { formatMinutes } from "@/i18n/format";
-import { useDocumentLoadError, useLibrary, useProgress } from "@/stores";
+import { useDocumentLoadError, usePreference, useProgress } from "@/stores";
 
 interface DocumentSummary {
   /** Null until the progress has loaded. */
@@ -22,7 +22,7 @@ export function useDocumentSummary({
   const { t } = useTranslation();
   const progress = useProgress(id);
   const loadError = useDocumentLoadError(id);
-  const wpm = useLibrary((library) => library.preferences.wpm);
+  const wpm = usePreference("wpm");
   const formatLabel = isStarter ? t("shelf.starter") : t(`common.formats.${format}`);
   if (!progress) {
     return {

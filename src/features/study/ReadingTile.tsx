@@ -7,7 +7,7 @@ import type { DailyPlan } from "@/domain/plan";
 import { useFeatureAccess } from "@/features/entitlement";
 import { useStartSession } from "@/features/session";
 import { formatMinutes } from "@/i18n/format";
-import { useLibrary } from "@/stores";
+import { usePreference } from "@/stores";
 
 import { Tile } from "./Tile";
 
@@ -20,7 +20,7 @@ interface ReadingTileProps {
 
 export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
   const { t } = useTranslation();
-  const wpm = useLibrary((library) => library.preferences.wpm);
+  const wpm = usePreference("wpm");
   const { continueReading } = useStartSession();
   const isLocked = !useFeatureAccess().canUse({ feature: "readDocument", documentId });
   const { status, quotaWordCount, readTodayWordCount, unreadWordCount } = plan;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button, Surface, Text } from "@/components/primitives";
 import { Screen, ScreenHeader, SectionLabel } from "@/components/shared";
 import { getLessonParagraphs, LESSONS, markLessonRead } from "@/domain/lessons/lessons";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 import { createStylesHook, radii, readingFontFaces, spacing } from "@/theme";
 
 import { EvidenceBadge } from "../EvidenceBadge";
@@ -15,7 +15,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<"Lesson">): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const stores = useStores();
-  const { font } = usePreferences();
+  const font = usePreference("font");
   const { lessonId } = route.params;
   const lessonIndex = LESSONS.findIndex(({ id }) => id === lessonId);
   const lesson = LESSONS[lessonIndex];

@@ -13,7 +13,7 @@ import {
 } from "@/domain/document";
 import { countWordsInRanges, markRangeRead, markRangeUnread } from "@/domain/progress";
 import { EMPTY_PROGRESS, type Progress } from "@/domain/progress/types";
-import { usePreferences, useProgress, useStores, useToday } from "@/stores";
+import { usePreference, useProgress, useStores, useToday } from "@/stores";
 import { spacing } from "@/theme";
 
 import { ChapterRow } from "./ChapterRow";
@@ -50,7 +50,7 @@ const ChapterRows = memo(function ChapterRows({
   const stores = useStores();
   const drawDistance = useListDrawDistance();
   const today = useToday();
-  const { wpm } = usePreferences();
+  const wpm = usePreference("wpm");
   const [lastMark, setLastMark] = useState<Mark | null>(null);
   const currentChapterIndex = findChapterIndex(index, currentWordIndex);
   const topLevel = Math.min(...index.chapters.map((chapter) => chapter.level));

@@ -8,7 +8,7 @@ import { findSourcePage } from "@/domain/document";
 import { getDailyPlan } from "@/domain/plan";
 import { getTargetProgress } from "@/domain/session";
 import { formatMinutes, joinDetails } from "@/i18n/format";
-import { usePreferences, useProgress, useStudy, useToday } from "@/stores";
+import { usePreference, useProgress, useStudy, useToday } from "@/stores";
 import { spacing, useTheme } from "@/theme";
 
 import { useIsCompactHeight } from "../layoutHooks";
@@ -31,7 +31,7 @@ export function ProgressFooter({
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const { isLargeText } = useTheme();
-  const { wpm } = usePreferences();
+  const wpm = usePreference("wpm");
   const today = useToday();
   const progress = useProgress(session.documentId);
   const exam = useStudy(session.documentId)?.exam ?? null;

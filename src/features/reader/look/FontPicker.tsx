@@ -1,21 +1,21 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text as NativeText, View } from "react-native";
 
 import { OptionTile, Text } from "@/components/primitives";
 import { READING_FONTS } from "@/domain/library/types";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 import { readingFontFaces, spacing, useTheme } from "@/theme";
 
 import { useIsCompactHeight } from "../layoutHooks";
 
 /** Shows and changes the reading font in the preferences. */
-export function FontPicker(): ReactNode {
+export const FontPicker = memo(function FontPicker(): ReactNode {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const isCompactHeight = useIsCompactHeight();
   const stores = useStores();
-  const preferences = usePreferences();
+  const selectedFont = usePreference("font");
   return (
     <View
       role="radiogroup"
@@ -26,7 +26,7 @@ export function FontPicker(): ReactNode {
         <OptionTile
           key={font}
           label={t(`common.fonts.${font}`)}
-          isSelected={font === preferences.font}
+          isSelected={font === selectedFont}
           onPress={() => stores.updatePreferences({ font })}
           style={isLargeText ? styles.wideTile : styles.tile}
         >
@@ -47,7 +47,7 @@ export function FontPicker(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },

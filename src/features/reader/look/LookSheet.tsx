@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SegmentedControl, Sheet, Stepper, Text } from "@/components/primitives";
 import { FONT_SIZE_RANGE, LINE_SPACING_RANGE } from "@/domain/library/preferences";
 import { READING_MODES, type ReadingMode } from "@/domain/library/types";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 import { spacing, useTheme } from "@/theme";
 
 import { useIsLandscapePhone, useIsCompactHeight } from "../layoutHooks";
@@ -82,34 +82,35 @@ export function LookSheet({
   );
 }
 
-function SizeSteppers(): ReactNode {
+const SizeSteppers = memo(function SizeSteppers(): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
-  const preferences = usePreferences();
+  const fontSize = usePreference("fontSize");
+  const lineSpacing = usePreference("lineSpacing");
   return (
     <>
       <View style={styles.row}>
         <Text variant="rowTitle">{t("reader.look.fontSize")}</Text>
         <Stepper
           label={t("reader.look.fontSizeName")}
-          value={preferences.fontSize}
+          value={fontSize}
           range={FONT_SIZE_RANGE}
-          onChange={(fontSize) => stores.updatePreferences({ fontSize })}
+          onChange={(value) => stores.updatePreferences({ fontSize: value })}
         />
       </View>
       <View style={styles.row}>
         <Text variant="rowTitle">{t("reader.look.lineSpacing")}</Text>
         <Stepper
           label={t("reader.look.lineSpacingName")}
-          value={preferences.lineSpacing}
+          value={lineSpacing}
           range={LINE_SPACING_RANGE}
           formatValue={(value) => value.toFixed(1)}
-          onChange={(lineSpacing) => stores.updatePreferences({ lineSpacing })}
+          onChange={(value) => stores.updatePreferences({ lineSpacing: value })}
         />
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },

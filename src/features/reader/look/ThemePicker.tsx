@@ -1,10 +1,10 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { playHaptic, Text, Touchable } from "@/components/primitives";
 import { THEME_PREFERENCES, type ThemePreference } from "@/domain/library/types";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 import {
   COLORS,
   createStylesHook,
@@ -26,17 +26,17 @@ const SWATCH_THEMES: Record<ThemePreference, readonly ThemeName[]> = {
 };
 
 /** Shows and changes the theme in the preferences. */
-export function ThemePicker(): ReactNode {
+export const ThemePicker = memo(function ThemePicker(): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const styles = useStyles();
   const isCompactHeight = useIsCompactHeight();
   const stores = useStores();
-  const preferences = usePreferences();
+  const selectedTheme = usePreference("theme");
   return (
     <View role="radiogroup" aria-label={t("reader.look.theme")} style={styles.group}>
       {THEME_PREFERENCES.map((theme) => {
-        const isSelected = theme === preferences.theme;
+        const isSelected = theme === selectedTheme;
         return (
           <Touchable
             key={theme}
@@ -79,7 +79,7 @@ export function ThemePicker(): ReactNode {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

@@ -6,7 +6,7 @@ import { Divider, Text, Touchable } from "@/components/primitives";
 import { ListSheet, SectionLabel } from "@/components/shared";
 import { getRangeText, getSentenceRange, type Page, type WordRange } from "@/domain/document";
 import { TagBadge } from "@/features/highlights";
-import { usePreferences } from "@/stores";
+import { usePreference } from "@/stores";
 import { readingFontFaces, spacing } from "@/theme";
 
 import { getDirectionStyle } from "../text";
@@ -81,7 +81,7 @@ interface PassageRowProps {
 }
 
 function PassageRow({ text, highlight, onPress }: PassageRowProps): ReactNode {
-  const { font } = usePreferences();
+  const font = usePreference("font");
   return (
     <>
       <Divider />

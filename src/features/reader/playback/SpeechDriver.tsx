@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
 import { useSpeechPlayback } from "@/features/audio";
-import { usePreferences } from "@/stores";
+import { usePreference } from "@/stores";
 
 import type { Player } from "./Player";
 
@@ -13,7 +13,7 @@ interface SpeechDriverProps {
 
 /** Lets the voice move `player`. It is a component so that only it renders for each sentence. */
 export function SpeechDriver({ player, onFailure, onInterruption }: SpeechDriverProps): null {
-  const { wpm } = usePreferences();
+  const wpm = usePreference("wpm");
   const passage = useStore(player.store, (state) =>
     state.isPlaying && state.stop === null ? state.passage : null,
   );

@@ -11,7 +11,7 @@ import {
   type SearchMatch,
 } from "@/domain/document";
 import { joinDetails } from "@/i18n/format";
-import { usePreferences } from "@/stores";
+import { usePreference } from "@/stores";
 import { createStylesHook, readingFontFaces, spacing } from "@/theme";
 
 import { getDirectionStyle } from "../text";
@@ -25,7 +25,7 @@ interface MatchRowProps {
 export function MatchRow({ index, match, onPress }: MatchRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fontFaces = readingFontFaces[usePreferences().font];
+  const fontFaces = readingFontFaces[usePreference("font")];
   const wordIndex = match.range.start;
   const chapter = index.chapters[findChapterIndex(index, wordIndex)];
   const label = findSourcePage(index, wordIndex)?.label ?? findPageIndex(index, wordIndex) + 1;

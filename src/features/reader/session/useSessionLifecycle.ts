@@ -3,7 +3,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
 
 import type { Session } from "@/domain/study/types";
-import { usePreferences } from "@/stores";
+import { usePreference } from "@/stores";
 
 import type { ReadingSession } from "./ReadingSession";
 import type { ReadingSettings } from "./useReadingSettings";
@@ -17,9 +17,9 @@ export function useSessionLifecycle(
   breathingMin: Session["breathingMin"],
 ): () => void {
   const navigation = useNavigation<ScreenProps<"Reader">["navigation"]>();
-  const preferences = usePreferences();
-  const wpm = mode === "page" || isSpeechOn ? null : preferences.wpm;
-  const noiseOn = preferences.isNoiseOn;
+  const preferredWpm = usePreference("wpm");
+  const noiseOn = usePreference("isNoiseOn");
+  const wpm = mode === "page" || isSpeechOn ? null : preferredWpm;
 
   useKeepAwake("reader", { suppressDeactivateWarnings: true });
 

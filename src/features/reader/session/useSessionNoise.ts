@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { useNoise } from "@/features/audio";
-import { usePreferences } from "@/stores";
+import { usePreference } from "@/stores";
 
 import type { Player } from "../playback/Player";
 
@@ -13,7 +13,8 @@ interface SessionNoise {
 }
 
 export function useSessionNoise(player: Player, isSpeechOn: boolean): SessionNoise {
-  const { isNoiseOn, noiseVolume } = usePreferences();
+  const isNoiseOn = usePreference("isNoiseOn");
+  const noiseVolume = usePreference("noiseVolume");
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const [isSuspended, setIsSuspended] = useState(false);
   // Switching the noise on again must play it, and that switch is in a sheet outside the screen.

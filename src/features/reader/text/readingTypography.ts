@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { Platform, type TextStyle } from "react-native";
 
-import { usePreferences } from "@/stores";
+import { usePreference } from "@/stores";
 import { readingFontFaces, useTheme } from "@/theme";
 
 export type ReadingTextStyle = TextStyle & {
@@ -27,7 +27,9 @@ const MAX_HEADING_LINE_SPACING = 1.4;
 const MAX_COMPACT_LINE_SPACING = 1.55;
 
 export function useReadingTextStyle(scale = 1): ReadingTextStyle {
-  const { font, fontSize, lineSpacing } = usePreferences();
+  const font = usePreference("font");
+  const fontSize = usePreference("fontSize");
+  const lineSpacing = usePreference("lineSpacing");
   const { colors, fontScale } = useTheme();
   return useMemo(() => {
     const size = Math.min(fontSize * fontScale, MAX_SCALED_FONT_SIZE) * scale;
@@ -43,7 +45,7 @@ export function useReadingTextStyle(scale = 1): ReadingTextStyle {
 
 export function useReadingTypography(): ReadingTypography {
   const body = useReadingTextStyle();
-  const { font } = usePreferences();
+  const font = usePreference("font");
   const { colors } = useTheme();
   return useMemo(() => {
     const { bold } = readingFontFaces[font];

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useShowToast } from "@/components/shared";
 import type { ReminderPermission } from "@/services/types";
-import { usePreferences, useStores } from "@/stores";
+import { usePreference, useStores } from "@/stores";
 
 import { getReminderContent, syncReminder } from "./syncReminder";
 import { useForegroundEffect } from "./useForegroundEffect";
@@ -25,7 +25,7 @@ export function useReminderSetting(): ReminderSetting {
   const showToast = useShowToast();
   const stores = useStores();
   const { reminders } = stores.services;
-  const { reminderTime } = usePreferences();
+  const reminderTime = usePreference("reminderTime");
   const [permission, setPermission] = useState<ReminderPermission | null>(null);
 
   // The phone reports no event when the permission is revoked.
