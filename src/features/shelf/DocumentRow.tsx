@@ -27,13 +27,8 @@ export const DocumentRow = memo(function DocumentRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { openSessionSetup } = useStartSession();
-  const { canUse } = useFeatureAccess();
   const deleteDocument = useDeleteDocument();
-  const { status, details, timeLeft } = useDocumentSummary(metadata);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isLocked = !canUse({ feature: "readDocument", documentId: id });
-  const summary = joinDetails([...details, isLocked ? t("shelf.locked") : timeLeft]);
 
   // The list reuses rows, and the swipe offset must not pass to another document.
   useLayoutEffect(() => swipeableRef.current?.reset(), [id]);
@@ -62,25 +57,7 @@ export const DocumentRow = memo(function DocumentRow({
       onSwipeableWillOpen={confirmSwipe}
     >
       <View style={styles.row}>
-        <Touchable
-          aria-label={`${title}, ${summary}`}
-          onPress={() => openSessionSetup(id)}
-          style={styles.opener}
-        >
-          <Cover documentId={id} title={title} />
-          <View style={styles.text}>
-            <Text variant="rowTitle" numberOfLines={2}>
-              {title}
-            </Text>
-            <View style={styles.summary}>
-              {isLocked && <Icon name="lock-closed" size={13} color={colors.textSecondary} />}
-              <Text variant="secondary" color="textSecondary" style={styles.summaryText}>
-                {summary}
-              </Text>
-            </View>
-            <ProgressBar fraction={status?.fraction ?? 0} style={styles.progress} />
-          </View>
-        </Touchable>
+        <DocumentButton metadata={metadata} />
         <IconButton
           icon="ellipsis-horizontal"
           iconSize={20}
@@ -92,6 +69,41 @@ export const DocumentRow = memo(function DocumentRow({
     </Swipeable>
   );
 });
+
+/** Apart from the row, so that saving progress does not rebuild the swipe gesture. */
+function DocumentButton({ metadata }: Pick<DocumentRowProps, "metadata">): ReactNode {
+  const { id, title } = metadata;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { openSessionSetup } = useStartSession();
+  const { canUse } = useFeatureAccess();
+  const { status, details, timeLeft } = useDocumentSummary(metadata);
+  const isLocked = !canUse({ feature: "readDocument", documentId: id });
+  const summary = joinDetails([...details, isLocked ? t("shelf.locked") : timeLeft]);
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${summary}`}
+      onPress={() => openSessionSetup(id)}
+      style={styles.opener}
+    >
+      <Cover documentId={id} title={title} />
+      <View style={styles.text}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        <View style={styles.summary}>
+          {isLocked && <Icon name="lock-closed" size={13} color={colors.textSecondary} />}
+          <Text variant="secondary" color="textSecondary" style={styles.summaryText}>
+            {summary}
+          </Text>
+        </View>
+        <ProgressBar fraction={status?.fraction ?? 0} style={styles.progress} />
+      </View>
+    </Touchable>
+  );
+}
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
