@@ -40,6 +40,8 @@ export async function selectWords(page: Page, firstWordIndex: number, lastWordIn
   const end = await getWordCenter(page, lastWordIndex);
   const touch = await startSelection(page, firstWordIndex);
   await touch.moveTo(end);
+  // Lifting a moving finger starts a fling in Chromium, which swallows the next tap.
+  await page.waitForTimeout(200);
   await touch.release();
 }
 
