@@ -1,3 +1,2 @@
-export { StudyPreloader } from "./StudyPreloader";
 export { StudyScreen } from "./StudyScreen";
 export { useDueCardCount } from "./useDueCardCount";
