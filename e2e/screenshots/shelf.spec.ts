@@ -1,6 +1,8 @@
+import { createEpubEntries } from "../../src/importers/testing/buildEpub";
+import { buildZip } from "../../src/importers/testing/buildZip";
 import { captureState } from "../support/captureState";
 import { importFromShelf } from "../support/import";
-import { tapButton } from "../support/test";
+import { openTab, tapButton } from "../support/test";
 
 for (const scenario of [
   "shelf",
@@ -63,4 +65,13 @@ captureState("paste-long", "shelf-empty", async (page) => {
   await page
     .getByLabel("Text", { exact: true })
     .fill("Every cell is wrapped in a thin, flexible boundary. ".repeat(500));
+});
+
+captureState("shelf-cards-due", "study-review-only", (page) => openTab(page, "Shelf"));
+
+captureState("import-missing-part", "shelf", async (page) => {
+  const entries = createEpubEntries({ bodies: { "one.xhtml": "Sand.", "two.xhtml": "Clay." } });
+  const keptEntries = Object.entries(entries).filter(([path]) => !path.endsWith("two.xhtml"));
+  await importFromShelf(page, "Notes.epub", await buildZip(Object.fromEntries(keptEntries)));
+  await page.getByRole("button", { name: "Got it" }).waitFor();
 });
