@@ -59,6 +59,22 @@ describe.each(SAMPLE_FORMATS)("%s gives a well-formed document or an ImportError
 });
 
 it.each(["epub", "docx"] as const)(
+  "%s never gives changed text when bytes of its archive are overwritten",
+  async (format) => {
+    const { bytes, fileName } = await buildSampleFile(format, WORD_COUNT);
+    const { blocks } = await importFixture(bytes, fileName);
+    const property = fc.asyncProperty(position, fc.nat(255), async (fraction, value) => {
+      const corruptedBytes = corruptBytes(bytes, [[fraction, value]]);
+      await importFixture(corruptedBytes, fileName).then(
+        (document) => expect(document.blocks).toEqual(blocks),
+        (error: unknown) => expect(error).toBeInstanceOf(ImportError),
+      );
+    });
+    await fc.assert(property, { ...PARAMETERS, numRuns: 200 });
+  },
+);
+
+it.each(["epub", "docx"] as const)(
   "%s gives a well-formed document or an ImportError when an entry is corrupt",
   async (format) => {
     const { bytes, fileName } = await buildSampleFile(format, WORD_COUNT);

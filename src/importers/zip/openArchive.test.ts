@@ -1,5 +1,8 @@
 import { constants, deflateRawSync } from "node:zlib";
 
+import { buf as computeCrc32 } from "crc-32";
+import JSZip from "jszip";
+
 import { createParseContext } from "../parseContext";
 import { buildZip } from "../testing/buildZip";
 import { createStruct, toBytes, toUint32 } from "../testing/bytes";
@@ -9,7 +12,7 @@ const MEGABYTE = 2 ** 20;
 const DEFLATE_METHOD = [8];
 
 /** Builds an archive with the entry "a" of zeros, by repeating one compressed megabyte. */
-function buildZipOfZeros(megabyteCount: number) {
+function buildZipOfZeros(megabyteCount: number, checksum = 0) {
   const toLittleEndian = (value: number) => toUint32(value).reverse();
   const block = deflateRawSync(new Uint8Array(MEGABYTE), { finishFlush: constants.Z_FULL_FLUSH });
   const data = toBytes(...Array(megabyteCount).fill(block), deflateRawSync(""));
@@ -24,6 +27,7 @@ function buildZipOfZeros(megabyteCount: number) {
   const directory = createStruct(47, {
     0: "PK\x01\x02",
     10: DEFLATE_METHOD,
+    16: toLittleEndian(checksum),
     20: sizes,
     28: [1],
     46: "a",
@@ -34,7 +38,8 @@ function buildZipOfZeros(megabyteCount: number) {
 }
 
 it("unpacks a large entry within the limit", async () => {
-  const archive = await openArchive(buildZipOfZeros(20), createParseContext({}));
+  const checksum = computeCrc32(new Uint8Array(20 * MEGABYTE));
+  const archive = await openArchive(buildZipOfZeros(20, checksum), createParseContext({}));
   expect((await archive.readBytes("a"))?.length).toBe(20 * MEGABYTE);
 });
 
@@ -46,6 +51,18 @@ it("refuses an entry of a gigabyte after its first step", async () => {
   });
   await expect(archive.readBytes("a")).rejects.toMatchObject({ reason: "unpackedSize" });
   expect(yieldPoint).toHaveBeenCalledTimes(1);
+});
+
+it("refuses an entry with a changed byte", async () => {
+  const bytes = await new JSZip().file("a", "Sand").generateAsync({ type: "nodebuffer" });
+  bytes.write("L", bytes.indexOf("Sand"));
+  const archive = await openArchive(bytes, createParseContext({}));
+  await expect(archive.readBytes("a")).rejects.toMatchObject({ reason: "damaged" });
+});
+
+it("reads an empty entry", async () => {
+  const archive = await openArchive(await buildZip({ a: "" }), createParseContext({}));
+  expect(await archive.readBytes("a")).toHaveLength(0);
 });
 
 it("refuses an archive with a password", async () => {

@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from "crc-32";
 import JSZip from "jszip";
 
 import { concatBytes } from "../concatBytes";
@@ -64,7 +65,10 @@ function toPathKey(path: string): string {
   return path.replace(/\\/g, "/").normalize("NFC").toLowerCase();
 }
 
-/** Streams the entry, since jszip by itself neither yields nor limits what it unpacks. */
+/**
+ * Streams the entry, since jszip by itself neither yields nor limits what it unpacks. Its
+ * `checkCRC32` option would unpack every entry, images included, in that way.
+ */
 function unpackEntry(
   entry: JSZip.JSZipObject,
   earlierByteCount: number,
@@ -74,6 +78,7 @@ function unpackEntry(
     const stream = entry.internalStream("uint8array");
     const chunks: Uint8Array[] = [];
     let byteCount = 0;
+    let checksum = 0;
     let percentRead = 0;
     let isPaused = false;
 
@@ -91,6 +96,7 @@ function unpackEntry(
     stream.on("data", (chunk, { percent }) => {
       chunks.push(chunk);
       byteCount += chunk.length;
+      checksum = computeCrc32(chunk, checksum);
       percentRead = percent;
       if (isPaused) return;
       isPaused = true;
@@ -98,7 +104,10 @@ function unpackEntry(
       resumeAfterChecks().catch(reject);
     });
     stream.on("error", reject);
-    stream.on("end", () => resolve(chunks));
+    stream.on("end", () => {
+      if (checksum === (entry._data.crc32 ?? 0)) resolve(chunks);
+      else reject(new ImportError("damaged", `"${entry.name}" fails its CRC-32 check.`));
+    });
     stream.resume();
   });
 }
