@@ -5,6 +5,7 @@ import {
   buildVerticalPdf,
   VERTICAL_SAMPLE_TEXT,
 } from "@/importers/pdf/testing/buildSamplePdf";
+import { buildAltChunkDocx, createWebArchive } from "@/importers/testing/buildDocx";
 import { buildEncodedSamples } from "@/importers/testing/buildEncodedSamples";
 import { buildSampleFile, SAMPLE_FORMATS } from "@/importers/testing/buildSampleFile";
 import { createSampleChapters } from "@/importers/testing/sampleText";
@@ -53,6 +54,20 @@ function createPdfCases(expectedText: string | undefined): TestCase[] {
   ];
 }
 
+function createAltChunkCases(): Promise<TestCase[]> {
+  const bodies = { "quoted-printable": "<p>Caf=C3=A9</p>", base64: btoa("<p>Caf\xc3\xa9</p>") };
+  return Promise.all(
+    Object.entries(bodies).map(async ([transferEncoding, body]) => ({
+      fileName: `alt-chunk-${transferEncoding}.docx`,
+      bytes: await buildAltChunkDocx(
+        "message/rfc822",
+        createWebArchive(transferEncoding, "utf-8", body),
+      ),
+      expectedText: "Café",
+    })),
+  );
+}
+
 /** Builds a file for every importer, legacy encoding and kind of PDF failure. */
 export async function createTestCases(): Promise<TestCase[]> {
   const expectedText = createSampleChapters(SAMPLE_WORD_COUNT).at(-1)?.paragraphs.at(-1);
@@ -62,6 +77,7 @@ export async function createTestCases(): Promise<TestCase[]> {
   const otherCases = [
     ...samples.map((sample) => ({ ...sample, expectedText })),
     ...(await buildEncodedSamples()),
+    ...(await createAltChunkCases()),
   ];
   // pdf.js installs polyfills, which could hide another importer's need for one, or break it.
   const repeatedCases = otherCases.map((testCase) => ({

@@ -20,6 +20,9 @@ export const loadEpubParser = (): typeof import("./epub/parseEpub") => require("
 
 export const loadDocxParser = (): typeof import("./docx/parseDocx") => require("./docx/parseDocx");
 
+export const loadAltChunkParser = (): typeof import("./docx/parseAltChunks") =>
+  require("./docx/parseAltChunks");
+
 export const loadMobiParser = (): typeof import("./mobi/parseMobi") => require("./mobi/parseMobi");
 
 export const loadFb2Parser = (): typeof import("./fb2/parseFb2") => require("./fb2/parseFb2");

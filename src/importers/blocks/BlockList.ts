@@ -28,6 +28,14 @@ export class BlockList {
     this.push(sourcePageStarts.length > 0 ? { ...block, sourcePageStarts } : block);
   }
 
+  /** Appends the blocks of another list, which are already normalised. */
+  addFinishedBlocks(blocks: readonly SourceBlock[]): void {
+    for (const block of blocks) {
+      this.checkSize(block.text);
+      this.blocks.push(block);
+    }
+  }
+
   /** Stops an oversized import early. The tokeniser makes the exact count later. */
   private checkSize(text: string): void {
     this.wordCount += countWords(text);

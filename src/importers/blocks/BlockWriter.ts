@@ -125,6 +125,16 @@ export class BlockWriter {
     this.deferredBlocks.push({ style: { kind: "note" }, text });
   }
 
+  /** Inserts the blocks of an embedded document. In a table row they are the text of the cell. */
+  addFinishedBlocks(blocks: readonly SourceBlock[]): void {
+    if (this.isInSingleBlock()) {
+      for (const { marker = "", text } of blocks) this.appendText(` ${marker} ${text} `);
+    } else {
+      this.breakBlock();
+      this.blockList.addFinishedBlocks(blocks);
+    }
+  }
+
   /** Writes the waiting notes and figures, which table rows hold back until their table ends. */
   writeDeferredBlocks(): void {
     if (this.kind === "tableRow") return;

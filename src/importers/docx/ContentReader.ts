@@ -12,6 +12,7 @@ import {
 } from "../markup/tree";
 import type { Numbering } from "./Numbering";
 import type { ParagraphStyle, ParagraphStyles } from "./ParagraphStyles";
+import type { AltChunk } from "./parseAltChunks";
 import { chooseAlternative, RunReader } from "./RunReader";
 
 const MAX_BOLD_HEADING_LENGTH = 80;
@@ -24,6 +25,8 @@ interface DocxResources {
   readonly notes: Map<string, MarkupElement>;
   /** The data part of each SmartArt diagram, by relationship id. */
   readonly diagrams: ReadonlyMap<string, MarkupElement>;
+  /** Content that was embedded in another format, by relationship id. */
+  readonly altChunks: ReadonlyMap<string, AltChunk>;
 }
 
 /** Writes WordprocessingML content to `writer`, with tracked changes accepted. */
@@ -60,6 +63,8 @@ export class ContentReader {
         return writer.appendText(formatMath(element));
       case "br":
         return writer.breakLine();
+      case "altChunk":
+        return this.readAltChunk(getAttribute(element, "id") ?? "");
       case "AlternateContent":
         return this.readChildren(chooseAlternative(element));
       case "del":
@@ -150,6 +155,11 @@ export class ContentReader {
       writer.breakCell();
     }
     writer.closeBlock();
+  }
+
+  private readAltChunk(id: string): void {
+    this.finishBlock();
+    this.writer.addFinishedBlocks(this.resources.altChunks.get(id)?.blocks ?? []);
   }
 
   private readNote(key: string): void {

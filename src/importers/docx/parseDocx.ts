@@ -1,6 +1,8 @@
 import type { SourceBlock } from "@/domain/document/source";
 
 import { createParsedDocument } from "../blocks/createParsedDocument";
+import { ImportError } from "../ImportError";
+import { loadAltChunkParser } from "../lazyModules";
 import { parseMarkup } from "../markup/parseMarkup";
 import { parseMetadataXml } from "../markup/parseMetadataXml";
 import {
@@ -17,6 +19,7 @@ import { resolveHref } from "../zip/resolveHref";
 import { ContentReader } from "./ContentReader";
 import { Numbering } from "./Numbering";
 import { ParagraphStyles } from "./ParagraphStyles";
+import type { AltChunk } from "./parseAltChunks";
 import { getValue } from "./properties";
 import { readBody } from "./readBody";
 
@@ -44,6 +47,12 @@ export async function parseDocx(archive: Archive, context: ParseContext): Promis
     if (type === "diagramData") diagrams.set(id, await readTree(path));
   }
 
+  const chunkParts = documentParts.filter(({ type }) => type === "aFChunk");
+  const altChunks: Map<string, AltChunk> =
+    chunkParts.length > 0
+      ? await loadAltChunkParser().parseAltChunks(archive, chunkParts, context)
+      : new Map();
+
   const stylesRoot = await readPart("styles");
   const reader = new ContentReader({
     styles: new ParagraphStyles(stylesRoot),
@@ -53,6 +62,7 @@ export async function parseDocx(archive: Archive, context: ParseContext): Promis
       ...listNotes(await readPart("endnotes"), "endnote"),
     ]),
     diagrams,
+    altChunks,
   });
   await readBody(await archive.readMarkup(documentPath), reader, context);
 
@@ -66,8 +76,13 @@ export async function parseDocx(archive: Archive, context: ParseContext): Promis
     languageTag: getValue(findDescendant(findDescendant(stylesRoot, "rPrDefault"), "rPr"), "lang"),
     bodyStartBlockIndex: start <= MAX_FRONT_MATTER_BLOCK_COUNT ? end : 0,
   });
-  // An `altChunk` embeds content in another format, which only Word converts.
-  const missingPartCount = documentParts.filter(({ type }) => type === "aFChunk").length;
+  const missingPartCount = [...altChunks.values()].reduce(
+    (count, chunk) => count + (chunk.missingPartCount ?? 0),
+    0,
+  );
+  if (missingPartCount > 0 && parsed.blocks.length === 0) {
+    throw new ImportError("unsupportedFormat", "The only content is an unreadable altChunk.");
+  }
   return { ...parsed, missingPartCount };
 }
 

@@ -4,7 +4,7 @@ import type { MarkupElement } from "../markup/tree";
 import { createPercentReporter, type ParseContext } from "../parseContext";
 import type { ContentReader } from "./ContentReader";
 
-const STREAMED_ELEMENTS = new Set(["p", "tr", "tbl", "AlternateContent"]);
+const STREAMED_ELEMENTS = new Set(["p", "tr", "tbl", "altChunk", "AlternateContent"]);
 /** These are read only when they are complete. */
 const ENCLOSING_ELEMENTS = new Set(["p", "AlternateContent"]);
 /** A cell with more blocks frames running text, and reading it in one step would block the app. */

@@ -4,6 +4,8 @@ const NAMESPACE = `xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2
 const RELATIONSHIP_TYPES = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
 const HEADING_STYLE = `<w:style w:type="paragraph" w:styleId="Heading1"><w:name w:val="heading 1"/></w:style>`;
 
+export const ALT_CHUNK = `<w:altChunk r:id="r4"/>`;
+
 /** The content of each part's root element. */
 interface DocxOptions {
   readonly body: string;
@@ -31,6 +33,31 @@ export function buildDocx(options: DocxOptions): Promise<Uint8Array> {
     "word/footnotes.xml": createPart("footnotes", footnotes),
     ...options.entries,
   });
+}
+
+/** Builds a file whose `body` may insert `content`, of the MIME type `contentType`, as `ALT_CHUNK`. */
+export function buildAltChunkDocx(
+  contentType: string,
+  content: string | Uint8Array,
+  body = ALT_CHUNK,
+): Promise<Uint8Array> {
+  const entries = {
+    "[Content_Types].xml": `<Types><Override PartName="/word/chunk.dat" ContentType="${contentType}"/></Types>`,
+    "word/_rels/document.xml.rels": `<Relationships><Relationship Id="r4" Type="${RELATIONSHIP_TYPES}/aFChunk" Target="chunk.dat"/></Relationships>`,
+    "word/chunk.dat": content,
+  };
+  return buildDocx({ body, entries });
+}
+
+/** Returns an MHT file with a page, whose `body` is already in `transferEncoding`, and an image. */
+export function createWebArchive(transferEncoding: string, charset: string, body: string): string {
+  return [
+    'MIME-Version: 1.0\r\nContent-Type: multipart/related; type="text/html"; boundary="=_part"\r\n',
+    `--=_part\r\nContent-Transfer-Encoding: ${transferEncoding}`,
+    `Content-Type: text/html;\r\n charset="${charset}"\r\n\r\n${body}`,
+    "--=_part\r\nContent-Type: image/png\r\n\r\niVBORw0K",
+    "--=_part--",
+  ].join("\r\n");
 }
 
 export function createRun(text: string, properties = ""): string {

@@ -1,10 +1,7 @@
-import { decodeSlices, findDeclaredEncoding } from "../decodeText";
-import { ImportError } from "../ImportError";
-import { isBinaryText } from "../isBinaryText";
 import { loadFb2Parser, loadHtmlParser, loadMarkdownParser } from "../lazyModules";
 import type { ParseContext } from "../parseContext";
 import type { ParsedFile } from "../types";
-import { detectEncoding } from "./detectEncoding";
+import { decodeTextFile } from "./decodeTextFile";
 import { detectTextSyntax } from "./detectTextSyntax";
 import { parsePlainText } from "./parsePlainText";
 
@@ -14,13 +11,7 @@ export async function parseTextFile(
   fileName: string,
   context: ParseContext,
 ): Promise<ParsedFile> {
-  const declaredEncoding = findDeclaredEncoding(bytes);
-  const encoding = declaredEncoding ?? (await detectEncoding(bytes, context));
-  const slices = await decodeSlices([bytes], encoding, context);
-  if (isBinaryText(slices)) {
-    const reason = declaredEncoding ? "damaged" : "unsupportedFormat";
-    throw new ImportError(reason, `"${fileName}" is not text in "${encoding}".`);
-  }
+  const slices = await decodeTextFile(bytes, fileName, context);
   switch (detectTextSyntax(slices, fileName)) {
     case "fb2":
       return { format: "fb2", parsed: await loadFb2Parser().parseFb2(slices, context) };

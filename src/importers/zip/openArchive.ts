@@ -17,22 +17,34 @@ export interface Archive {
   readBytes(path: string): Promise<Uint8Array | undefined>;
   /** Reads an XML or HTML entry in the encoding that it declares, as slices of its text. */
   readMarkup(path: string): Promise<string[] | undefined>;
+  /** Opens an archive that was read from this one. It counts towards the same limits. */
+  openNestedArchive(bytes: Uint8Array): Promise<Archive>;
+}
+
+/** Shared by an archive and those inside it. */
+interface Usage {
+  unpackedByteCount: number;
 }
 
 /** Opens a ZIP archive whose entries are unpacked on demand, up to a limit on their total. */
-export async function openArchive(bytes: Uint8Array, context: ParseContext): Promise<Archive> {
+export async function openArchive(
+  bytes: Uint8Array,
+  context: ParseContext,
+  usage: Usage = { unpackedByteCount: 0 },
+  depth = 1,
+): Promise<Archive> {
+  checkLimit("nestingDepth", depth);
   const zip = await loadZip(bytes);
   const entries = Object.values(zip.files).filter(
     ({ dir, name }) => !dir && !MAC_METADATA_PATH.test(name),
   );
   const entriesByKey = new Map(entries.map((entry) => [toPathKey(entry.name), entry]));
-  let unpackedByteCount = 0;
 
   async function readChunks(path: string): Promise<Uint8Array[] | undefined> {
     const entry = zip.file(path) ?? entriesByKey.get(toPathKey(path));
     if (!entry) return undefined;
-    const chunks = await unpackEntry(entry, unpackedByteCount, context);
-    unpackedByteCount += chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
+    const chunks = await unpackEntry(entry, usage.unpackedByteCount, context);
+    usage.unpackedByteCount += chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
     return chunks;
   }
 
@@ -48,7 +60,12 @@ export async function openArchive(bytes: Uint8Array, context: ParseContext): Pro
     return decodeSlices(chunks, label, context);
   }
 
-  return { paths: entries.map(({ name }) => name), readBytes, readMarkup };
+  return {
+    paths: entries.map(({ name }) => name),
+    readBytes,
+    readMarkup,
+    openNestedArchive: (nestedBytes) => openArchive(nestedBytes, context, usage, depth + 1),
+  };
 }
 
 async function loadZip(bytes: Uint8Array): Promise<JSZip> {

@@ -1,0 +1,21 @@
+import { decodeSlices, findDeclaredEncoding } from "../decodeText";
+import { ImportError } from "../ImportError";
+import { isBinaryText } from "../isBinaryText";
+import type { ParseContext } from "../parseContext";
+import { detectEncoding } from "./detectEncoding";
+
+/** Decodes `bytes` in their declared or detected encoding, and throws when they are not text. */
+export async function decodeTextFile(
+  bytes: Uint8Array,
+  fileName: string,
+  context: ParseContext,
+): Promise<string[]> {
+  const declaredEncoding = findDeclaredEncoding(bytes);
+  const encoding = declaredEncoding ?? (await detectEncoding(bytes, context));
+  const slices = await decodeSlices([bytes], encoding, context);
+  if (isBinaryText(slices)) {
+    const reason = declaredEncoding ? "damaged" : "unsupportedFormat";
+    throw new ImportError(reason, `"${fileName}" is not text in "${encoding}".`);
+  }
+  return slices;
+}
