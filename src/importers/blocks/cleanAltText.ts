@@ -2,7 +2,7 @@ const MAX_ALT_TEXT_LENGTH = 600;
 const GENERATED_NOTICE =
   /\s*(Description automatically generated|AI-generated content may be incorrect)[^]*$/;
 const JUNK_ALT_TEXT =
-  /^(image|img|picture|photo|figure|graphic|illustration|icon|logo|cover|alt|none)s?[ _-]?\d*$|\.(jpe?g|png|gif|svg|bmp|tiff?|[ew]mf|webp)$|^\S*[_/\\]\S*$/i;
+  /^(image|img|picture|photo|figure|graphic|illustration|icon|logo|cover|alt|none)s?[ _-]?\d*$|^\(missing alt\)$|\.(jpe?g|png|gif|svg|bmp|tiff?|[ew]mf|webp)$|^\S*[_/\\]\S*$/i;
 
 /** Returns `altText`, or "" when it is a file name or a default that describes nothing. */
 export function cleanAltText(altText: string | undefined): string {

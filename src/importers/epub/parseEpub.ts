@@ -1,6 +1,7 @@
 import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { BODY_MATTER_ANCHOR } from "../html/HtmlVisitor";
+import { StyleSheets } from "../html/StyleSheets";
 import { writeHtml } from "../html/writeHtml";
 import { ImportError } from "../ImportError";
 import { isBinaryText } from "../isBinaryText";
@@ -74,6 +75,7 @@ async function writeSpine(
   context: ParseContext,
 ): Promise<number> {
   const items = [...new Map(spine.map((item) => [item.path, item])).values()];
+  const styleSheets = new StyleSheets(archive.readMarkup, context);
   let missingCount = 0;
   for (const [index, { path, mediaType }] of items.entries()) {
     writer.addAnchor(path);
@@ -86,7 +88,8 @@ async function writeSpine(
       const html = await readContentDocument(archive, path);
       if (html === undefined) missingCount += 1;
       const root = await parseMarkup(html ?? [], { syntax: "html" }, context);
-      await writeHtml(root, writer, context, { path, pageLabels });
+      const displays = await styleSheets.findDisplays(root, (href) => resolveHref(href, path));
+      await writeHtml(root, writer, context, { path, pageLabels, displays });
     }
     context.reportProgress({
       unit: "chapter",

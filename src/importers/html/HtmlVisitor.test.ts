@@ -90,7 +90,7 @@ describe("figures", () => {
     ["<figure><figcaption>The bank</figcaption><img/></figure>", "caption: The bank"],
     ['<div><img/></div><p class="caption">The bank</p>', "caption: The bank"],
     ['<img alt="A sand bank"/>', "figure: A sand bank"],
-    ['<img alt="img_004.jpg"/><img alt="image"/>', "figure: "],
+    ['<img alt="img_004.jpg"/><img alt="image"/><img alt="(missing alt)"/>', "figure: "],
   ])("reads %s", async (html, expectedBlock) => {
     expect(await readBlocks(`<p>Sand.</p>${html}`)).toEqual(["paragraph: Sand.", expectedBlock]);
   });

@@ -6,7 +6,8 @@ import { formatMath } from "../markup/formatMath";
 import { isLayoutRow } from "../markup/tables";
 import { getText, isElement, type MarkupElement } from "../markup/tree";
 import { SKIP, type TreeVisitor, type Visit } from "../markup/walkTree";
-import { moveCaptionLast, separateSpans, stripPageMarker } from "./rewrites";
+import type { Display } from "./findDisplays";
+import { listAnchors, moveCaptionLast, separateSpans, stripPageMarker } from "./rewrites";
 import {
   findPageLabel,
   getBlockStyle,
@@ -39,6 +40,8 @@ export interface HtmlOptions {
   readonly path?: string;
   /** Print page labels by anchor, from a book's page list. */
   readonly pageLabels?: ReadonlyMap<string, string>;
+  /** The elements whose display a style sheet changes. */
+  readonly displays?: ReadonlyMap<MarkupElement, Display>;
 }
 
 /** Writes the readable content of an HTML tree to `writer`. */
@@ -65,6 +68,7 @@ export class HtmlVisitor implements TreeVisitor {
     this.addAnchors(element, roles);
     if (pageLabel !== null) return { children: stripPageMarker(element) };
     if (isUnread(element, roles)) return SKIP;
+    if (this.options.displays?.get(element) === "none") return { children: listAnchors(element) };
     if (isNoteLink(element, roles, this.writer.textEnd)) {
       // At the start of a block, such a link is the number of the note itself.
       return this.writer.hasText ? SKIP : { children: [getText(element), " "] };
@@ -118,9 +122,13 @@ export class HtmlVisitor implements TreeVisitor {
     if (this.laterCells.has(element)) writer.breakCell();
     if (!isBlockElement(element)) {
       if (writer.kind === "verse" && isVerseLine(roles)) writer.endLine();
-      if (roles === "" || !writer.hasText || !isInlineNote(element, roles)) return element;
-      writer.addNote(getText(element));
-      return SKIP;
+      if (roles !== "" && writer.hasText && isInlineNote(element, roles)) {
+        writer.addNote(getText(element));
+        return SKIP;
+      }
+      const isSetAsBlock =
+        writer.kind !== "preformatted" && this.options.displays?.get(element) === "block";
+      return isSetAsBlock ? { children: [" ", ...element.children, " "] } : element;
     }
     const style = getBlockStyle(element, roles);
     const isInLines = writer.kind === "verse" || writer.kind === "preformatted";

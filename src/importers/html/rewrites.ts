@@ -6,13 +6,20 @@ import {
   type MarkupNode,
 } from "../markup/tree";
 
+/** Returns an empty element for each id below `parent`, so that links to unread content resolve. */
+export function listAnchors(parent: MarkupElement): MarkupElement[] {
+  return parent.children.filter(isElement).flatMap((child) => {
+    const { id } = child.attributes;
+    const anchors = listAnchors(child);
+    return id === undefined
+      ? anchors
+      : [{ name: "a", attributes: { id }, children: [] }, ...anchors];
+  });
+}
+
 /** Keeps the ids inside a page marker, which links may point at, and a space that it has at an end. */
 export function stripPageMarker(marker: MarkupElement): MarkupNode[] {
-  const anchors = findDescendants(marker, "a").map(({ name, attributes: { id = "" } }) => ({
-    name,
-    attributes: { id },
-    children: [],
-  }));
+  const anchors = listAnchors(marker);
   return /^\s|\s$/.test(getText(marker)) ? [" ", ...anchors] : anchors;
 }
 

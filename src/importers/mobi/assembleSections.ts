@@ -1,14 +1,13 @@
 import { concatBytes } from "../concatBytes";
 import { checkLimit } from "../limits";
 import type { ParseContext } from "../parseContext";
-import { readAscii } from "../readAscii";
-import { createView, type PalmDatabase } from "./palmDatabase";
+import { findFlow } from "./findFlow";
+import type { PalmDatabase } from "./palmDatabase";
 import type { BookHeader } from "./readBookHeader";
 import { readIndex, type IndexEntry } from "./readIndex";
 
 const FRAGMENT_COUNT_TAG = 1;
 const RANGE_TAG = 6;
-const FIRST_FLOW_END_OFFSET = 16;
 
 /** One HTML document of the book, and its offset in the text of all of them. */
 export interface Section {
@@ -36,7 +35,7 @@ export async function assembleSections(
   const { entries: fragments } = await readIndex(database, header.fragmentRecord, context);
   const fragmentOffsets = fragments.map(({ name }) => Number(name));
   if (skeletons.length === 0 || fragments.length === 0) {
-    const bytes = text.subarray(0, findFirstFlowEnd(database, header));
+    const bytes = findFlow(text, 0, database, header) ?? text;
     return { sections: [{ startOffset: 0, bytes }], fragmentOffsets };
   }
 
@@ -79,11 +78,4 @@ function assembleSection(
     writeOffset += skeletonPart.length + length;
   }
   return { startOffset, bytes: concatBytes([...parts, remainder]) };
-}
-
-function findFirstFlowEnd(database: PalmDatabase, header: BookHeader): number | undefined {
-  if (header.flowTableRecord === undefined) return undefined;
-  const record = database.getRecord(header.flowTableRecord);
-  const isFlowTable = readAscii(record, 0, 4) === "FDST";
-  return isFlowTable ? createView(record).getUint32(FIRST_FLOW_END_OFFSET) : undefined;
 }

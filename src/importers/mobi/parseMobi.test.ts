@@ -94,3 +94,9 @@ it.each([
 ])("refuses a book for the reason %s", async (reason, options) => {
   await expect(importMobi(buildMobi(options))).rejects.toMatchObject({ reason });
 });
+
+it("drops text that the style sheet of a KF8 book hides", async () => {
+  const chapter = { title: "On sand", html: '<p>Sand.</p><p class="x">Next</p>' };
+  const bytes = buildMobi(createKf8Options([chapter], ".x { display: none }"));
+  expect(describeBlocks(await importFixture(bytes, "book.azw3"))).toEqual(["paragraph: Sand."]);
+});

@@ -1,6 +1,7 @@
 import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { decodeSlices } from "../decodeText";
+import { StyleSheets } from "../html/StyleSheets";
 import { writeHtml } from "../html/writeHtml";
 import { ImportError } from "../ImportError";
 import { loadTextFileParser } from "../lazyModules";
@@ -10,6 +11,7 @@ import { createPercentReporter, type ParseContext } from "../parseContext";
 import { readAscii } from "../readAscii";
 import type { ParsedDocument } from "../types";
 import { assembleSections, type Section } from "./assembleSections";
+import { findFlow } from "./findFlow";
 import { openPalmDatabase, type PalmDatabase } from "./palmDatabase";
 import { readBookHeader, type BookHeader } from "./readBookHeader";
 import { findGuideOffset, readContentsIndex, readContentsPage } from "./readContents";
@@ -18,6 +20,8 @@ import { readTextRecords } from "./readTextRecords";
 /** The share of the progress that decompression takes; parsing takes the rest. */
 const DECOMPRESSION_SHARE = 0.4;
 const PRINT_REPLICA_SIGNATURE = "%MOP";
+/** A link to a style sheet holds the index of its flow in base 32. */
+const FLOW_HREF = /^kindle:flow:([\da-v]+)/i;
 const TAG_START = 0x3c;
 const TAG_END = 0x3e;
 
@@ -45,6 +49,12 @@ export async function parseMobi(bytes: Uint8Array, context: ParseContext): Promi
   const bodyOffset = header.startOffset ?? findGuideOffset(text, /^(text|start)$/i) ?? 0;
   const anchorOffsets = [bodyOffset, ...contents.map(({ offset }) => offset)].sort((a, b) => a - b);
 
+  const styleSheets = new StyleSheets(async (href) => {
+    const flowIndex = parseInt(FLOW_HREF.exec(href)?.[1] ?? "", 32);
+    const flow = flowIndex > 0 ? findFlow(text, flowIndex, database, header) : undefined;
+    return flow && decodeSlices([flow], encoding, context);
+  }, context);
+
   const writer = new BlockWriter();
   for (const section of sections) {
     const onFractionParsed = (fraction: number): void => {
@@ -52,11 +62,8 @@ export async function parseMobi(bytes: Uint8Array, context: ParseContext): Promi
       reportFraction(DECOMPRESSION_SHARE + textFraction * (1 - DECOMPRESSION_SHARE));
     };
     const html = await decodeWithAnchors(section, anchorOffsets, encoding, context);
-    await writeHtml(
-      await parseMarkup(html, { syntax: "html", onFractionParsed }, context),
-      writer,
-      context,
-    );
+    const root = await parseMarkup(html, { syntax: "html", onFractionParsed }, context);
+    await writeHtml(root, writer, context, { displays: await styleSheets.findDisplays(root) });
   }
 
   const findBlockIndex = (offset: number): number | undefined =>

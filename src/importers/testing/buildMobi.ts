@@ -84,8 +84,13 @@ export function createBookRecords(options: BookOptions): Uint8Array[] {
 }
 
 /** Describes a KF8 book with one document and one table of contents entry for each chapter. */
-export function createKf8Options(chapters: { title: string; html: string }[]): BookOptions {
-  const [opening, closing] = ["<html><head><title>Part</title></head><body>", "</body></html>"];
+export function createKf8Options(
+  chapters: { title: string; html: string }[],
+  css = "p { margin-top: 0 }",
+): BookOptions {
+  const link = '<link rel="stylesheet" href="kindle:flow:0001?mime=text/css"/>';
+  const opening = `<html><head><title>Part</title>${link}</head><body>`;
+  const closing = "</body></html>";
   const skeletons: IndexEntry[] = [];
   const fragments: IndexEntry[] = [];
   const contents: IndexEntry[] = [];
@@ -100,11 +105,13 @@ export function createKf8Options(chapters: { title: string; html: string }[]): B
     labels.push(...toVariableInteger(toBytes(title).length), ...toBytes(title));
     offset += skeletonLength + length;
   });
-  const flows = [...chapters.map(({ html }) => opening + closing + html), "p { margin-top: 0 }"];
+  const flows = [...chapters.map(({ html }) => opening + closing + html), css];
+  const flowTable = [12, 2, 0, offset, offset, offset + toBytes(css).length].flatMap(toUint32);
   return {
     version: 8,
     text: flows.join(""),
     indexes: {
+      192: [toBytes("FDST", flowTable)],
       244: createIndexRecords(contents, [toBytes(labels)]),
       248: createIndexRecords(fragments),
       252: createIndexRecords(skeletons),
