@@ -20,6 +20,18 @@ it.each([
     "A List<String> and a <script> tag <b>stay</b>.",
     ["paragraph: A List<String> and a <script> tag stay."],
   ],
+  [
+    "[^a]: Quartz\n\n    It is *hard*.\n\nSand.",
+    ["note: Quartz", "note: It is hard.", "paragraph: Sand."],
+  ],
+  ["## Sand {#sec-sand .unnumbered}", ["heading2: Sand"]],
+  ["## The set {x=1}", ["heading2: The set {x=1}"]],
+  ["[Sand](#a){.internal}, `clay`{.r} and [*silt*]{.mark}", ["paragraph: Sand, clay and silt"]],
+  ["See [[the map](#map){.ref}]{.small}.", ["paragraph: See the map."]],
+  ["![A bank](bank.png){width=50%}\n\nSand.", ["figure: A bank", "paragraph: Sand."]],
+  ["::: {.callout-note}\nSand.\n:::\nClay.", ["paragraph: Sand.", "paragraph: Clay."]],
+  [":::tip Wet sand\n\nIt holds.\n\n:::", ["paragraph: Wet sand", "paragraph: It holds."]],
+  ["The sets {.5} and [0, 1]{x}", ["paragraph: The sets {.5} and [0, 1]{x}"]],
   ["Sand. <!-- check this -->", ["paragraph: Sand."]],
 ])("reads %j", async (markdown, expectedBlocks) => {
   expect(await readBlocks(markdown)).toEqual(expectedBlocks);
@@ -32,6 +44,10 @@ it("takes the title from the front matter and does not show that", async () => {
 
 it("takes the only top heading as the title", async () => {
   expect((await importMarkdown("# Deltas\n\n## Sand\n\nText.")).title).toBe("Deltas");
+});
+
+it("takes no title from a top heading after other headings", async () => {
+  expect((await importMarkdown("## Sand\n\nText.\n\n# Appendix")).title).toBe("notes");
 });
 
 it("resolves a link whose definition is far away", async () => {
@@ -49,6 +65,17 @@ it("keeps a very long code block as code", async () => {
 it("keeps a very long table as rows", async () => {
   const blocks = await readBlocks(`| Grain | Size |\n|---|---|\n${"| Sand | 2 |\n".repeat(2000)}`);
   expect(blocks.slice(1)).toEqual(Array(2000).fill("tableRow: Sand\t2"));
+});
+
+it("keeps a very long HTML block as HTML", async () => {
+  const html = `<!-- grains -->\n<table>\n${"      <tr><td>Sand</td><td>2</td></tr>\n".repeat(1500)}</table>`;
+  expect(await readBlocks(html)).toEqual(Array(1500).fill("tableRow: Sand\t2"));
+});
+
+it("keeps the levels of a very long list", async () => {
+  const items = ["listItem1: Sand", ...Array(20).fill("listItem2: fine grains")];
+  const blocks = await readBlocks(`- Sand\n${"    - fine grains\n".repeat(20)}`.repeat(100));
+  expect(blocks).toEqual(Array(100).fill(items).flat());
 });
 
 it.each(["*p ", "[p]("])("keeps thousands of the unclosed mark %j as text", async (mark) => {

@@ -37,12 +37,11 @@ export async function parseMarkdown(
 
   const { blocks } = writer;
   const declaredTitle = /^title:\s*["']?(.*?)["']?\s*$/m.exec(frontMatter?.[1] ?? "")?.[1];
-  const [topHeading, otherTopHeading] = blocks.filter(
-    ({ kind, level }) => kind === "heading" && level === 1,
-  );
+  const [firstHeading, ...laterHeadings] = blocks.filter(({ kind }) => kind === "heading");
+  const isTitle = firstHeading?.level === 1 && laterHeadings.every(({ level }) => level !== 1);
   return createParsedDocument({
     blocks,
-    title: declaredTitle ?? (otherTopHeading ? undefined : topHeading?.text),
+    title: declaredTitle ?? (isTitle ? firstHeading.text : undefined),
   });
 }
 

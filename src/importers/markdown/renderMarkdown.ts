@@ -1,6 +1,10 @@
 import { Marked } from "marked";
 
+import { PANDOC_EXTENSIONS, removeHeadingAttributes } from "./pandocExtensions";
+
 const NOTE_DEFINITION = /^\[\^([^\]\s]{1,40})\]:[ \t]*/;
+/** The next note, or a blank line before text that is not indented. */
+const NOTE_END = /\n(?=\[\^|[ \t]*\n {0,3}\S)/;
 const NOTE_REFERENCE = /^\[\^[^\]\s]{1,40}\]/;
 
 /** Anything else in angle brackets, such as "List<String>", is the author's text. */
@@ -21,19 +25,21 @@ const marked = new Marked({
     html: ({ text, block }) =>
       block && EMBEDDED_CODE.test(text) ? text : text.replace(UNKNOWN_TAG_START, "&lt;"),
   },
-  // marked has no footnotes of its own, and would take a one-word note for a link definition.
   extensions: [
+    ...PANDOC_EXTENSIONS,
+    // marked has no footnotes of its own, and would take a one-word note for a link definition.
     {
       name: "noteDefinition",
       level: "block",
       tokenizer(source) {
         const prefix = NOTE_DEFINITION.exec(source)?.[0];
         if (prefix === undefined) return undefined;
-        const [raw = prefix] = source.split(/\n(?=\s*\n|\[\^)/, 1);
-        return { type: "noteDefinition", raw, tokens: this.lexer.inline(raw.slice(prefix.length)) };
+        const [raw = prefix] = source.split(NOTE_END, 1);
+        const text = raw.slice(prefix.length).replace(/^( {4}|\t)/gm, "");
+        return { type: "noteDefinition", raw, tokens: this.lexer.blockTokens(text) };
       },
       renderer({ tokens = [] }) {
-        return `<p role="doc-footnote">${this.parser.parseInline(tokens)}</p>`;
+        return `<div role="doc-footnote">${this.parser.parse(tokens)}</div>`;
       },
     },
     {
@@ -49,5 +55,5 @@ const marked = new Marked({
 });
 
 export function renderMarkdown(markdown: string): string {
-  return marked.parse(markdown, { async: false });
+  return marked.parse(removeHeadingAttributes(markdown), { async: false });
 }
