@@ -5,6 +5,7 @@ import { findChild, getAttribute, getText, isElement, type MarkupElement } from 
 import { SKIP, type TreeVisitor, type Visit } from "../markup/walkTree";
 
 const MAX_NOTE_MARK_LENGTH = 8;
+const MAX_BOLD_TITLE_LENGTH = 80;
 
 /** Writes FictionBook bodies to `writer`, each note after the block that first refers to it. */
 export class Fb2Visitor implements TreeVisitor {
@@ -79,7 +80,7 @@ export class Fb2Visitor implements TreeVisitor {
   }
 
   private visitSection(section: MarkupElement): Visit {
-    this.sectionTitles.push(findChild(section, "title"));
+    this.sectionTitles.push(findChild(section, "title") ?? findBoldTitle(section));
     this.writer.breakBlock();
     const onExit = (): void => {
       this.writer.breakBlock();
@@ -90,15 +91,22 @@ export class Fb2Visitor implements TreeVisitor {
 
   private visitTitle(title: MarkupElement): Visit {
     if (title !== this.sectionTitles.at(-1)) return this.visitBlock(title, undefined);
-    const level = Math.max(1, this.sectionTitles.slice(1).filter(Boolean).length);
     // The lines of a title, such as "Chapter 1" and its name, make one heading.
     const children = title.children.flatMap((line) =>
       isElement(line) ? [...line.children, " "] : line,
     );
-    return this.visitBlock({ ...title, children }, { kind: "heading", level });
+    return this.visitBlock({ ...title, children }, this.getHeadingStyle());
+  }
+
+  private getHeadingStyle(): BlockStyle {
+    const level = Math.max(1, this.sectionTitles.slice(1).filter(Boolean).length);
+    return { kind: "heading", level };
   }
 
   private visitParagraph(paragraph: MarkupElement): Visit {
+    if (paragraph === this.sectionTitles.at(-1)) {
+      return this.visitBlock(paragraph, this.getHeadingStyle());
+    }
     const isCode = paragraph.children.length === 1 && findChild(paragraph, "code") !== undefined;
     return this.visitBlock(paragraph, isCode ? { kind: "preformatted" } : undefined);
   }
@@ -117,4 +125,13 @@ export class Fb2Visitor implements TreeVisitor {
     this.writtenNotes.add(note);
     this.writer.addNote(getText(note));
   }
+}
+
+/** calibre writes no `title`, and starts each section with its heading as a bold paragraph. */
+function findBoldTitle(section: MarkupElement): MarkupElement | undefined {
+  const paragraph = section.children.find((node) => isElement(node) && node.name !== "empty-line");
+  if (!isElement(paragraph) || paragraph.name !== "p") return undefined;
+  const text = getText(paragraph, MAX_BOLD_TITLE_LENGTH).trim();
+  const isAllBold = text === getText(findChild(paragraph, "strong") ?? "").trim();
+  return isAllBold && text.length <= MAX_BOLD_TITLE_LENGTH ? paragraph : undefined;
 }

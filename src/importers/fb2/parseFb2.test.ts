@@ -89,3 +89,16 @@ it("refuses a file that is cut off inside its body", async () => {
     reason: "damaged",
   });
 });
+
+it("takes the bold first paragraph of an untitled section as its title", async () => {
+  const sections = [
+    "<p><strong>Sand</strong></p><p><strong>Wet</strong></p>",
+    "<p><strong>Clay</strong> drifts.</p>",
+  ];
+  const body = `<body><section>${sections.join("</section><section>")}</section></body>`;
+  expect(await readBlocks(body)).toEqual([
+    "heading1: Sand",
+    "paragraph: Wet",
+    "paragraph: Clay drifts.",
+  ]);
+});

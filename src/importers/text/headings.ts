@@ -2,6 +2,7 @@ import { endsSentence, getInitialCase, type Line } from "./lines";
 
 const MAX_HEADING_WIDTH = 80;
 const MAX_UNMARKED_HEADING_WIDTH = 50;
+const MAX_UNDERLINE_DIFFERENCE = 2;
 const MIN_BODY_WIDTH = 80;
 const MIN_SENTENCE_WIDTH = 48;
 
@@ -25,6 +26,8 @@ const BARE_NUMBER = /^(?:[IVXL]{1,7}|\d{1,3})\.?$/;
 const ROMAN_NUMBERED_TITLE = /^[IVXL]{1,7}\. /;
 const SECTION_NUMBER = /^\d{1,2}(?:\.\d{1,2})+(?=\.? )/;
 const HASH_PREFIX = /^(#{1,6}) +(?=\S)/;
+const UNDERLINE = /^(={3,}|-{3,})$/;
+const SHELL_PROMPT = /^\S*\$ /;
 const RULE_LINE = /^(?:[-=_~*] *){3,}$/;
 
 interface Heading {
@@ -57,13 +60,22 @@ export function findHeading(lines: readonly Line[], index: number): Heading | nu
   // An indented "#" is a comment or a shell prompt.
   const hashes = line.indentWidth === 0 ? HASH_PREFIX.exec(text)?.[1] : undefined;
   if (hashes) return { text: text.slice(hashes.length), level: hashes.length, lineCount: 1 };
-  if (nextLine.precedingBlankCount === 0 && /^(={3,}|-{3,})$/.test(nextLine.text)) {
+  if (isUnderlined(line, nextLine, lines[index - 1])) {
     return { text, level: nextLine.text.startsWith("=") ? 1 : 2, lineCount: 2 };
   }
   if (isChapterLabel(text)) return readChapterHeading(line, lines, index);
   if (!isUnmarkedHeading(line, lines, index)) return null;
   const sectionDepth = SECTION_NUMBER.exec(text)?.[0].split(".").length ?? 1;
   return { text, level: sectionDepth + 1, lineCount: 1 };
+}
+
+/** A rule of another length may also close a code listing, after its last command. */
+function isUnderlined(line: Line, nextLine: Line, previousLine: Line | undefined): boolean {
+  if (nextLine.precedingBlankCount > 0 || !UNDERLINE.test(nextLine.text)) return false;
+  if (SHELL_PROMPT.test(line.text)) return false;
+  const isFitted = Math.abs(nextLine.width - line.width) <= MAX_UNDERLINE_DIFFERENCE;
+  const isSetOff = !previousLine || line.precedingBlankCount > 0 || isRuleLine(previousLine.text);
+  return isFitted || isSetOff || isTitleLike(line.text);
 }
 
 function readChapterHeading(line: Line, lines: readonly Line[], index: number): Heading | null {
@@ -101,6 +113,7 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
 
   const isAlone = nextLine.precedingBlankCount > 0 && (precedingBlankCount > 0 || !previousLine);
   if (isAlone && STANDARD_TITLE.test(text) && !isChapterLabel(nextLine.text)) return true;
+  if (isAlone && startsNumberedSection(lines, index)) return true;
 
   const isAfterProse =
     !previousLine ||
@@ -123,6 +136,18 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
   )
     return false;
   return isBodyText(nextLine) || nextLine.listItem !== null;
+}
+
+/** Whether a line such as "4.1 Sand" stands before body text, or before its first subsection does. */
+function startsNumberedSection(lines: readonly Line[], index: number): boolean {
+  const [previousNumber, number, nextNumber] = [index - 1, index, index + 1].map(
+    (lineIndex) => SECTION_NUMBER.exec(lines[lineIndex]?.text ?? "")?.[0],
+  );
+  const isInContentsList = previousNumber !== undefined && number !== `${previousNumber}.1`;
+  const bodyLine = lines[nextNumber === `${number}.1` ? index + 2 : index + 1];
+  return (
+    number !== undefined && !isInContentsList && bodyLine !== undefined && isBodyText(bodyLine)
+  );
 }
 
 function isTitleLike(text: string): boolean {

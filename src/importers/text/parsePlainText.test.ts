@@ -149,8 +149,15 @@ describe("headings", () => {
     "* * *",
     "    # apt-get update",
     "$ ls -a",
+    "------------\n$ git init\n------------",
+    "------------\n$ git branch\n* master\n------------",
   ])("makes no chapter of %j", async (line) => {
     expect(await readChapterTitles(`${WRAPPED}\n\n${line}\n\n${WRAPPED}`)).toEqual([]);
+  });
+
+  it("makes chapters of numbered sections after a short line and before a subsection", async () => {
+    const text = `${WRAPPED}\n\nIt rained.\n\n4.1. Sand\n\n4.1.1. Fine sand\n\n${WRAPPED}`;
+    expect(await readChapterTitles(text)).toEqual(["4.1. Sand", "4.1.1. Fine sand"]);
   });
 
   it("makes no chapter of the name under a poem", async () => {
