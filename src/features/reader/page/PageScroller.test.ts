@@ -56,6 +56,14 @@ it("reports the user's scrolling after its own", () => {
   expect(scroller.handleScroll(240)).toBe(1_080);
 });
 
+it("ignores a scroll event that arrives after the page has unmounted", () => {
+  const { scroller } = createScroller();
+
+  scroller.setScrollView(null);
+
+  expect(scroller.handleScroll(150)).toBeNull();
+});
+
 it("returns to the top word after the text is laid out again", () => {
   const { scroller, layout, offsets } = createScroller();
   scroller.handleScroll(150);

@@ -49,6 +49,8 @@ export class PageScroller {
 
   /** Returns the top visible word when the user has scrolled to another one, and otherwise null. */
   handleScroll(offset: number): number | null {
+    // A throttled event can arrive after unmounting, when no word can be measured.
+    if (!this.scrollView) return null;
     this.offset = offset;
     if (this.command) {
       const distance = Math.abs(offset - this.command.offset);
