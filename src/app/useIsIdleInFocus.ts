@@ -1,19 +1,22 @@
-import { useIsFocused } from "@react-navigation/native";
-import { startTransition, useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { startTransition, useCallback, useState } from "react";
 
 const IDLE_DELAY_MS = 500;
 
-/** True from `IDLE_DELAY_MS` after the screen gains the focus until it loses it. */
+/**
+ * True from `IDLE_DELAY_MS` after the screen gains the focus until it loses it. Both changes are
+ * transitions, so neither delays the first frame of the screen that is opening.
+ */
 export function useIsIdleInFocus(): boolean {
-  const isFocused = useIsFocused();
-  const [hasDelayPassed, setHasDelayPassed] = useState(false);
-  useEffect(() => {
-    if (!isFocused) return;
-    const timer = setTimeout(() => startTransition(() => setHasDelayPassed(true)), IDLE_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasDelayPassed(false);
-    };
-  }, [isFocused]);
-  return hasDelayPassed;
+  const [isIdle, setIsIdle] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => startTransition(() => setIsIdle(true)), IDLE_DELAY_MS);
+      return () => {
+        clearTimeout(timer);
+        startTransition(() => setIsIdle(false));
+      };
+    }, []),
+  );
+  return isIdle;
 }
