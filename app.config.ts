@@ -69,6 +69,7 @@ const config: ExpoConfig = {
   version: require("./package.json").version,
   icon: "./assets/images/icon.png",
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: "app.stillpage",
     supportsTablet: true,

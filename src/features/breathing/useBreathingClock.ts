@@ -21,6 +21,7 @@ interface BreathingClock {
  * animation, because the system's reduced-motion setting makes animations finish at once.
  */
 export function useBreathingClock(durationMs: number, isRunning: boolean): BreathingClock {
+  "use no memo"; // The React Compiler would remove the `useCallback` around the frame callback.
   const elapsedMs = useSharedValue(0);
   const [phase, setPhase] = useState<BreathingPhase>("inhale");
   const [remainingSeconds, setRemainingSeconds] = useState(durationMs / 1000);

@@ -34,6 +34,7 @@ export interface WordTiming {
  * clock times a word only once that render is committed.
  */
 export function useWordClock(player: Player, wpm: number | null): WordTiming {
+  "use no memo"; // The React Compiler would remove the `useCallback` around the frame callback.
   const { page, wordIndex, stepId, isPlaying } = useStore(player.store);
   const durationsMs = useMemo(
     () => (wpm === null ? [] : getWordDurationsMs(page, wpm)),
