@@ -67,7 +67,7 @@ export function isFunctionWord(word: string): boolean {
 }
 
 const IRREGULAR_PLURALS = createWordSet(`
-  people children men women teeth feet mice data media criteria phenomena bacteria archaea
+  people children men women teeth feet mice fish sheep cattle police data media criteria phenomena bacteria archaea
   mitochondria cilia flagella stomata ganglia strata taxa phyla genera alveoli bronchi fungi nuclei
   stimuli villi microvilli loci`);
 

@@ -16,7 +16,7 @@ const ORDINAL =
   "|[Ss]ixth|[Ss]eventh|[Ee]ighth|[Nn]inth)|[Tt]enth|[Ee]leventh|[Tt]welfth|[A-Za-z]+teenth" +
   "|[Tt]wentieth)";
 
-const DAY_AND_MONTH = `(?:${DAY}(?:${RANGE_SEPARATOR}${DAY})? (?:of )?${MONTH}|${MONTH} ${DAY}(?:${DASH}${DAY})?)`;
+const DAY_AND_MONTH = `(?:${DAY}(?:${RANGE_SEPARATOR}${DAY})? (?:of )?${MONTH}|${MONTH} ${DAY}(?:${DASH}${DAY}| (?:to|and) ${DAY}(?=,))?)`;
 const FULL_DATE = `${DAY_AND_MONTH},? ${YEAR}`;
 const MONTH_AND_YEAR = `${MONTH}(?:,| of)? ${YEAR}`;
 const DECADE = `${PERIOD_PART}(?:\\d{2,3}0['’]?s|['’]\\d0s)(?: ${ERA})?`;
@@ -48,7 +48,7 @@ const DATE_FORMATS: readonly DateFormat[] = [
   { pattern: createRangePattern(DAY_AND_MONTH, DAY_AND_MONTH) },
   { pattern: createRangePattern(DECADE, DECADE) },
   { pattern: createRangePattern(`${CENTURY}|${PERIOD_PART}${ORDINAL}-?`, CENTURY) },
-  { pattern: createRangePattern(AMOUNT, `${AMOUNT} years ago`) },
+  { pattern: createRangePattern(AMOUNT, `${AMOUNT} (?:years ago|MYA|[mbk]ya)`) },
 ];
 
 const TIME_PREPOSITION =
@@ -59,6 +59,7 @@ const UNIT =
   /^[ -](?:percent|per cent|hundred|thousand|million|billion|k?m|k?g|[cm]m|ml|mph|k?Hz|ft|square|mile|foot|year|man|strong)\b/;
 /** A three-digit year without a preposition of time: "on Christmas Day 800", "the plague of 541". */
 const UNMARKED_YEAR = /(?<=\b(?:of|Day) )\d{3}(?=[.,;]?$|[,;] | [a-z]+ed\b)/;
+const NAME_START = /[A-Z][a-z]+ of $/;
 const MAX_YEAR = 2100;
 
 /** Returns the most precise date in `text`, preferring one outside parentheses, or null. */
@@ -74,11 +75,13 @@ export function findDate(text: string): string | null {
 
 function findMostPreciseDate(text: string): string | null {
   for (const { pattern, isAmbiguous } of DATE_FORMATS) {
-    for (const { 0: date, index } of text.matchAll(pattern)) {
-      if (!isAmbiguous || isYear(date, text.slice(0, index), text.slice(index + date.length))) {
-        return date;
-      }
-    }
+    const matches = [...text.matchAll(pattern)].filter(
+      ({ 0: date, index }) =>
+        !isAmbiguous || isYear(date, text.slice(0, index), text.slice(index + date.length)),
+    );
+    // The year in a name such as "the War of 1812" is seldom the date of the event.
+    const match = matches.find(({ index }) => !NAME_START.test(text.slice(0, index))) ?? matches[0];
+    if (match) return match[0];
   }
   return null;
 }

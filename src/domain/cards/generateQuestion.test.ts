@@ -96,6 +96,9 @@ describe("a date", () => {
     "Millions left in the [late nineteenth and early twentieth centuries].",
     "By the [fifth century BCE], Athens was a democracy.",
     "Farming began about [12,000 years ago].",
+    "Bombs fell on [August 6 and 9, 1945].",
+    "The oldest tools date from [3.3 MYA].",
+    "Debts from the War of 1812 led to a new bank in [1816].",
     "Die Bastille fiel im Jahr [1789].",
     "辛亥革命于[1911年10月10日]爆发。",
   ])("is found in %j", (markedText) => {

@@ -22,25 +22,35 @@ const OPENING_WORDS = createWordSet(
 );
 const REPORTING_CLAUSE =
   /^(?:\S+ ){0,4}?(?:recall|remember|note|say|said|know|learned|saw|believed|argued|proposed|noted) that /i;
+/** "In economics" in "In economics a good is…". */
+const UNPUNCTUATED_INTRODUCTION =
+  /^in (?!an? |the )(?:[\w-]+ ){1,2}(?<! (?:of|to|with) )(?=an? |the )/i;
+/** A clause that opens like this may hold the definition when the main clause has none. */
+const CONCESSION = /^(?:While|Whereas|Although) (?=.* (?:is|are|refers?) )/;
 const MAX_CLAUSE_START_COUNT = 6;
 const MAX_SUBJECT_WORD_COUNT = 14;
 
 /** Returns `text`, or its suffixes after each comma when it opens with an introductory phrase. */
 export function listMainClauseCandidates(text: string): string[] {
-  const starts = [...text.matchAll(/[,:][”"]? /g)].map((match) => match.index + match[0].length);
+  const [firstClause = ""] = text.split(/; |—that is|(?<=\S \S+ \S+): /, 1);
+  const starts = [...firstClause.matchAll(/[,:] /g)].map((match) => match.index + match[0].length);
   const laterStarts = hasIntroduction(text) ? starts.slice(0, MAX_CLAUSE_START_COUNT) : [];
-  return [0, ...laterStarts].map((start) => stripConnective(text.slice(start)));
+  const concessionStart = CONCESSION.exec(text)?.[0].length ?? 0;
+  return [...new Set([0, ...laterStarts, concessionStart])].map((start) =>
+    stripConnective(text.slice(start)).replace(UNPUNCTUATED_INTRODUCTION, ""),
+  );
 }
 
 function hasIntroduction(text: string): boolean {
   const words = splitWords(text.slice(0, text.search(/[,:]|$/)).toLowerCase());
   const [firstWord = "", secondWord = ""] = words;
+  if (firstWord === "that") return words.length === 2;
   if ([PREPOSITIONS, SUBORDINATORS, CONJUNCTIONS].some((set) => set.has(firstWord))) return true;
   if (isAdverb(firstWord) || isAdverb(words.at(-1) ?? "")) return true;
   if (OPENING_WORDS.has(firstWord)) return true;
   // In "Changes in heat, light, and wind…" the commas are inside the subject.
   if (isPluralNoun(firstWord) && PREPOSITIONS.has(secondWord)) return false;
-  // "Developed by Freud", "Building on this", "Similar to a tax", "That is".
+  // "Developed by Freud", "Building on this", "Similar to a tax".
   return isParticiple(firstWord) || isFunctionWord(secondWord) || isParticiple(secondWord);
 }
 
@@ -60,7 +70,7 @@ export function listClauses(text: string): Clause[] {
   const bareWords = words
     .slice(0, MAX_SUBJECT_WORD_COUNT)
     .map((word) => stripVerbPunctuation(word));
-  const asideIndex = words.findIndex((word) => /,[”"]?$|—|^–$/.test(word.replace(/\(.*\)/, "")));
+  const asideIndex = words.findIndex((word) => /,$|—|^–$/.test(word.replace(/\(.*\)/, "")));
   const verbIndex = bareWords.findIndex((_, index) => isFiniteVerb(bareWords, index));
 
   if (verbIndex > 0 && (asideIndex === -1 || verbIndex <= asideIndex)) {
@@ -77,11 +87,10 @@ function stripVerbPunctuation(word: string): string {
 }
 
 function listClausesWithAside(text: string): Clause[] {
-  const [opening, subject] =
-    /^((?:[^,—–(]|\([^()]*\)|–(?! ))+?)(?:,[”"]? | ?— ?| – )/.exec(text) ?? [];
+  const [opening, subject] = /^((?:[^,—–(]|\([^()]*\)|–(?! ))+?)(?:, | ?— ?| – )/.exec(text) ?? [];
   if (opening === undefined || subject === undefined) return [];
   const rest = text.slice(opening.length);
-  return [...rest.matchAll(/,[”"]? | ?— ?| – /g)]
+  return [...rest.matchAll(/, | ?— ?| – /g)]
     .slice(0, MAX_CLAUSE_START_COUNT)
     .map((match) => ({
       subject,
@@ -95,10 +104,5 @@ function startsWithVerb(subject: string, predicate: string): boolean {
   const subjectWords = splitWords(subject);
   const predicateWords = splitWords(predicate).filter((word) => !isAdverb(word));
   const words = [...subjectWords, ...predicateWords.slice(0, 2)];
-  const isBeforePreposition =
-    PREPOSITIONS.has(predicateWords[1] ?? "") && predicateWords[1] !== "of";
-  return (
-    isFiniteVerb(words, subjectWords.length) ||
-    (isBeforePreposition && agreesWithSubject(words, subjectWords.length))
-  );
+  return isFiniteVerb(words, subjectWords.length) || agreesWithSubject(words, subjectWords.length);
 }

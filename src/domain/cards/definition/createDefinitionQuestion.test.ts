@@ -27,6 +27,30 @@ it.each([
     "Water follows the salt.",
   ],
   ["The pH of a solution is its acidity.", "What is the pH (of a solution)?", "Its acidity."],
+  ["A wave’s amplitude is its height.", "What is the amplitude (of a wave)?", "Its height."],
+  ["The basic unit of sound is the phoneme.", "What is the phoneme?", "The basic unit of sound."],
+  ["Geologists use the term drift to describe moving land.", "What is drift?", "Moving land."],
+  ["Sailors define a knot as one mile an hour.", "What is a knot?", "One mile an hour."],
+  ["One kind of cloud is cirrus, which is a wisp of ice.", "What is cirrus?", "A wisp of ice."],
+  ["The second is hail, which falls in storms.", "What is hail?", "It falls in storms."],
+  ["Loam is made of sand and clay.", "What is loam?", "It is made of sand and clay."],
+  [
+    "Dusk is the last light and ends the day.",
+    "What is dusk?",
+    "It is the last light and ends the day.",
+  ],
+  ["Tools and machines are known as capital.", "What is capital?", "Tools and machines."],
+  ["A rock called tuff—a bed of ash—covers the plain.", "What is tuff?", "A bed of ash."],
+  [
+    "If air cools below its dew point, this state is called saturation.",
+    "What is saturation?",
+    "If air cools below its dew point.",
+  ],
+  [
+    "Rock crumbles, and the debris is called scree.",
+    "What is scree?",
+    "Rock crumbles, and the debris is called scree.",
+  ],
 ])("turns %j into a question and an answer", (text, question, answer) => {
   expect(createDefinitionQuestion(text)).toEqual({ question, answer });
 });
@@ -70,7 +94,7 @@ it.each([
   "Metals also have [ductility], the ability to be drawn into wire.",
   "[Insects] have a head, a thorax, and an abdomen.",
   "[The femur] is filled with marrow, which makes blood cells.",
-  "[The liver] produces bile, a fluid that digests fat.",
+  "The liver produces [bile], a fluid that digests fat.",
   "Economists separate wants from [needs], which keep a person alive.",
   "The lower chambers, [the ventricles], are the stronger pumps.",
   "Instead, it consists of [hyphae], which are long threads.",
@@ -85,6 +109,31 @@ it.each([
   "In wet climates, rock is worn by [hydrolysis], a reaction with water.",
   "Another idea is the concept of [cultural lag].",
   "Atoms bond to form [molecules], which are the units of a compound.",
+  "The speed needed to leave a planet is called its [escape velocity].",
+  "Limits on what landlords charge are known as [rent controls] in most cities.",
+  "Proteins that carry ions are called [transport proteins] and use energy.",
+  "Rocks called [erratics] are boulders that ice has moved.",
+  "Small channels called [rills] drain water from a slope.",
+  "Known as [primogeniture], this custom favoured the eldest son.",
+  "In [primogeniture] the eldest son inherits the land.",
+  "In geology [a fault] is a break in rock.",
+  "In contrast to a republic, [a monarchy] keeps power in one family.",
+  "[The Second Amendment] protects a right to arms.",
+  "[Sleet] (also known as ice pellets) coats the roads.",
+  "[Alkali metals] such as sodium are elements with one outer electron.",
+  "[Price controls] prevent sudden rises.",
+  "The loss of water through leaves, or [transpiration], cools a plant.",
+  "Plants shed leaves by making a weak layer, or [abscission zone], at each stalk.",
+  "The sun and all that orbits it make up [the solar system].",
+  "Rocks that cool from a melt are classified as [igneous].",
+  "Rulers can impose [tolls], fees that travellers pay.",
+  "The king relied on [sheriffs], officials who collected his taxes.",
+  "Critics warned of the rise of “[robber barons],” the owners of the railways.",
+  "Some lakes form by losing [river meanders], the loops of an old channel.",
+  "[Continental drift] was proposed by Alfred Wegener, a German explorer.",
+  "She then shows [dyspnea] (a shortness of breath).",
+  "While [a strait] is a narrow channel, most seas are wide.",
+  "[Peace, Land, and Bread]: a slogan of 1917",
   "There are two kinds; [explicit memory] is the kind that we recall consciously.",
 ])("finds the term of %j", (markedText) => {
   const { question } = createDefinitionQuestion(markedText.replace(/[[\]]/g, ""));
@@ -113,8 +162,13 @@ it.each([
   "It costs the cell no energy.",
   "This is why leaves wilt.",
   "Why are cells so small?",
+  "Darwin believed in slow change.",
   "It has two parts: a head and a tail.",
   "It may arrive as heat, light, or sound.",
 ])("finds no term in %j", (text) => {
   expect(createDefinitionQuestion(text)).toBeNull();
+});
+
+it("finds no term in a passage of several hundred words", () => {
+  expect(createDefinitionQuestion("Osmosis is the movement of water. ".repeat(50))).toBeNull();
 });

@@ -1,11 +1,15 @@
-import { ARTICLES, isPluralNoun, PREPOSITIONS } from "../englishWords";
+import { ARTICLES, AUXILIARIES, isPluralNoun, PREPOSITIONS } from "../englishWords";
 import type { CardContent } from "../types";
 import { findDefinition } from "./findDefinition";
 import { splitWords, stripQuotes } from "./nounPhrase";
 import type { Definition } from "./types";
 import { isPastForm } from "./verbs";
 
+/** About 250 words. Longer text is a passage, and the patterns take quadratic time on it. */
+const MAX_DEFINITION_LENGTH = 1_500;
 const LIST_MARKER = /^(?:[•*–-]|\d{1,2}[.)]) /;
+/** Latin plurals, "ethics", and two nouns joined by "and". */
+const POSSIBLE_PLURAL = /[ais]$| and /;
 
 /** "DNA", "T cell", "Ohm’s", "Keynesian". */
 const NAME_SPELLING = /.[A-Z\d]|^.(?:-|$)|['’]s?$|(?:ian|ean|can|ese|ish)$/;
@@ -15,7 +19,9 @@ const NAMED_ENTITY_NOUN =
 
 /** Returns "What is ⟨term⟩?" for English `text`, or null when it defines no term. */
 export function createDefinitionQuestion(text: string): CardContent | null {
-  const plainText = text.replace(LIST_MARKER, "");
+  if (text.length > MAX_DEFINITION_LENGTH) return null;
+  // A comma inside a closing quotation mark belongs to the sentence.
+  const plainText = text.replace(LIST_MARKER, "").replace(/,([”"]) /g, "$1, ");
   const definition = findDefinition(plainText);
   if (definition === null) return null;
 
@@ -49,9 +55,10 @@ function chooseCopula(term: string, { verb = "", isPredicate }: Definition): str
     words.at(prepositionIndex > 0 ? prepositionIndex - 1 : -1) ?? "",
   );
   if (verb === singular) return singular;
-  // "These countries were called the third world" names a plural with a singular.
-  if (verb === plural) return ARTICLES.has(words[0] ?? "") && !hasPluralHead ? singular : plural;
-  if (isPredicate && verb.endsWith("s") && !verb.endsWith("ss")) return singular;
+  // "Tools and buildings are known as capital" names a plural with a singular.
+  if (verb === plural) return hasPluralHead || POSSIBLE_PLURAL.test(term) ? plural : singular;
+  if (isPredicate && !isPast && !AUXILIARIES.has(verb))
+    return /[^s]s$/.test(verb) ? singular : plural;
   return hasPluralHead ? plural : singular;
 }
 

@@ -1,72 +1,97 @@
+import { APPOSITION_LINK, LOOSE_LINK, readExplanation } from "./explanation";
 import { joinMeaning } from "./namedDefinition";
 import {
-  isClassifyingPhrase,
+  isAbbreviation,
+  isDescription,
+  isShortTerm,
   isTerm,
   readLeadingTerm,
   readTrailingTerm,
   splitWords,
 } from "./nounPhrase";
 import type { Definition } from "./types";
+import { ADVERBS } from "./verbs";
 
-const COPULA =
-  /[ —](is|are|was|were) (?:considered )?(its |their |that of |the (?:concept|idea|notion) of )?/g;
-const EXPLANATION_START = /^(?: \([^()]*\))?(?:, (?:\w+ )?(?:which|where\w*|an?|the|or)\b|:| ?—)/;
-const SENTENCE_END = /^(?: \([^()]*\))?\.?$/;
-const APPOSITION =
-  /(?: \([^()]*\))?(?:, | ?— ?)(?:which (?:is|are|means|refers to) |(?:or|that is,|meaning|defined as) |(?=an? |the ))/g;
-/** Less sure than an apposition: a colon may open a list, and a clause may be a passing remark. */
-const LOOSE_EXPLANATION = /(?: \([^()]*\))?(?:: |, (?:where|in which|whereby) |, (?=which ))/g;
+const EQUATING_VERB = new RegExp(
+  `[ —](?:(is|are|was|were) ${ADVERBS}(?:considered |(?:described|defined|classified|characterized) as )?` +
+    `|${ADVERBS}(?:(?:form|constitute|compose)s?|makes? up) (?=an? |the |its ))` +
+    "(its |their |that of |the (?:concept|idea|notion) of )?",
+  "g",
+);
+const TERM_END = /^(?: \([^()]*\))?(?:\.?$|,? because |, [a-z]+ed |, (?:\w+ )?which )/;
+
+const APPOSITION = new RegExp(APPOSITION_LINK, "g");
+const LOOSE_EXPLANATION = new RegExp(LOOSE_LINK, "g");
+const GLOSS = / \(((?:[a-z][\w’-]*,? ){2,}[\w-]+)\)/;
 const LIST_ANNOUNCEMENT = /\b(?:two|three|four|five|six|several|following|follows)\b[^:]*: /;
 /** In "the skull, the spine, and the ribs" the second item explains nothing. */
-const LIST_REMAINDER = /^(?:(?:an?|the) [\w-]+(?: [\w-]+)?,? )+(?:and|or) (?:an?|the) /;
-const TRAILING_SYNONYM = /^((?:[^,]|,(?! or ))+), or ([^,.]{1,40})\.?$/;
+const LIST_REMAINDER =
+  /^(?:an?|the) [\w-]+(?: [\w-]+)?(?:, (?:[\w-]+ ?){1,3})*(?:, (?:and|or)| (?:and|or) (?:an?|the)) /;
+const SYNONYM = /^((?:[^,]|,(?! or ))+), or ([^,.]{1,40})(?:\.?$|, )/;
 const INTRODUCTION_START =
   /^(?:(?:In|On|At|By|For|With|During) (?!.*\b(?:he|she|we|they) )|(?:As|When|If|After|Before|Although|While|Because|Since) )/;
-const OPENING_PHRASE = /^(?:In|With|During|Under|Through) ([^,]+), (.+)$/;
+/** "…was proposed by Alfred Wegener" ends with a person, not with a term. */
+const AGENT_NAME = / by (?:[A-Z]\S* )*[A-Z][a-z]\S*$/;
+const OPENING_PHRASE =
+  /^(?:In|With|During|Under|Through) ((?:an? )?[\w-]+(?: [\w-]+)?(?<! of| to)(?= (?:an?|the) )|[^,]+(?=,)),? (.+)$/;
 const MAX_LIST_ITEM_WORD_COUNT = 3;
 
 /** Opening phrases that set a place, a time or a point of view, and name no term. */
 const SETTING =
-  /^(?:the |order |(?:an? )?[A-Z\d])|\b(?:addition|contrast|comparison|general|fact|short|brief|summary|essence|practice|reality|particular|turn|time|terms|words|years|cases?|sense|way|nutshell|\w+(?:ology|ics|istry))$/;
+  /^(?:the |order |(?:an? )?[A-Z\d]|(?:effect|theory|principle|sum|conclusion|response|return|part)(?:$| to ))|\b(?:addition|contrast|comparison|general|fact|short|brief|summary|essence|practice|reality|particular|turn|time|terms|words|years|cases?|sense|way|nutshell|\w+(?:ology|ics|istry))(?:$| to | with )/;
 
-/** Finds a term after the copula, as in "Another kind of bond is the ionic bond, in which…". */
+/** Finds a term after the verb, as in "Another kind of bond is the ionic bond, in which…". */
 export function findComplementTerm(text: string): Definition | null {
-  for (const match of text.matchAll(COPULA)) {
-    const [copulaPhrase, verb, leadIn] = match;
+  for (const match of text.matchAll(EQUATING_VERB)) {
+    const [verbPhrase, verb, leadIn] = match;
     const subject = text.slice(0, match.index);
-    const rest = text.slice(match.index + copulaPhrase.length);
+    const rest = text.slice(match.index + verbPhrase.length);
     const term = readLeadingTerm(rest);
-    if (term === null) continue;
+    if (term === null || /\b(?:which|who|(?<!, )that|there)$/i.test(subject)) continue;
     const textAfter = rest.slice(term.length);
-    const hasArticle = /^(?:an?|the) /.test(term);
-    const isDescribed =
-      isClassifyingPhrase(subject) ||
-      leadIn !== undefined ||
-      (hasArticle && /^(?:The|An?) /.test(subject));
-    if (EXPLANATION_START.test(textAfter) || (isDescribed && SENTENCE_END.test(textAfter))) {
-      return { term, verb, meaning: joinMeaning(subject, textAfter) ?? text };
+    const isDescribed = leadIn !== undefined || isDescription(subject);
+    const isTermOfDescription = isDescribed && isShortTerm(term) && TERM_END.test(textAfter);
+    if (isTermOfDescription || (verb !== undefined && readExplanation(textAfter))) {
+      return { term, verb, ...(joinMeaning(subject, textAfter) ?? { meaning: text }) };
     }
   }
   return null;
 }
 
+/** True when `predicate` only names its subject, as in "…is the cell." and "…is the cell, a unit…". */
+export function isTermComplement(predicate: string): boolean {
+  const [match] = ` ${predicate}`.matchAll(EQUATING_VERB);
+  if (match?.index !== 0) return false;
+  const rest = predicate.slice(match[0].length - 1);
+  const term = readLeadingTerm(rest);
+  if (term === null || !isShortTerm(term) || term.includes(" of ")) return false;
+  const textAfter = rest.slice(term.length);
+  return TERM_END.test(textAfter) || readExplanation(textAfter) !== null;
+}
+
 /** Finds a term that an apposition explains, as in "This leads to inflation, a rise in prices." */
-export function findApposition(text: string): Definition | null {
-  return findTermBefore(APPOSITION, text);
+export function findApposition(text: string, startIndex = 0): Definition | null {
+  return findSynonym(text, startIndex) ?? findTermBefore(APPOSITION, text, startIndex);
 }
 
-/** Finds a term that a colon or a relative clause explains, as in "He studied the engram: the…". */
-export function findLooselyExplainedTerm(text: string): Definition | null {
-  const definition = LIST_ANNOUNCEMENT.test(text) ? null : findTermBefore(LOOSE_EXPLANATION, text);
-  if (!definition?.meaning.startsWith("which ")) return definition;
-  return { ...definition, meaning: definition.meaning.slice("which ".length), isPredicate: true };
+/** Finds a term that a colon, a clause or a parenthesis explains: "He studied the engram: the…". */
+export function findLooselyExplainedTerm(text: string, startIndex = 0): Definition | null {
+  if (LIST_ANNOUNCEMENT.test(text)) return null;
+  return findTermBefore(LOOSE_EXPLANATION, text, startIndex) ?? findGlossedTerm(text);
 }
 
-/** Finds a term that ends the sentence as a synonym, as in "…a loss of shape, or denaturation." */
-export function findTrailingSynonym(text: string): Definition | null {
-  const [, meaning, term] = TRAILING_SYNONYM.exec(text) ?? [];
-  if (meaning === undefined || term === undefined || !isTerm(term)) return null;
-  return endsWithListItem(meaning) ? null : { term, meaning };
+/** Finds a term that follows its meaning, as in "…a loss of shape, or denaturation." */
+function findSynonym(text: string, startIndex: number): Definition | null {
+  const [, description, term] = SYNONYM.exec(text.slice(startIndex)) ?? [];
+  if (description === undefined || term === undefined) return null;
+  const isSynonym = isShortTerm(term) && !isAbbreviation(term) && !endsWithListItem(description);
+  return isSynonym ? { term, meaning: text } : null;
+}
+
+function findGlossedTerm(text: string): Definition | null {
+  const match = GLOSS.exec(text);
+  const term = match && readTrailingTerm(text.slice(0, match.index));
+  return term && match[1] ? { term, meaning: match[1] } : null;
 }
 
 /** After "heat, light" an "or" adds an alternative, not a synonym. */
@@ -75,14 +100,19 @@ function endsWithListItem(text: string): boolean {
   return items.length > 1 && splitWords(items.at(-1) ?? "").length <= MAX_LIST_ITEM_WORD_COUNT;
 }
 
-function findTermBefore(link: RegExp, text: string): Definition | null {
+function findTermBefore(link: RegExp, text: string, startIndex: number): Definition | null {
   for (const match of text.matchAll(link)) {
-    const clause = text.slice(0, match.index).split(", ").at(-1) ?? "";
-    const term = INTRODUCTION_START.test(clause) ? null : readTrailingTerm(clause);
-    const meaning = text.slice(match.index + match[0].length);
-    const isLastListItem =
-      match[0].endsWith(" or ") && endsWithListItem(text.slice(0, match.index));
-    if (term !== null && !isLastListItem && !LIST_REMAINDER.test(meaning)) return { term, meaning };
+    const textBefore = text.slice(0, match.index);
+    const clause = textBefore.split(/, |—/).at(-1) ?? "";
+    const term =
+      INTRODUCTION_START.test(clause) || AGENT_NAME.test(clause) ? null : readTrailingTerm(clause);
+    if (term === null || match.index < startIndex) continue;
+    const explanation = readExplanation(text.slice(match.index)) ?? { meaning: text };
+    const isListItem =
+      LIST_REMAINDER.test(explanation.meaning) ||
+      (match[0].endsWith(" or ") &&
+        (endsWithListItem(textBefore) || /^to /.test(explanation.meaning)));
+    if (!isListItem) return { term, ...explanation };
   }
   return null;
 }

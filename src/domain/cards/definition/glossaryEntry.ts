@@ -4,7 +4,7 @@ import type { Definition } from "./types";
 const ENTRY = /^((?:[^(]|\([^()]*\)){1,80}?)(?:: |:(?=[A-Z])| [-–—=] )(.+)$/;
 const CAPTION_LABEL = /^(?:definition|note|example|remember|tip|figure|table)(?: [\d.]+)?$/i;
 const CLAUSE_MARKER =
-  /\b(?:is|are|was|were|has|have|refers?|means (?!of))\b|,|^[A-Z]\S* [a-z]+ed (?:\w+ )?(?:an?|the) /;
+  /\b(?:is|are|was|were|has|have|refers?|(?<=\S )means (?!of))\b|^[A-Z]\S* [a-z]+ed (?:\w+ )?(?:an?|the) /;
 const MAX_HEADWORD_WORD_COUNT = 5;
 
 /** Finds "term: meaning", or the same with a dash or an equals sign. */
@@ -13,7 +13,8 @@ export function findGlossaryEntry(text: string): Definition | null {
   if (label === undefined || meaning === undefined) return null;
   const term = label.replace(/ \([^()]*\)$/, "");
   if (CAPTION_LABEL.test(term) || CLAUSE_MARKER.test(term)) return null;
-  // A headword in lower case is a term whatever its grammar, as in "for loop" or "in vitro".
-  const isHeadword = /^[a-z]/.test(term) && splitWords(term).length <= MAX_HEADWORD_WORD_COUNT;
+  // Text that is not written as a sentence is an entry whatever the grammar of its label: "in vitro".
+  const isSentence = /^[A-Z].*[.!?]$/.test(text);
+  const isHeadword = !isSentence && splitWords(term).length <= MAX_HEADWORD_WORD_COUNT;
   return isHeadword || isTerm(term) ? { term, meaning } : null;
 }

@@ -1,11 +1,12 @@
 import { isFunctionWord } from "../englishWords";
-import { readLeadingTerm, splitWords } from "./nounPhrase";
+import { type Explanation, readApposition, readExplanation } from "./explanation";
+import { isClassifyingPhrase, readLeadingTerm, readTermBeforeVerb, splitWords } from "./nounPhrase";
 import type { Definition } from "./types";
-import { ADVERBS } from "./verbs";
+import { ADVERBS, isFiniteVerb } from "./verbs";
 
 const NAMING_PARTICIPLE =
-  "(?:called|termed|named|dubbed|labell?ed|said to be|(?:known|referred to)(?: \\w+ly| today)? as)" +
-  "(?:,? simply)?,?";
+  "(?:called|termed|named|dubbed|labell?ed|said to be(?: in)?|(?:known|referred to)(?: \\w+ly| today)? as)" +
+  "(?:,? simply)?,?(?: its| their)?";
 const PASSIVE_AUXILIARY =
   "is|are|was|were|became|becomes?|" +
   `(?:has|have|had|can|may|came to|come to) ${ADVERBS}be(?:en|come)?`;
@@ -24,18 +25,32 @@ const EXPERTS = "(?:\\b(?:[Ww]e|[Ss]cholars|[Rr]esearchers|[Ee]xperts)|ists|ians
 const CALL = "(?:call(?:s|ed)?|term(?:s|ed))";
 const TERM_START = '(?=(?:an?|the) |[“"])';
 
-/** Each pattern ends where the term begins. */
+/** Each pattern ends where the term begins; its group, if any, is the meaning. */
 const NAMING_PHRASES: readonly RegExp[] = [
   "\\b(?:use[sd]?|coin(?:s|ed)?|introduce[sd]?|by) the (?:term|word|phrase|name|expression) ",
   `\\brefer(?:s|red)? to ${DEMONSTRATIVE}\\b[^,.;]{0,60}? as `,
-  `${EXPERTS}refer to [^,.;]{1,80}? as `,
+  `${EXPERTS}refer to ([^,.;]{1,120}?) as `,
   `\\b${CALL} ${DEMONSTRATIVE} (?:(?:[\\w-]+ ){1,4}?${TERM_START}|${GENERIC_NOUN} (?=\\w))?`,
   `\\b(?:what|which|that) (?:[\\w.]+ ){1,3}(?:${CALL}|refer(?:s|red)? to as) `,
-  `${EXPERTS}call [^.;]{1,150} (?:its |their |${TERM_START})`,
-  `^[A-Z][a-z]*[a-rt-z] (?:called|termed) the [^.;]{1,150} ${TERM_START}`,
-  `\\b${NAMING_PARTICIPLE} `,
-  "\\bdefine[sd]? (?=[^,.;]{1,50} as )",
+  `${EXPERTS}call ([^.;]{1,150}) (?:its |their |${TERM_START})`,
+  `^[A-Z][a-z]*[a-rt-z] (?:called|termed) (the [^.;]{1,150}) ${TERM_START}`,
+  `\\b(?<!also |sometimes )${NAMING_PARTICIPLE} `,
+  "^(?:Known as|Called|Termed) ",
+  "\\b(?:define[sd]?|think of) (?=[^,.;]{1,50} as )",
+  "\\b(?:takes?|took|use[sd]?) (?=[^,.;]{1,40} to (?:mean|describe|refer to) )",
 ].map((source) => new RegExp(source, "g"));
+const ALTERNATIVE_NAMING = new RegExp(`\\b(?:also|sometimes) ${NAMING_PARTICIPLE} `, "g");
+
+/** Follows the term in "use the term X to describe…" and "define X as…". */
+const STATED_MEANING = new RegExp(
+  `^ ${ADVERBS}(?:as(?! well| opposed)|to (?:describe|refer to|mean|denote|indicate)) (.+)`,
+);
+/** "It" in "When prices keep rising, it is called inflation." */
+const RESUMPTIVE_SUBJECT =
+  /(?:^|[,;.—] ?)(?:(?:and|so|then) )?(?:it|they|(?:this|that|these)(?: [a-z]+)?)$/i;
+/** "The debris" in "Rock breaks down, and the debris is called sediment." */
+const TRAILING_SUBJECT =
+  /(?:, (?:and|but|so)|;|^(?:If|When) .*,) (?:an?|the|this|these|that) [^,]*$/;
 
 const MIN_DESCRIPTION_WORD_COUNT = 3;
 
@@ -46,8 +61,8 @@ export function findPassiveNaming(text: string): Definition | null {
     const rest = text.slice(match.index + match[0].length);
     const term = readLeadingTerm(rest);
     if (term === null || RELATIVE_PRONOUN_OR_OPEN_PARENTHESIS.test(textBefore)) continue;
-    const meaning = joinMeaning(textBefore, rest.slice(term.length)) ?? text;
-    return { term, meaning, verb: splitWords(match[0])[0] };
+    const meaning = joinMeaning(textBefore, rest.slice(term.length)) ?? { meaning: text };
+    return { term, verb: splitWords(match[0])[0], ...meaning };
   }
   return null;
 }
@@ -55,28 +70,51 @@ export function findPassiveNaming(text: string): Definition | null {
 /** Finds a term that is named in passing, as in "Plants make food by a process called…". */
 export function findNamingPhrase(text: string): Definition | null {
   for (const pattern of NAMING_PHRASES) {
-    for (const match of text.matchAll(pattern)) {
-      const term = readLeadingTerm(text.slice(match.index + match[0].length));
-      if (term !== null) return { term, meaning: text };
-    }
+    const definition = findTermAfter(pattern, text);
+    if (definition) return definition;
   }
   return null;
+}
+
+/** Finds a second name, as in "…has two faces, and is also known as a biface." */
+export function findAlternativeName(text: string): Definition | null {
+  return findTermAfter(ALTERNATIVE_NAMING, text);
+}
+
+function findTermAfter(pattern: RegExp, text: string): Definition | null {
+  for (const match of text.matchAll(pattern)) {
+    const rest = text.slice(match.index + match[0].length);
+    const isInSubject =
+      !hasFiniteVerb(text.slice(0, match.index)) && /^(?:called|known|termed)/.test(match[0]);
+    const term = isInSubject ? readTermBeforeVerb(rest) : readLeadingTerm(rest);
+    if (term === null) continue;
+    const textAfter = rest.slice(term.length);
+    const meaning = STATED_MEANING.exec(textAfter)?.[1] ?? match[1];
+    const explanation = meaning === undefined ? readApposition(textAfter) : { meaning };
+    return { term, ...(explanation ?? { meaning: text }) };
+  }
+  return null;
+}
+
+function hasFiniteVerb(text: string): boolean {
+  const words = splitWords(text);
+  return words.some((_, index) => isFiniteVerb(words, index));
 }
 
 /**
  * Joins the description before a name with the explanation after it. Returns null when they do not
  * read as a phrase without the name.
  */
-export function joinMeaning(textBefore: string, textAfter: string): string | null {
-  const description = textBefore
-    .replace(/(?:^|[,;.—] ?)(?:(?:and|so|then) )?(?:it|this|that|they|these)$/i, "")
-    .replace(/[,—]$/, "");
-  const explanation = textAfter.replace(/^ \([^()]*\)/, "").replace(/^,? (?:and|but|or) .*/, "");
-  if (/^ \w/.test(explanation)) return null;
-
+export function joinMeaning(textBefore: string, textAfter: string): Explanation | null {
+  const description = textBefore.replace(RESUMPTIVE_SUBJECT, "").replace(/[,—]$/, "");
   const descriptionWords = splitWords(description);
-  const bareExplanation = explanation.replace(/^[\s,:;.—–]+(?:which (?:is|are) )?/, "");
-  if (descriptionWords.every(isFunctionWord)) return bareExplanation || null;
-  const isTooShort = bareExplanation === "" && descriptionWords.length < MIN_DESCRIPTION_WORD_COUNT;
-  return isTooShort ? null : description + explanation;
+  const explanation = readExplanation(textAfter);
+  const isUninformative =
+    isClassifyingPhrase(description) || descriptionWords.every(isFunctionWord);
+  if (explanation && isUninformative) return explanation;
+
+  const remainder = textAfter.replace(/^ \([^()]*\)/, "").replace(/^,? (?:and|but|or) .*/, "");
+  const isIncomplete =
+    descriptionWords.length < MIN_DESCRIPTION_WORD_COUNT || TRAILING_SUBJECT.test(description);
+  return isIncomplete || /^ \w/.test(remainder) ? null : { meaning: description + remainder };
 }

@@ -7,21 +7,31 @@ import {
   isFunctionWord,
   PREPOSITIONS,
 } from "../englishWords";
-import { isAdverb, isFiniteVerb, isParticiple, isVerbBase } from "./verbs";
+import {
+  agreesWithSubject,
+  isAdverb,
+  isCommonVerb,
+  isDependentVerb,
+  isFiniteVerb,
+  isParticiple,
+  isUnambiguousVerb,
+} from "./verbs";
 
 const MAX_TERM_WORD_COUNT = 9;
-const MAX_UNMARKED_TERM_WORD_COUNT = 4;
+const MAX_SHORT_TERM_WORD_COUNT = 4;
+const MIN_DESCRIPTION_WORD_COUNT = 4;
 
 /** Function words that are also parts of terms, as in "free will" and "the generalized other". */
 const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
 
 /** Nouns that classify a term instead of being one, as in "a second type of delusion". */
 const CLASSIFYING_PHRASE =
-  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b|^(?:the|a) (?:first|second|third|fourth|last|final|next|other|related|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/i;
+  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b|^(?:[Cc]ertain|[Dd]ifferent|[Vv]arious) |^(?:[Tt]he|[Aa]n?) (?:first|second|third|fourth|last|final|next|other|related|similar|important|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/;
 
 /** Words that lead up to a term and are no part of it, as in "measured in terms of decibels". */
 const TERM_LEAD_IN =
-  /^(?:the )?(?:(?:terms|means|form|use|process|concept|idea|principle|consists?|composed|made) )?of /;
+  /^(?:.*\b(?:terms|means|form|use|process|concept|idea|notion|principle|doctrine|field|set|series|system|policy|practice|consists?|composed|made) )?of /;
+const POSSESSIVE_DETERMINER = /^(?:my|your|his|her|its|our|their)$/;
 
 /** Passes over the punctuation inside "fight–flight", "U.S. law" and "eye movement (REM) sleep". */
 const TEXT_BEFORE_PUNCTUATION =
@@ -45,6 +55,23 @@ export function isTerm(phrase: string): boolean {
   if (isAdverb(firstWord) && isFunctionWord(words[1] ?? "")) return false;
   if (words.at(-1) !== "A" && ARTICLES.has(words.at(-1) ?? "")) return false;
   return words.slice(1).every((word, index) => canContinueTerm(word, words[index] ?? ""));
+}
+
+/** Where no word such as "called" announces a term, only a short phrase is taken for one. */
+export function isShortTerm(phrase: string): boolean {
+  const wordCount = splitWords(phrase.replace(/^(?:an?|the) | \([^()]*\)/g, "")).length;
+  return wordCount <= MAX_SHORT_TERM_WORD_COUNT && isTerm(phrase);
+}
+
+export function isAbbreviation(phrase: string): boolean {
+  return /^[A-Z][\w-]{1,7}$/.test(phrase);
+}
+
+/** True for a subject that describes a thing instead of naming it: "the smallest unit of life". */
+export function isDescription(subject: string): boolean {
+  const words = splitWords(subject.replace(/\([^()]*\)|\b(?:an?|the)\b/gi, ""));
+  const isLong = words.length >= MIN_DESCRIPTION_WORD_COUNT && words.slice(1).some(isFunctionWord);
+  return isLong || isClassifyingPhrase(subject);
 }
 
 export function isClassifyingPhrase(phrase: string): boolean {
@@ -76,6 +103,16 @@ export function readLeadingTerm(text: string): string | null {
   return isTerm(term) ? term : null;
 }
 
+/** Like `readLeadingTerm`, for a term that the main verb of its sentence follows. */
+export function readTermBeforeVerb(text: string): string | null {
+  const words = splitWords(text);
+  const termWords = splitWords(readLeadingTerm(text) ?? "");
+  const verbIndex = termWords.findIndex(
+    (_, index) => isFiniteVerb(words, index) || agreesWithSubject(words, index),
+  );
+  return (verbIndex === -1 ? termWords : termWords.slice(0, verbIndex)).join(" ") || null;
+}
+
 function isTermEnd(words: readonly string[], index: number): boolean {
   const word = words[index] ?? "";
   const previousWord = words[index - 1] ?? "";
@@ -84,7 +121,7 @@ function isTermEnd(words: readonly string[], index: number): boolean {
   if (word === "of") return /^(?:an?|this|that|these|its|their)$/.test(laterWords[0] ?? "");
   if (word === "the") return previousWord !== "of";
   if (word === "and") return !isShortConjunct(laterWords);
-  if (isFiniteVerb(words, index) || !isNounLike(word)) return true;
+  if (isUnambiguousVerb(words, index) || !isNounLike(word)) return true;
   // A participle that opens a phrase of its own, as in "a pigment found in leaves".
   const isModifier = isParticiple(word) || isAdverb(word);
   return isModifier && previousWord !== "of" && isFunctionWord(laterWords[0] ?? "");
@@ -94,27 +131,32 @@ function isTermEnd(words: readonly string[], index: number): boolean {
 function isShortConjunct(words: readonly string[]): boolean {
   const [firstWord = ""] = words;
   if (words.length === 1) return !isFunctionWord(firstWord);
-  return words.length === 2 && !words.some(isFunctionWord) && !/(?:s|ed)$/.test(firstWord);
+  return (
+    words.length === 2 &&
+    !words.some(isFunctionWord) &&
+    !/(?:s|ed)$/.test(firstWord) &&
+    !isCommonVerb(firstWord)
+  );
 }
 
 /** Returns the noun phrase that `text` ends with, or null when its start cannot be told. */
 export function readTrailingTerm(text: string): string | null {
+  const quotation = /(?:\b(?:an?|the) )?[“"][^“”"]{1,60}[”"]$/.exec(text)?.[0];
+  if (quotation !== undefined) return quotation;
+
   const words = splitWords(text);
   const boundaryIndex = words.findLastIndex(
     (word, index) =>
       (isFunctionWord(word) && word !== "of") ||
       isFiniteVerb(words, index) ||
-      isInfinitive(words, index),
+      isDependentVerb(words, index),
   );
   const boundaryWord = words[boundaryIndex] ?? "";
+  if (CONTEXT_DETERMINERS.has(boundaryWord) && !POSSESSIVE_DETERMINER.test(boundaryWord))
+    return null;
   const phrase = words.slice(boundaryIndex + Number(!ARTICLES.has(boundaryWord))).join(" ");
-  const term = phrase.replace(TERM_LEAD_IN, "");
+  const fullTerm = phrase.replace(TERM_LEAD_IN, "");
+  const term = isShortTerm(fullTerm) ? fullTerm : fullTerm.replace(/^.*? of /, "");
   const isComplement = COPULAS.has(boundaryWord) && isParticiple(words.at(-1) ?? "");
-  const isShort =
-    splitWords(term.replace(/^(?:an?|the) /, "")).length <= MAX_UNMARKED_TERM_WORD_COUNT;
-  return isShort && !isComplement && isTerm(term) ? term : null;
-}
-
-function isInfinitive(words: readonly string[], index: number): boolean {
-  return words[index - 1] === "to" && index < words.length - 1 && isVerbBase(words[index] ?? "");
+  return isShortTerm(term) && !isComplement ? term : null;
 }

@@ -1,8 +1,25 @@
-import { PREPOSITIONS } from "../englishWords";
+import { COPULAS, isFunctionWord, PREPOSITIONS } from "../englishWords";
 import { type Clause, listClauses, listMainClauseCandidates } from "./clauses";
-import { isClassifyingPhrase, isTerm, splitWords, stripQuotes } from "./nounPhrase";
+import { isTermComplement } from "./embeddedDefinition";
+import { readExplanation } from "./explanation";
+import {
+  isAbbreviation,
+  isClassifyingPhrase,
+  isDescription,
+  isShortTerm,
+  isTerm,
+  splitWords,
+} from "./nounPhrase";
+import { readSubjectTerm } from "./subjectTerm";
 import type { Definition } from "./types";
-import { ADVERBS, agreesWithSubject, isAdverb, isParticiple } from "./verbs";
+import {
+  ADVERBS,
+  agreesWithSubject,
+  isAdverb,
+  isAuxiliary,
+  isCommonVerb,
+  isParticiple,
+} from "./verbs";
 
 interface SubjectDefinition extends Definition {
   /** How surely the verb defines its subject: "is a", then "measures", then "is found in". */
@@ -11,23 +28,23 @@ interface SubjectDefinition extends Definition {
 
 const DEFINING_VERB = new RegExp(
   `^${ADVERBS}(?:(?:is|are|was|were|(?:can|may|might|could) ${ADVERBS}be|ha(?:s|ve) been) ${ADVERBS}` +
-    "(?:(?:defined|described|understood|thought of)(?: \\w+ly)? as|used to (?:describe|refer to))" +
-    "|refer(?:s|red)? (?:\\w+ly )?to|mean[st]?(?! that)|denotes?|stands? for)[:,]? ",
+    "(?:(?:defined|described|understood|conceptualized|thought of)(?: \\w+ly)? as|used to (?:describe|refer to))" +
+    "|(?:can |may )?refer(?:s|red)? (?:\\w+ly )?to|mean[st]?(?! that)|denotes?|stands? for)[:,]? ",
 );
-const COPULA = /^(?:is|are|was|were)(?:, [^,]{1,40},|:)? /;
+const COPULA = new RegExp(`^${ADVERBS}(?:is|are|was|were)(?:, [^,]{1,40},|:)? `);
 const DESCRIBING_VERB =
-  /^(?:describe|measure|occur|happen|arise|exist|involve|consist|state|represent|include|mean|indicate|result)s?$/;
+  /^(?:describe|measure|occur|happen|arise|exist|involve|entail|consist|state|represent|mean|indicate|result)s?$/;
 /** In "Economists refer to this as…" the subject does the naming. */
 const NAMING_CLAUSE =
   /(?:ists|ians|[Ss]cholars|[Rr]esearchers|[Ee]xperts) (?:\w+ )?refer to .+ as |refer(?:s|red)? to (?:this|these|it|them)\b.* as /;
-const TERM_LABEL = /^the (?:term|word|phrase|expression|(?:concept|idea|notion) of) (?=\S)/i;
 const EXPERTS_NOUN =
   /(?:ogists|omists|entists|icists|emists|orists|orians|icians|[Ss]cholars|[Rr]esearchers|[Ee]xperts)$/;
-const POSSESSED_TERM = /^(?:is|are) (?:its|their) [\w-]+(?: [\w-]+)?\.?$/;
-const MAX_PLAIN_SUBJECT_WORD_COUNT = 5;
-/** "Skeletal or striated muscle" is one term. */
-const ALTERNATIVE_ADJECTIVES = /^\S+(?:al|ic|ive|ous|ary) or \S+ \S/;
-const ABBREVIATION = /^[A-Z][\w-]{1,7}$/;
+/** With a capitalized subject these verbs tell what a person did. */
+const HUMAN_VERB =
+  /^(?:believed|argued|proposed|suggested|developed|introduced|discovered|studied)$/;
+const PROPER_NAME = /^[A-Z]\S*(?: [A-Z]\S*)*$/;
+/** An aside that opens like this explains the term; any other is a synonym or a connective. */
+const EXPLANATORY_ASIDE = /^(?:an?|the|which|\w+ing) /;
 
 /** Finds a definition whose term is the subject, as in "In biology, a cell is the unit of life." */
 export function findSubjectDefinition(text: string): SubjectDefinition | null {
@@ -39,56 +56,90 @@ export function findSubjectDefinition(text: string): SubjectDefinition | null {
   return null;
 }
 
-/** The last resort: takes the subject of a verb that only its agreement identifies. */
+/** Takes the subject of a verb that only its agreement identifies. */
 export function guessSubjectDefinition(text: string): Definition | null {
-  const words = splitWords(text);
-  const verbIndex = words.findIndex((_, index) => agreesWithSubject(words, index));
-  if (verbIndex === -1) return null;
-  const subject = words.slice(0, verbIndex).join(" ");
-  return toDefinition({ subject, aside: "", predicate: words.slice(verbIndex).join(" ") });
+  for (const words of listMainClauseCandidates(text).map(splitWords)) {
+    const verbIndex = words.findIndex((_, index) => agreesWithSubject(words, index));
+    if (verbIndex === -1) continue;
+    const subject = words.slice(0, verbIndex).join(" ");
+    const predicate = words.slice(verbIndex).join(" ");
+    const definition = toDefinition({ subject, aside: "", predicate });
+    if (definition) return definition;
+  }
+  return null;
 }
 
-function toDefinition({ subject, aside, predicate }: Clause): SubjectDefinition | null {
-  // In "A third approach, behaviorism, studies…" and "The ends, the epiphyses, are…" the aside is the term.
+function toDefinition(clause: Clause): SubjectDefinition | null {
+  return findTermInAside(clause) ?? findTermInSubject(clause);
+}
+
+function findTermInAside({ subject, aside, predicate }: Clause): SubjectDefinition | null {
+  // "A third approach, behaviorism, studies…" and "The ends, the epiphyses, are…".
   const isNameOfSubject = subject.startsWith("The ") && /^the [\w-]+$/.test(aside);
   if ((isClassifyingPhrase(subject) || isNameOfSubject) && isTerm(aside)) {
-    return toDefinition({ subject: aside, aside: "", predicate });
+    return findTermInSubject({ subject: aside, aside: "", predicate });
   }
-  const { term, qualifier } = splitQualifier(stripQuotes(subject.replace(TERM_LABEL, "")));
-  if (!isTerm(term) || (isClassifyingPhrase(term) && !DEFINING_VERB.test(predicate))) return null;
+  // "The loss of water through leaves, or transpiration, cools…".
+  const synonym = /^or (.+)/.exec(aside)?.[1] ?? "";
+  return isDescription(subject) && isShortTerm(synonym) && !isAbbreviation(synonym)
+    ? { term: synonym, verbKind: "equating", meaning: subject }
+    : null;
+}
 
+function findTermInSubject({ subject, aside, predicate }: Clause): SubjectDefinition | null {
+  const qualifiedTerm = readSubjectTerm(subject);
   const verb = findFirstNonAdverb(predicate);
-  const link = DEFINING_VERB.exec(predicate)?.[0] ?? COPULA.exec(predicate)?.[0];
-  const complement = predicate.slice(link?.length ?? 0);
-  const verbKind = classifyVerb(verb, link === undefined ? null : complement);
-  if (verbKind !== "equating" && EXPERTS_NOUN.test(term)) return null;
-  // In "The order of its amino acids is its primary structure" the complement is the term.
-  if (splitWords(subject).length > MAX_PLAIN_SUBJECT_WORD_COUNT && POSSESSED_TERM.test(predicate)) {
+  if (qualifiedTerm === null || isPersonActing(qualifiedTerm.term, verb)) return null;
+  if (isDescription(subject) && !DEFINING_VERB.test(predicate) && isTermComplement(predicate)) {
     return null;
   }
 
-  // An aside that opens like this explains the term; any other is a synonym or a connective.
-  if (!/^(?:an?|the|which|\w+ing) /.test(aside)) {
-    return {
-      term,
-      qualifier,
-      verb,
-      verbKind,
-      meaning: complement,
-      isPredicate: link === undefined,
-    };
+  const link = DEFINING_VERB.exec(predicate)?.[0] ?? COPULA.exec(predicate)?.[0];
+  const complement = predicate.slice(link?.length ?? 0);
+  const verbKind = classifyVerb(verb, link === undefined ? null : complement);
+  if (verbKind !== "equating" && isClassifyingPhrase(qualifiedTerm.term)) return null;
+
+  if (EXPLANATORY_ASIDE.test(aside)) {
+    const explanation = readExplanation(`, ${aside}`) ?? { meaning: aside };
+    const meaning = `${explanation.meaning}; ${complement}`;
+    return { ...qualifiedTerm, verb, verbKind: "equating", ...explanation, meaning };
   }
-  const meaning = `${aside.replace(/^which (?:is |are )?/, "")}; ${complement}`;
-  return { term, qualifier, verb, verbKind, meaning };
+  const isPredicate = verbKind !== "equating" || hasSecondVerb(complement);
+  // A description may yet be given its name: "The basis of all heredity is a molecule called…".
+  const isUncertain = verbKind === "equating" && isDescription(qualifiedTerm.term);
+  return {
+    ...qualifiedTerm,
+    verb,
+    verbKind: isUncertain ? "describing" : verbKind,
+    meaning: isPredicate ? predicate : complement,
+    isPredicate,
+  };
+}
+
+function isPersonActing(subject: string, verb: string): boolean {
+  if (EXPERTS_NOUN.test(subject)) return !COPULAS.has(verb);
+  return PROPER_NAME.test(subject) && HUMAN_VERB.test(verb);
+}
+
+/** True for "the first stage and involves…", which needs its subject to read as a sentence. */
+function hasSecondVerb(complement: string): boolean {
+  const [, word = "", article] = /^[^,;]*?,? and ([a-z]+) (an? |the )?/.exec(complement) ?? [];
+  const isVerb =
+    isAuxiliary(word) || (word.endsWith("s") && (article !== undefined || isCommonVerb(word)));
+  return isVerb && !/ (?:that|which|who) /.test(complement);
 }
 
 /** `complement` is the text after a linking verb, or null when `verb` is not one. */
 function classifyVerb(verb: string, complement: string | null): SubjectDefinition["verbKind"] {
   if (complement === null) return DESCRIBING_VERB.test(verb) ? "describing" : "other";
-  const firstWord = findFirstNonAdverb(complement);
-  const isPassive =
-    isParticiple(firstWord) && !/^\S+ [a-z]+s (?:that|which|where|of)\b/.test(complement);
-  return isPassive || PREPOSITIONS.has(firstWord) ? "other" : "equating";
+  if (!COPULAS.has(verb)) return "equating";
+  const [firstWord = "", nextWord = ""] = splitWords(complement.replace(/[,;.].*/, "")).filter(
+    (word) => !isAdverb(word),
+  );
+  // A participle before a noun is an adjective, as in "specialized cells".
+  const isPassive = isParticiple(firstWord) && (nextWord === "" || isFunctionWord(nextWord));
+  const isProgressive = verb !== "is" && /^\w+ing (?:the|an?|for|to|more) /.test(complement);
+  return isPassive || isProgressive || PREPOSITIONS.has(firstWord) ? "other" : "equating";
 }
 
 function findFirstNonAdverb(text: string): string {
@@ -97,27 +148,4 @@ function findFirstNonAdverb(text: string): string {
       .find((word) => !isAdverb(word))
       ?.replace(/[,:.]$/, "") ?? ""
   );
-}
-
-/** Separates "the pH" from "of a solution", and a term from its abbreviation or synonym. */
-function splitQualifier(subject: string): Pick<Definition, "term" | "qualifier"> {
-  const [, head, abbreviation] = /^(.+?) \(([^()]*)\)$/.exec(subject) ?? [];
-  if (head !== undefined && abbreviation !== undefined) {
-    // Any other parenthesis may be an etymology or a gloss, which would reveal the meaning.
-    return {
-      term: head,
-      qualifier: ABBREVIATION.test(abbreviation) ? abbreviation : undefined,
-    };
-  }
-  const [, term, qualifier] =
-    /^(.+?) ((?:of an?|(?:in|for) (?:an?|the)|or) .+)$/.exec(subject) ?? [];
-  if (
-    term === undefined ||
-    !isTerm(subject) ||
-    isClassifyingPhrase(subject) ||
-    ALTERNATIVE_ADJECTIVES.test(subject)
-  ) {
-    return { term: subject };
-  }
-  return { term: term.replace(/ \([^()]*\)$/, ""), qualifier };
 }

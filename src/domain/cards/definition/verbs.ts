@@ -12,32 +12,46 @@ import {
 export const ADVERBS =
   "(?:(?:\\w+ly|also|often|sometimes|now|then|thus|therefore|together|better|more|most|best|all) )*";
 
-/** Verbs that often follow a term in expository text, in their base form. */
-const COMMON_VERBS = createWordSet(`
-  act affect aim allow appear apply argue arise assert assume attempt become begin believe bind break
-  bring build calculate carry cause combine come compare comprise concern connect consist constitute
-  contain control convert cover create deal define denote depend describe detect determine develop
-  emphasize enable encompass entail examine exist explain explore express extend find focus follow
-  form generate give grow happen help hold identify imply include increase indicate involve keep
-  lack lead lie live look maintain make mean measure move occur offer operate perform permit predict
-  prevent process produce propose protect provide receive reduce refer reflect regulate relate release rely
-  remain represent require respond result say secrete seek send separate serve show signify specify
-  stand state store study suggest support surround take tell tend transmit transport travel try use
-  view work`);
+/** Base forms of common verbs that are seldom nouns. */
+const UNAMBIGUOUS_VERBS = createWordSet(`
+  absorb accept achieve acquire add adopt affect allow alter appear apply argue arise assert assess
+  assume attach attract avoid become begin believe bind bring build calculate carry choose collect
+  combine come compare compose comprise connect consider consist constitute contain continue
+  contribute convert create define deliver denote depend derive describe detect determine develop
+  differ discover divide earn emerge emphasize employ enable encompass encourage engage enhance
+  ensure entail enter establish evaluate examine exhibit exist explain explore express extend follow
+  generate give grow happen identify imply impose improve include indicate inhibit introduce
+  investigate involve keep learn lose maintain make mean obtain occur operate perceive perform
+  possess predict prevent produce prohibit promote propose protect provide receive reduce refer
+  reflect relate rely remove replace represent require respond restrict retain reveal say secrete
+  seek sell send serve signify specify suggest surround take tell tend transform transmit treat
+  undergo understand`);
+
+/** Base forms of common verbs that are also nouns, as in "price controls". */
+const AMBIGUOUS_VERBS = createWordSet(`
+  act aim attempt break cause concern control cover deal display experience find focus form function
+  help hold increase influence lack lead lie limit live look measure move offer permit process
+  release remain result separate show stand state store study support transport travel trigger try
+  use view work`);
 
 const IRREGULAR_PAST_FORMS = createWordSet(
   "arose became began brought came gave grew held led made meant sought stood took",
 );
 
-/** Words that begin an object or a clause, so that the inflected word before them is a verb. */
-const OBJECT_STARTS = createWordSet("how its their whether what");
-
-const PARTICIPLES = createWordSet(
+const IRREGULAR_PARTICIPLES = createWordSet(
   "broken built chosen drawn driven found given held kept known made seen sent shown taken worn written",
 );
 
+/** Words that begin an object or a clause, so that the inflected word before them is a verb. */
+const OBJECT_STARTS = createWordSet(
+  "all how its many most some their them these this those what whether",
+);
+
+const NOUN_SUFFIX = /(?:[st]ion|ment|it(?:y|ie)|ness|ism|[ae]nce|ship|ist|olog(?:y|ie))s?$/;
+const ADJECTIVE_SUFFIX = /(?:ical|ional|[^t]ial|ous|ive|ful|less|['’]s)$/;
+
 export function isParticiple(word: string): boolean {
-  return /^[a-z]{2,}[^e]ed$|^used$/.test(word) || PARTICIPLES.has(word);
+  return /^[a-z]{2,}[^e]ed$|^used$/.test(word) || IRREGULAR_PARTICIPLES.has(word);
 }
 
 export function isPastForm(word: string): boolean {
@@ -46,7 +60,7 @@ export function isPastForm(word: string): boolean {
 
 export function isAdverb(word: string): boolean {
   if (FUNCTION_ADVERBS.has(word)) return true;
-  return /^[a-z]{3,}ly$/.test(word) && !/(?:supply|family|assembly|poly|anomaly|fly)$/.test(word);
+  return /^[a-z]{3,}ly$/.test(word) && !/(?:pply|family|assembly|poly|anomaly|fly)$/.test(word);
 }
 
 /**
@@ -56,51 +70,93 @@ export function isAdverb(word: string): boolean {
 export function isFiniteVerb(words: readonly string[], index: number): boolean {
   const word = words[index] ?? "";
   if (isAuxiliary(word)) return words[index + 1] !== "is";
-  const previousWord = words.slice(0, index).findLast((candidate) => !isAdverb(candidate));
+  const previousWord = findPreviousNonAdverb(words, index);
   const nextWord = words[index + 1];
   if (previousWord === undefined || nextWord === undefined) return false;
   if (isFunctionWord(previousWord) && previousWord !== "I") return false;
-  if (isAuxiliary(nextWord) || /^(?:refers?|means|includes?|involves?|occurs?)$/.test(nextWord)) {
-    return false;
-  }
+  if (isBeforeMainVerb(words, index)) return false;
   if (nextWord === "of") return /^consist(?:s|ed)?$/.test(word);
 
-  const hasObject = ARTICLES.has(nextWord) || OBJECT_STARTS.has(nextWord);
+  const hasObject = isObjectStart(nextWord);
   if (isPastForm(word) && nextWord === "by") return false;
   if (isPastForm(word)) return hasObject || IRREGULAR_PAST_FORMS.has(word) || isCommonVerb(word);
-  if (/^[a-z]+s$/.test(word) && !COMMON_VERBS.has(word)) {
-    return !isFunctionWord(word) && (isCommonVerb(word) || (hasObject && isPluralNoun(word)));
-  }
-  const hasPluralSubject = words.slice(0, index).some(isPluralNoun);
-  if (isVerbBase(word)) return hasPluralSubject;
-  return isPluralNoun(previousWord) && hasObject && !isFunctionWord(word) && !word.endsWith("ing");
+  if (isVerbBase(word)) return words.slice(0, index).some(isPluralNoun);
+  if (/^[a-z]+s$/.test(word) && isCommonVerb(word)) return true;
+  return hasObject && agreesWithSubject(words, index);
+}
+
+/** True when `words[index]` is a finite verb and cannot be the last noun of a compound. */
+export function isUnambiguousVerb(words: readonly string[], index: number): boolean {
+  const word = words[index] ?? "";
+  const isPossibleNoun = listBaseForms(word).some((base) => AMBIGUOUS_VERBS.has(base));
+  return isFiniteVerb(words, index) && (!isPossibleNoun || isObjectStart(words[index + 1] ?? ""));
+}
+
+/** True for a verb that the word before it announces, as in "can impose" and "by using". */
+export function isDependentVerb(words: readonly string[], index: number): boolean {
+  const word = words[index] ?? "";
+  const previousWord = findPreviousNonAdverb(words, index) ?? "";
+  if (index === words.length - 1) return false;
+  if (AUXILIARIES.has(previousWord) && !/^(?:be|ha)/.test(previousWord)) return true;
+  if (/^(?:we|you|they|he|she|it|who|which)$/i.test(previousWord)) return true;
+  if (word.endsWith("ing")) return isCommonVerb(word) || previousWord === "by";
+  if (previousWord === "to") return isVerbBase(word);
+  return /^(?:and|that)$/.test(previousWord) && isCommonVerb(word);
 }
 
 /** True when `words[index]` is inflected as a verb would be after the word before it. */
 export function agreesWithSubject(words: readonly string[], index: number): boolean {
   const word = words[index] ?? "";
-  const previousWord = words[index - 1];
+  const previousWord = findPreviousNonAdverb(words, index);
   if (previousWord === undefined || index === words.length - 1) return false;
-  if (!/^[a-z]+$/.test(word) || isFunctionWord(word) || isFunctionWord(previousWord)) return false;
+  if (!/^[a-z]+$/.test(word) || isFunctionWord(word) || isAdverb(word)) return false;
+  if (isFunctionWord(previousWord) || ADJECTIVE_SUFFIX.test(previousWord)) return false;
+  if (NOUN_SUFFIX.test(word) || words[index + 1] === "of") return false;
   if (isPluralNoun(previousWord)) return !isPluralNoun(word) && !word.endsWith("ing");
   // After a singular, a word in -s is the subject's own plural noun when a verb can follow it.
-  return isPluralNoun(word) && !agreesWithSubject(words, index + 1);
+  const hasObject = isObjectStart(words[index + 1] ?? "");
+  return isPluralNoun(word) && (hasObject || !agreesWithSubject(words, index + 1));
 }
 
-function isAuxiliary(word: string): boolean {
+/** True for "controls" in "Price controls are…" and in "Price controls prevent…". */
+function isBeforeMainVerb(words: readonly string[], index: number): boolean {
+  const word = words[index] ?? "";
+  const nextWord = words.slice(index + 1).find((candidate) => !isAdverb(candidate)) ?? "";
+  if (isAuxiliary(nextWord) || nextWord === "means") return true;
+  if (/^help(?:s|ed)?$/.test(word) || nextWord.endsWith("ing")) return false;
+  const isOnlyVerb = (candidate: string): boolean =>
+    listBaseForms(candidate).some((base) => UNAMBIGUOUS_VERBS.has(base));
+  return isOnlyVerb(nextWord) && !isParticiple(nextWord) && !isOnlyVerb(word);
+}
+
+function findPreviousNonAdverb(words: readonly string[], index: number): string | undefined {
+  return words.slice(0, index).findLast((word) => !isAdverb(word));
+}
+
+function isObjectStart(word: string): boolean {
+  return ARTICLES.has(word) || OBJECT_STARTS.has(word);
+}
+
+export function isAuxiliary(word: string): boolean {
   return COPULAS.has(word) || (AUXILIARIES.has(word) && !/^(?:be|been|being|having)$/.test(word));
 }
 
-function isCommonVerb(inflectedWord: string): boolean {
-  const baseForms = [
-    inflectedWord.replace(/[sd]$/, ""),
-    inflectedWord.replace(/e[sd]$/, ""),
-    inflectedWord.replace(/ie[sd]$/, "y"),
-    inflectedWord.replace(/(.)\1ed$/, "$1"),
-  ];
-  return baseForms.some(isVerbBase);
+export function isCommonVerb(inflectedWord: string): boolean {
+  return listBaseForms(inflectedWord).some(isVerbBase);
 }
 
-export function isVerbBase(word: string): boolean {
-  return COMMON_VERBS.has(word) || /^[a-z]{3,}(?:ize|yze|yse|ify|ulate|itate|erate)$/.test(word);
+function listBaseForms(inflectedWord: string): string[] {
+  return [
+    inflectedWord,
+    inflectedWord.replace(/[sd]$/, ""),
+    inflectedWord.replace(/(?:es|ed|ing)$/, ""),
+    inflectedWord.replace(/ing$/, "e"),
+    inflectedWord.replace(/ie[sd]$/, "y"),
+    inflectedWord.replace(/(.)\1(?:ed|ing)$/, "$1"),
+  ];
+}
+
+function isVerbBase(word: string): boolean {
+  if (UNAMBIGUOUS_VERBS.has(word) || AMBIGUOUS_VERBS.has(word)) return true;
+  return /^[a-z]{3,}(?:ize|yze|yse|ify|ulate|itate|erate)$/.test(word);
 }
