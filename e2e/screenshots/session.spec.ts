@@ -15,15 +15,3 @@ captureState("session-recall-saved", "session-recall", async (page) => {
   await tapButton(page, "Save");
   await page.getByRole("status").waitFor();
 });
-
-captureState("upgrade", "shelf-one-text", (page) => tapButton(page, "Add a text"));
-
-captureState("upgrade-store-unavailable", "shelf-locked", async (page) => {
-  await page.evaluate(() => (stillpage.services.billingStore.answer = "unavailable"));
-  await tapButton(page, /^The French Revolution/);
-  await tapButton(page, "Buy once");
-});
-
-captureState("trial-end", "shelf", (page) =>
-  page.evaluate(() => stillpage.services.clock.advanceDays(8)),
-);

@@ -1,12 +1,11 @@
 import { type ReactNode, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 
 import { createStylesHook, radii, spacing } from "@/theme";
 
-import { playHaptic } from "./haptics";
-import type { SelectProps } from "./selectProps";
+import { Radio } from "./Radio";
+import type { SelectOption, SelectProps } from "./selectProps";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 /** Pill filters in a row that scrolls sideways. It spans the screen and supplies the margins. */
 export function ChipGroup<Value extends string | number>({
@@ -18,8 +17,29 @@ export function ChipGroup<Value extends string | number>({
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
 
-  function revealChip(x: number): void {
-    scrollRef.current?.scrollTo({ x: Math.max(0, x - spacing.xxl * 2), animated: false });
+  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+    const x = Math.max(0, nativeEvent.layout.x - spacing.xxl * 2);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
+  function renderChip(option: SelectOption<Value>): ReactNode {
+    const isSelected = option.value === value;
+    return (
+      <Radio
+        key={option.value}
+        label={option.label}
+        isSelected={isSelected}
+        onLayout={isSelected ? revealChip : undefined}
+        onPress={() => onChange(option.value)}
+        style={styles.target}
+      >
+        <View style={[styles.chip, isSelected && styles.selectedChip]}>
+          <Text variant="smallLabel" color={isSelected ? "onPrimary" : "text"} numberOfLines={1}>
+            {option.label}
+          </Text>
+        </View>
+      </Radio>
+    );
   }
 
   return (
@@ -31,44 +51,18 @@ export function ChipGroup<Value extends string | number>({
       style={styles.scroll}
     >
       <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={option.label}
-              onLayout={({ nativeEvent }) => isSelected && revealChip(nativeEvent.layout.x)}
-              onPress={() => {
-                playHaptic();
-                onChange(option.value);
-              }}
-              style={styles.target}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <Text
-                  variant="smallLabel"
-                  color={isSelected ? "onPrimary" : "text"}
-                  numberOfLines={1}
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
+        {options.map(renderChip)}
       </View>
     </ScrollView>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   scroll: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.screen },
   target: { justifyContent: "center" },
   chip: {
-    maxWidth: 240,
+    maxWidth: isLargeText ? 280 : 240,
     paddingVertical: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.round,

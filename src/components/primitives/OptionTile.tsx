@@ -3,8 +3,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import { createStylesHook, radii, spacing } from "@/theme";
 
-import { playHaptic } from "./haptics";
-import { Touchable } from "./Touchable";
+import { Radio } from "./Radio";
 
 interface OptionTileProps {
   readonly label: string;
@@ -27,19 +26,15 @@ export function OptionTile({
 }: OptionTileProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      role="radio"
-      aria-label={label}
+    <Radio
+      label={label}
       accessibilityHint={hint}
-      aria-checked={isSelected}
-      onPress={() => {
-        playHaptic();
-        onPress();
-      }}
+      isSelected={isSelected}
+      onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile, style]}
     >
       {children}
-    </Touchable>
+    </Radio>
   );
 }
 

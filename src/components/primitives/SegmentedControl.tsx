@@ -4,11 +4,10 @@ import { View } from "react-native";
 
 import { createStylesHook, radii, shadows, spacing, useTheme } from "@/theme";
 
-import { playHaptic } from "./haptics";
 import { Icon } from "./Icon";
+import { Radio } from "./Radio";
 import type { SelectProps } from "./selectProps";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 const THUMB_INSET = 3;
 
@@ -26,17 +25,13 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Radio
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={
+            label={
               option.isLocked ? t("common.lockedLabel", { label: option.label }) : option.label
             }
-            onPress={() => {
-              playHaptic();
-              onChange(option.value);
-            }}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
@@ -52,7 +47,7 @@ export function SegmentedControl<Value extends string | number>({
                 {option.label}
               </Text>
             </View>
-          </Touchable>
+          </Radio>
         );
       })}
     </View>

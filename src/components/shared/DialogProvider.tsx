@@ -12,6 +12,8 @@ interface DialogOptions {
   /** Defaults to "Cancel"; null leaves only the confirm button. */
   readonly cancelLabel?: string | null;
   readonly isDestructive?: boolean;
+  /** Draws `icon` in the error tone, as `isDestructive` does. */
+  readonly isError?: boolean;
 }
 
 /** Resolves to true when the user confirms, and to false on any dismissal. */
@@ -51,7 +53,7 @@ export function DialogProvider({ children }: { readonly children: ReactNode }): 
               dialog.icon && (
                 <IconCircle
                   icon={dialog.icon}
-                  tone={dialog.isDestructive ? "unclear" : "primary"}
+                  tone={dialog.isDestructive || dialog.isError ? "unclear" : "primary"}
                 />
               )
             }

@@ -7,12 +7,11 @@ import { Message, type MessageProps } from "./Message";
 import { useIsShortWindow } from "./useIsShortWindow";
 
 /** A `Message` centred in the free space of a scrollable screen or a list. */
-export function EmptyState({ picture, ...messageProps }: MessageProps): ReactNode {
-  // In a short window the picture would push the buttons out of sight.
+export function EmptyState(messageProps: MessageProps): ReactNode {
   const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.container, isShortWindow && styles.wideContainer]}>
-      <Message picture={!isShortWindow && picture} {...messageProps} />
+      <Message {...messageProps} />
     </View>
   );
 }

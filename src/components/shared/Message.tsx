@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme";
 
 import { Text } from "../primitives";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 export interface MessageProps {
   /** An `Illustration` or an `IconCircle`. */
@@ -16,9 +17,11 @@ export interface MessageProps {
 
 /** A centred picture, title and explanation above the next steps. */
 export function Message({ picture, title, message, children }: MessageProps): ReactNode {
+  // In a short window the picture would push the buttons or the content out of sight.
+  const hasPicture = !useIsShortWindow() && Boolean(picture);
   return (
     <View style={styles.container}>
-      {picture ? <View style={styles.picture}>{picture}</View> : null}
+      {hasPicture && <View style={styles.picture}>{picture}</View>}
       <View style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
           {title}

@@ -33,7 +33,7 @@ export function ScreenHeader({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="label" isCentered numberOfLines={1}>
+          <Text role="heading" variant="headerTitle" isCentered numberOfLines={1}>
             {title}
           </Text>
         )}

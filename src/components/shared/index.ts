@@ -13,6 +13,7 @@ export { OpenBookIllustration } from "./OpenBookIllustration";
 export { Screen } from "./Screen";
 export { ScreenHeader } from "./ScreenHeader";
 export { SectionLabel } from "./SectionLabel";
+export { StepperRow } from "./StepperRow";
 export { TabHeader } from "./TabHeader";
 export { ToastProvider, useShowToast } from "./ToastProvider";
 export { useConfirmDiscard, useDiscardGuard } from "./useDiscardGuard";

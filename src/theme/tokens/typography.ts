@@ -34,13 +34,14 @@ export const readingFontFaces: Record<
 
 export const MAX_FONT_SCALE = 2;
 
-/** Display sizes grow less, so that a word still fits the narrowest phone. */
-const MAX_DISPLAY_FONT_SCALE = 1.3;
-const MIN_DISPLAY_FONT_SIZE = 22;
+/** Titles grow less, so that a word still fits the narrowest phone. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+const TITLE_VARIANTS = ["title", "heading", "headerTitle"];
 
 const TEXT_VARIANTS = {
   title: { fontFamily: fontFamilies.serifBold, fontSize: 30, lineHeight: 36 },
   heading: { fontFamily: fontFamilies.serifSemibold, fontSize: 22, lineHeight: 29 },
+  headerTitle: { fontFamily: fontFamilies.sansSemibold, fontSize: 16, lineHeight: 22 },
   reading: { fontFamily: fontFamilies.serif, fontSize: 18, lineHeight: 30 },
   excerpt: { fontFamily: fontFamilies.serif, fontSize: 16, lineHeight: 25 },
   label: { fontFamily: fontFamilies.sansSemibold, fontSize: 16, lineHeight: 22 },
@@ -64,8 +65,8 @@ export type Typography = Record<TextVariant, TextStyle & { fontSize: number; lin
 
 export function createTypography(fontScale: number): Typography {
   const entries = Object.entries(TEXT_VARIANTS).map(([variant, style]) => {
-    const isDisplay = style.fontSize >= MIN_DISPLAY_FONT_SIZE;
-    const scale = isDisplay ? Math.min(fontScale, MAX_DISPLAY_FONT_SCALE) : fontScale;
+    const isTitle = TITLE_VARIANTS.includes(variant);
+    const scale = isTitle ? Math.min(fontScale, MAX_TITLE_FONT_SCALE) : fontScale;
     return [
       variant,
       { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale },

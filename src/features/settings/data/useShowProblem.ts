@@ -9,6 +9,7 @@ export function useShowProblem(): (title: string, message: string) => void {
   return (title, message) =>
     void showDialog({
       icon: "alert-circle-outline",
+      isError: true,
       title,
       message,
       confirmLabel: t("settings.data.ok"),

@@ -2,7 +2,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Stepper, Text } from "@/components/primitives";
+import { Button, Text } from "@/components/primitives";
+import { StepperRow } from "@/components/shared";
 import { parseTimeOfDay, serializeTimeOfDay } from "@/domain/calendar/timeOfDay";
 import { spacing } from "@/theme";
 
@@ -36,16 +37,15 @@ export function ReminderTimeForm({ initialTime, onSave }: ReminderTimeFormProps)
         </Text>
       </View>
       {(["hour", "minute"] as const).map((field) => (
-        <View key={field} style={styles.row}>
-          <Text variant="rowTitle">{t(`settings.reminder.${field}`)}</Text>
-          <Stepper
-            label={t(`settings.reminder.${field}`)}
-            value={time[field]}
-            range={FIELD_RANGES[field]}
-            formatValue={(value) => String(value).padStart(2, "0")}
-            onChange={(value) => setTime({ ...time, [field]: value })}
-          />
-        </View>
+        <StepperRow
+          key={field}
+          title={t(`settings.reminder.${field}`)}
+          label={t(`settings.reminder.${field}`)}
+          value={time[field]}
+          range={FIELD_RANGES[field]}
+          formatValue={(value) => String(value).padStart(2, "0")}
+          onChange={(value) => setTime({ ...time, [field]: value })}
+        />
       ))}
       <Button label={t("common.save")} onPress={() => onSave(serializeTimeOfDay(time))} />
     </>
@@ -54,11 +54,4 @@ export function ReminderTimeForm({ initialTime, onSave }: ReminderTimeFormProps)
 
 const styles = StyleSheet.create({
   preview: { gap: spacing.xs },
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
 });
