@@ -29,11 +29,11 @@ const LIST_REMAINDER =
   /^(?:an?|the) [\w-]+(?: [\w-]+)?(?:, (?:[\w-]+ ?){1,3})*(?:, (?:and|or)| (?:and|or) (?:an?|the)) /;
 const SYNONYM = /^((?:[^,]|,(?! or ))+), or ([^,.]{1,40})(?:\.?$|, )/;
 const INTRODUCTION_START =
-  /^(?:(?:In|On|At|By|For|With|During) (?!.*\b(?:he|she|we|they) )|(?:As|When|If|After|Before|Although|While|Because|Since) )/;
+  /^(?:for (?:example|instance)$|(?:In|On|At|By|For|With|During) (?!.*\b(?:he|she|we|they) )|(?:As|When|If|After|Before|Although|While|Because|Since) )/;
 /** "…was proposed by Alfred Wegener" ends with a person, not with a term. */
 const AGENT_NAME = / by (?:[A-Z]\S* )*[A-Z][a-z]\S*$/;
 const OPENING_PHRASE =
-  /^(?:In|With|During|Under|Through) ((?:an? )?[\w-]+(?: [\w-]+)?(?<! of| to)(?= (?:an?|the) )|[^,]+(?=,)),? (.+)$/;
+  /^(?:In|With|During|Under|Through) ((?:an? )?[\w-]+(?: [\w-]+)?(?<! of| to| with| for| from| on)(?= (?:an?|the) )|[^,]+(?=,)),? (.+)$/;
 const MAX_LIST_ITEM_WORD_COUNT = 3;
 
 /** Opening phrases that set a place, a time or a point of view, and name no term. */

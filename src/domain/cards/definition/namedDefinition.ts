@@ -34,12 +34,15 @@ const NAMING_PHRASES: readonly RegExp[] = [
   `\\b(?:what|which|that) (?:[\\w.]+ ){1,3}(?:${CALL}|refer(?:s|red)? to as) `,
   `${EXPERTS}call ([^.;]{1,150}) (?:its |their |${TERM_START})`,
   `^[A-Z][a-z]*[a-rt-z] (?:called|termed) (the [^.;]{1,150}) ${TERM_START}`,
-  `\\b(?<!also |sometimes )${NAMING_PARTICIPLE} `,
+  `\\b(?<!also |sometimes |\\(\\w+ )${NAMING_PARTICIPLE} `,
   "^(?:Known as|Called|Termed) ",
   "\\b(?:define[sd]?|think of) (?=[^,.;]{1,50} as )",
   "\\b(?:takes?|took|use[sd]?) (?=[^,.;]{1,40} to (?:mean|describe|refer to) )",
 ].map((source) => new RegExp(source, "g"));
-const ALTERNATIVE_NAMING = new RegExp(`\\b(?:also|sometimes) ${NAMING_PARTICIPLE} `, "g");
+const ALTERNATIVE_NAMING = new RegExp(
+  `\\b(?:also|sometimes|(?<=\\()\\w+) ${NAMING_PARTICIPLE} `,
+  "g",
+);
 
 /** Follows the term in "use the term X to describe…" and "define X as…". */
 const STATED_MEANING = new RegExp(

@@ -26,7 +26,7 @@ const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
 
 /** Nouns that classify a term instead of being one, as in "a second type of delusion". */
 const CLASSIFYING_PHRASE =
-  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b|^(?:[Cc]ertain|[Dd]ifferent|[Vv]arious) |^(?:[Tt]he|[Aa]n?) (?:first|second|third|fourth|last|final|next|other|related|similar|important|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/;
+  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b|^(?:[Cc]ertain|[Dd]ifferent|[Vv]arious) |^(?:[Tt]he|[Aa]n?) (?:first|second|third|fourth|last|final|next|other|related|main|major|similar|important|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/;
 
 /** Words that lead up to a term and are no part of it, as in "measured in terms of decibels". */
 const TERM_LEAD_IN =
@@ -35,7 +35,7 @@ const POSSESSIVE_DETERMINER = /^(?:my|your|his|her|its|our|their)$/;
 
 /** Passes over the punctuation inside "fight–flight", "U.S. law" and "eye movement (REM) sleep". */
 const TEXT_BEFORE_PUNCTUATION =
-  /^(?:[^,;:.!?()[\]—–]|[.–](?=[^\s\d[])|(?<=\b(?:[A-Z]|St))\.|\([A-Z]\w*\)(?= [a-z]+(?:[.,]|$)))*/;
+  /^(?:[^,;:.!?()[\]—–]|[.–](?=[^\s\d[])|(?<=\b(?:[A-Z]|St))\.|\(\w+\)(?= [a-z]+(?:[.,]|$)))*/;
 
 export function splitWords(text: string): string[] {
   return text.split(" ").filter((word) => word !== "");

@@ -137,7 +137,8 @@ function classifyVerb(verb: string, complement: string | null): SubjectDefinitio
     (word) => !isAdverb(word),
   );
   // A participle before a noun is an adjective, as in "specialized cells".
-  const isPassive = isParticiple(firstWord) && (nextWord === "" || isFunctionWord(nextWord));
+  const isPassive =
+    isParticiple(firstWord) && (!firstWord.endsWith("ed") || !nextWord || isFunctionWord(nextWord));
   const isProgressive = verb !== "is" && /^\w+ing (?:the|an?|for|to|more) /.test(complement);
   return isPassive || isProgressive || PREPOSITIONS.has(firstWord) ? "other" : "equating";
 }

@@ -39,7 +39,7 @@ const IRREGULAR_PAST_FORMS = createWordSet(
 );
 
 const IRREGULAR_PARTICIPLES = createWordSet(
-  "broken built chosen drawn driven found given held kept known made seen sent shown taken worn written",
+  "broken built chosen drawn driven found given held kept known made seen sent shown taken thought worn written",
 );
 
 /** Words that begin an object or a clause, so that the inflected word before them is a verb. */
@@ -111,7 +111,8 @@ export function agreesWithSubject(words: readonly string[], index: number): bool
   if (previousWord === undefined || index === words.length - 1) return false;
   if (!/^[a-z]+$/.test(word) || isFunctionWord(word) || isAdverb(word)) return false;
   if (isFunctionWord(previousWord) || ADJECTIVE_SUFFIX.test(previousWord)) return false;
-  if (NOUN_SUFFIX.test(word) || words[index + 1] === "of") return false;
+  if (NOUN_SUFFIX.test(word) || /^(?:of|that|which|who)$/.test(words[index + 1] ?? ""))
+    return false;
   if (isPluralNoun(previousWord)) return !isPluralNoun(word) && !word.endsWith("ing");
   // After a singular, a word in -s is the subject's own plural noun when a verb can follow it.
   const hasObject = isObjectStart(words[index + 1] ?? "");
