@@ -1,5 +1,7 @@
 import type { TokenizerAndRendererExtension } from "marked";
 
+import { readIndentedBlock } from "./readIndentedBlock";
+
 const ATTRIBUTE = String.raw`(?:[#.][a-zA-Z][^\s{}]*|[\w-]+=(?:"[^"]*"|[^\s{}"]+))`;
 const ATTRIBUTE_LIST = String.raw`\{${ATTRIBUTE}(?:\s+${ATTRIBUTE})*\}`;
 const LEADING_ATTRIBUTES = new RegExp(`^${ATTRIBUTE_LIST}`);
@@ -15,6 +17,7 @@ const HEADING_ATTRIBUTES = new RegExp(
 );
 /** The fence with its attributes or class. A title after them is text. */
 const DIV_FENCE = /^ {0,3}:{3,} *(?:\{[^{}]*\}|[\w-]+)?[ :]*\n?/;
+const DEFINITION_PREFIX = /^: {1,3}(?=\S)/;
 const ATTRIBUTED_TOKEN_TYPES = new Set(["link", "image", "codespan"]);
 
 /** The syntax of Pandoc, R Markdown and Quarto that would otherwise be shown as text. */
@@ -28,6 +31,19 @@ export const PANDOC_EXTENSIONS: TokenizerAndRendererExtension[] = [
       return raw === undefined ? undefined : { type: "divFence", raw };
     },
     renderer: () => "",
+  },
+  {
+    name: "definition",
+    level: "block",
+    tokenizer(source) {
+      const prefix = DEFINITION_PREFIX.exec(source)?.[0];
+      if (prefix === undefined) return undefined;
+      const { raw, text } = readIndentedBlock(source, prefix);
+      return { type: "definition", raw, tokens: this.lexer.blockTokens(text) };
+    },
+    renderer({ tokens = [] }) {
+      return this.parser.parse(tokens);
+    },
   },
   {
     name: "attributes",

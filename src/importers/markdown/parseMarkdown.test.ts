@@ -24,6 +24,10 @@ it.each([
     "[^a]: Quartz\n\n    It is *hard*.\n\nSand.",
     ["note: Quartz", "note: It is hard.", "paragraph: Sand."],
   ],
+  [
+    "Silt\n\n:   Fine sand.\n\n    It *drifts*.",
+    ["paragraph: Silt", "paragraph: Fine sand.", "paragraph: It drifts."],
+  ],
   ["## Sand {#sec-sand .unnumbered}", ["heading2: Sand"]],
   ["## The set {x=1}", ["heading2: The set {x=1}"]],
   ["[Sand](#a){.internal}, `clay`{.r} and [*silt*]{.mark}", ["paragraph: Sand, clay and silt"]],

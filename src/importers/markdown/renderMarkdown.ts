@@ -1,10 +1,9 @@
 import { Marked } from "marked";
 
 import { PANDOC_EXTENSIONS, removeHeadingAttributes } from "./pandocExtensions";
+import { readIndentedBlock } from "./readIndentedBlock";
 
 const NOTE_DEFINITION = /^\[\^([^\]\s]{1,40})\]:[ \t]*/;
-/** The next note, or a blank line before text that is not indented. */
-const NOTE_END = /\n(?=\[\^|[ \t]*\n {0,3}\S)/;
 const NOTE_REFERENCE = /^\[\^[^\]\s]{1,40}\]/;
 
 /** Anything else in angle brackets, such as "List<String>", is the author's text. */
@@ -34,8 +33,7 @@ const marked = new Marked({
       tokenizer(source) {
         const prefix = NOTE_DEFINITION.exec(source)?.[0];
         if (prefix === undefined) return undefined;
-        const [raw = prefix] = source.split(NOTE_END, 1);
-        const text = raw.slice(prefix.length).replace(/^( {4}|\t)/gm, "");
+        const { raw, text } = readIndentedBlock(source, prefix);
         return { type: "noteDefinition", raw, tokens: this.lexer.blockTokens(text) };
       },
       renderer({ tokens = [] }) {
