@@ -3,6 +3,7 @@ import { parseMarkup } from "../markup/parseMarkup";
 import type { MarkupElement } from "../markup/tree";
 import { createPercentReporter, type ParseContext } from "../parseContext";
 import type { ContentReader } from "./ContentReader";
+import { removeUnreadMarkup } from "./removeUnreadMarkup";
 
 const STREAMED_ELEMENTS = new Set(["p", "tr", "tbl", "altChunk", "AlternateContent"]);
 /** These are read only when they are complete. */
@@ -28,8 +29,13 @@ export async function readBody(
     return true;
   }
 
+  const reducedSlices: string[] = [];
+  for (const slice of slices) {
+    reducedSlices.push(removeUnreadMarkup(slice));
+    await context.yieldPoint();
+  }
   const onFractionParsed = createPercentReporter(context);
-  await parseMarkup(slices, { syntax: "xml", consumeElement, onFractionParsed }, context);
+  await parseMarkup(reducedSlices, { syntax: "xml", consumeElement, onFractionParsed }, context);
   reader.finishBlock();
 }
 

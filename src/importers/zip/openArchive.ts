@@ -5,7 +5,7 @@ import { concatBytes } from "../concatBytes";
 import { decodeSlices, findDeclaredEncoding } from "../decodeText";
 import { ImportError } from "../ImportError";
 import { checkLimit } from "../limits";
-import type { ParseContext } from "../parseContext";
+import { forEachInBatches, type ParseContext } from "../parseContext";
 
 /** After this many bytes of an entry, its compression ratio predicts its full size. */
 const MIN_BYTES_FOR_ESTIMATE = 8 * 1024 * 1024;
@@ -45,6 +45,7 @@ export async function openArchive(
     if (!entry) return undefined;
     const chunks = await unpackEntry(entry, usage.unpackedByteCount, context);
     usage.unpackedByteCount += chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
+    await verifyChecksum(entry, chunks, context);
     return chunks;
   }
 
@@ -82,10 +83,22 @@ function toPathKey(path: string): string {
   return path.replace(/\\/g, "/").normalize("NFC").toLowerCase();
 }
 
-/**
- * Streams the entry, since jszip by itself neither yields nor limits what it unpacks. Its
- * `checkCRC32` option would unpack every entry, images included, in that way.
- */
+/** jszip's `checkCRC32` option would unpack every entry, images included, with no limit. */
+async function verifyChecksum(
+  entry: JSZip.JSZipObject,
+  chunks: readonly Uint8Array[],
+  context: ParseContext,
+): Promise<void> {
+  let checksum = 0;
+  await forEachInBatches(chunks, context, (chunk) => {
+    checksum = computeCrc32(chunk, checksum);
+  });
+  if (checksum !== (entry._data.crc32 ?? 0)) {
+    throw new ImportError("damaged", `"${entry.name}" fails its CRC-32 check.`);
+  }
+}
+
+/** Streams the entry, since jszip by itself neither yields nor limits what it unpacks. */
 function unpackEntry(
   entry: JSZip.JSZipObject,
   earlierByteCount: number,
@@ -95,7 +108,6 @@ function unpackEntry(
     const stream = entry.internalStream("uint8array");
     const chunks: Uint8Array[] = [];
     let byteCount = 0;
-    let checksum = 0;
     let percentRead = 0;
     let isPaused = false;
 
@@ -113,7 +125,6 @@ function unpackEntry(
     stream.on("data", (chunk, { percent }) => {
       chunks.push(chunk);
       byteCount += chunk.length;
-      checksum = computeCrc32(chunk, checksum);
       percentRead = percent;
       if (isPaused) return;
       isPaused = true;
@@ -121,10 +132,7 @@ function unpackEntry(
       resumeAfterChecks().catch(reject);
     });
     stream.on("error", reject);
-    stream.on("end", () => {
-      if (checksum === (entry._data.crc32 ?? 0)) resolve(chunks);
-      else reject(new ImportError("damaged", `"${entry.name}" fails its CRC-32 check.`));
-    });
+    stream.on("end", () => resolve(chunks));
     stream.resume();
   });
 }
