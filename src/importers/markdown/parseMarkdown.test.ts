@@ -41,10 +41,14 @@ it.each([
   expect(await readBlocks(markdown)).toEqual(expectedBlocks);
 });
 
-it("takes the title from the front matter and does not show that", async () => {
-  const document = await importMarkdown('---\ntitle: "Deltas"\ntags: rivers\n---\nSand.');
-  expect([document.title, ...describeBlocks(document)]).toEqual(["Deltas", "paragraph: Sand."]);
-});
+it.each(["\n", "\r\n", "\r", "  \n"])(
+  "takes the title from front matter with the line end %j",
+  async (lineEnd) => {
+    const lines = ["---", 'title: "Deltas"', "tags: rivers", "---", "Sand."];
+    const document = await importMarkdown(lines.join(lineEnd));
+    expect([document.title, ...describeBlocks(document)]).toEqual(["Deltas", "paragraph: Sand."]);
+  },
+);
 
 it("takes the only top heading as the title", async () => {
   expect((await importMarkdown("# Deltas\n\n## Sand\n\nText.")).title).toBe("Deltas");

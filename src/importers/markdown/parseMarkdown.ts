@@ -2,20 +2,20 @@ import { BlockWriter } from "../blocks/BlockWriter";
 import { createParsedDocument } from "../blocks/createParsedDocument";
 import { writeHtml } from "../html/writeHtml";
 import { parseMarkup } from "../markup/parseMarkup";
-import { createPercentReporter, type ParseContext } from "../parseContext";
+import { createPercentReporter, forEachInBatches, type ParseContext } from "../parseContext";
 import { SliceReader } from "../text/SliceReader";
 import type { ParsedDocument } from "../types";
 import { renderMarkdown } from "./renderMarkdown";
 import { splitMarkdown } from "./splitMarkdown";
 
-const FRONT_MATTER = /^---\r?\n(\w[\w-]*:[^]{0,4000}?)\r?\n(?:---|\.\.\.)\r?\n/;
+const FRONT_MATTER = /^---[ \t]*\n(\w[\w-]*:[^]{0,4000}?)\n(?:---|\.\.\.)[ \t]*\n/;
 const LINK_DEFINITION = /^ {0,3}\[([^\]\n^][^\]\n]{0,200})\]:[ \t]*\S/gm;
 
 export async function parseMarkdown(
   slices: readonly string[],
   context: ParseContext,
 ): Promise<ParsedDocument> {
-  const reader = new SliceReader(slices);
+  const reader = new SliceReader(await normalizeLineBreaks(slices, context));
   const frontMatter = FRONT_MATTER.exec(reader.peekText());
   reader.skipText(frontMatter?.[0].length ?? 0);
   const parts: string[] = [];
@@ -43,6 +43,18 @@ export async function parseMarkdown(
     blocks,
     title: declaredTitle ?? (isTitle ? firstHeading.text : undefined),
   });
+}
+
+async function normalizeLineBreaks(
+  slices: readonly string[],
+  context: ParseContext,
+): Promise<string[]> {
+  const normalizedSlices: string[] = [];
+  await forEachInBatches(slices, context, (slice, index) => {
+    const endsInsideBreak = slice.endsWith("\r") && slices[index + 1]?.startsWith("\n");
+    normalizedSlices.push((endsInsideBreak ? slice.slice(0, -1) : slice).replace(/\r\n?/g, "\n"));
+  });
+  return normalizedSlices;
 }
 
 /** Repeats the definitions that `part` refers to, since they may stand in another part. */

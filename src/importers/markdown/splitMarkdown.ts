@@ -3,9 +3,9 @@ import type { SliceReader } from "../text/SliceReader";
 
 const MIN_PART_LENGTH = 2000;
 const CODE_FENCE = /^ {0,3}(?:```|~~~)/gm;
-const TABLE_DELIMITER_ROW = /^\|[ :|-]{3,500}\r?\n/gm;
+const TABLE_DELIMITER_ROW = /^\|[ :|-]{3,500}\n/gm;
 /** A blank line before a line that continues no list, quotation or indented code. */
-const BLOCK_BOUNDARY = /\n\r?\n(?=[^\s>*+\d-])/g;
+const BLOCK_BOUNDARY = /\n\n(?=[^\s>*+\d-])/g;
 const TOP_LEVEL_LIST_ITEM = /\n(?=(?:[*+-]|\d+[.)]) )/g;
 const HTML_BLOCK_START = /^ {0,3}<\/?(?:div|table|details|p|[dou]l|t[rd])[\s>]/im;
 
@@ -45,12 +45,12 @@ function findOpenFence(text: string): string {
 
 /** Returns an empty header for the table in which `text` ends, or "" outside of one. */
 function findTableOpening(text: string): string {
-  if (!/\|\r?\n$/.test(text.slice(-3))) return "";
+  if (!text.endsWith("|\n")) return "";
   const delimiterRow = text.match(TABLE_DELIMITER_ROW)?.at(-1) ?? "";
   return delimiterRow.replace(/[:-]/g, " ") + delimiterRow;
 }
 
 /** Returns a line that reopens the HTML block in which `text` ends, or "" outside of one. */
 function findHtmlOpening(text: string): string {
-  return HTML_BLOCK_START.test(text.split(/\n\r?\n/).at(-1) ?? "") ? "<div>\n" : "";
+  return HTML_BLOCK_START.test(text.split(/\n\n/).at(-1) ?? "") ? "<div>\n" : "";
 }
