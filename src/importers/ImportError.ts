@@ -2,6 +2,7 @@ const CODE_BY_REASON = {
   damaged: "unreadable",
   drm: "unreadable",
   password: "unreadable",
+  encoding: "unreadable",
   unsupportedFormat: "unreadable",
   scanned: "no-text",
   empty: "no-text",

@@ -26,6 +26,6 @@ it("stops inside a long text when it is cancelled", async () => {
 
 it("refuses an unknown encoding", async () => {
   await expect(decodeSlices([toBytes("Sand")], "ebcdic", context)).rejects.toMatchObject({
-    reason: "unsupportedFormat",
+    reason: "encoding",
   });
 });

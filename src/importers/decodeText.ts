@@ -39,7 +39,7 @@ function createDecoder(label: string): InstanceType<typeof TextDecoder> {
   try {
     return new TextDecoder(label);
   } catch (error) {
-    throw new ImportError("unsupportedFormat", `Cannot decode "${label}".`, { cause: error });
+    throw new ImportError("encoding", `Cannot decode "${label}".`, { cause: error });
   }
 }
 

@@ -39,6 +39,8 @@ export default {
     damaged: "“{{fileName}}” is damaged or incomplete. Try downloading it again.",
     drm: "“{{fileName}}” is locked with DRM (copy protection). Look for a copy without it.",
     password: "“{{fileName}}” needs a password. Save a copy without one, then import that.",
+    encoding:
+      "“{{fileName}}” uses a text encoding that would garble its letters. Save it again as UTF-8, or paste the words in.",
     unsupportedFormat:
       "“{{fileName}}” isn’t a PDF, EPUB, FB2, MOBI, DOCX or text file. Save it as one of those, or paste the words in.",
     inaccessible:

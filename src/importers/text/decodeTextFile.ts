@@ -3,6 +3,7 @@ import { ImportError } from "../ImportError";
 import { isBinaryText } from "../isBinaryText";
 import type { ParseContext } from "../parseContext";
 import { detectEncoding } from "./detectEncoding";
+import { isMisdecodedText } from "./isMisdecodedText";
 
 /** Decodes `bytes` in their declared or detected encoding, and throws when they are not text. */
 export async function decodeTextFile(
@@ -16,6 +17,10 @@ export async function decodeTextFile(
   if (isBinaryText(slices)) {
     const reason = declaredEncoding ? "damaged" : "unsupportedFormat";
     throw new ImportError(reason, `"${fileName}" is not text in "${encoding}".`);
+  }
+  const isDetectedCodePage = !declaredEncoding && !encoding.startsWith("UTF");
+  if (isDetectedCodePage && isMisdecodedText(slices)) {
+    throw new ImportError("encoding", `"${fileName}" is not in the detected "${encoding}".`);
   }
   return slices;
 }

@@ -1,11 +1,10 @@
-import { analyse } from "chardet";
+import { TextDecoder } from "@exodus/bytes/encoding.js";
+import { detect } from "chardet";
 
 import type { ParseContext } from "../parseContext";
 
 /** chardet cannot yield, and takes about 10 ms a kilobyte on Hermes. */
 const SAMPLE_BYTES = 4 * 1024;
-/** chardet's score for valid UTF-8 with few multi-byte characters, which English text outscores. */
-const VALID_UTF8_CONFIDENCE = 80;
 const SEARCH_STEP_BYTES = 128 * 1024;
 
 /** Returns chardet's name for the encoding of `bytes`. */
@@ -14,11 +13,18 @@ export async function detectEncoding(bytes: Uint8Array, context: ParseContext): 
   const nonAsciiOffset = await findNonAsciiOffset(bytes, context);
   const start = Math.max(0, Math.min(nonAsciiOffset, bytes.length - SAMPLE_BYTES));
   await context.yieldPoint();
-  const matches = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-  const utf8Match = matches.find(
-    ({ name, confidence }) => name === "UTF-8" && confidence >= VALID_UTF8_CONFIDENCE,
-  );
-  return (utf8Match ?? matches[0])?.name ?? "UTF-8";
+  const sample = bytes.subarray(start, start + SAMPLE_BYTES);
+  return isMultiByteUtf8(sample) ? "UTF-8" : (detect(sample) ?? "UTF-8");
+}
+
+/** chardet ranks a code page above valid UTF-8 when the text is English with few other characters. */
+function isMultiByteUtf8(sample: Uint8Array): boolean {
+  try {
+    const text = new TextDecoder("utf-8", { fatal: true }).decode(sample, { stream: true });
+    return /[^\0-\x7f]/.test(text);
+  } catch {
+    return false;
+  }
 }
 
 async function findNonAsciiOffset(bytes: Uint8Array, context: ParseContext): Promise<number> {
