@@ -5,6 +5,7 @@ import {
   buildVerticalPdf,
   VERTICAL_SAMPLE_TEXT,
 } from "@/importers/pdf/testing/buildSamplePdf";
+import { createAes256Encryption, createRc4Encryption } from "@/importers/pdf/testing/encryption";
 import { buildAltChunkDocx, createWebArchive } from "@/importers/testing/buildDocx";
 import { buildEncodedSamples } from "@/importers/testing/buildEncodedSamples";
 import { buildSampleFile, SAMPLE_FORMATS } from "@/importers/testing/buildSampleFile";
@@ -33,12 +34,17 @@ function createPdfCases(expectedText: string | undefined): TestCase[] {
     },
     {
       fileName: "owner-password.pdf",
-      bytes: buildPdf({ pages, userPassword: "" }),
+      bytes: buildPdf({ pages, encryption: createRc4Encryption("") }),
+      expectedText: sentence,
+    },
+    {
+      fileName: "owner-password-aes256.pdf",
+      bytes: buildPdf({ pages, encryption: createAes256Encryption("") }),
       expectedText: sentence,
     },
     {
       fileName: "user-password.pdf",
-      bytes: buildPdf({ pages, userPassword: "sand" }),
+      bytes: buildPdf({ pages, encryption: createRc4Encryption("sand") }),
       expectedFailure: "password",
     },
     {

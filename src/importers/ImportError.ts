@@ -4,6 +4,7 @@ const CODE_BY_REASON = {
   password: "unreadable",
   encoding: "unreadable",
   unsupportedFormat: "unreadable",
+  characterMap: "unreadable",
   scanned: "no-text",
   empty: "no-text",
   fileSize: "too-large",

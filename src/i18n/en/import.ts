@@ -45,6 +45,8 @@ export default {
       "“{{fileName}}” isn’t a PDF, EPUB, FB2, MOBI, DOCX or text file. Save it as one of those, or paste the words in.",
     inaccessible:
       "The phone couldn’t open “{{fileName}}”. If it’s in the cloud, download it first.",
+    characterMap:
+      "Stillpage couldn’t load the characters that “{{fileName}}” uses. This phone may be out of space. Free some up, then try again.",
     scanned:
       "“{{fileName}}” holds pictures of pages, not text. Look for a copy where you can select the words, or paste them in.",
     empty: "There are no words in “{{fileName}}”.",

@@ -6,6 +6,7 @@ import { createSampleChapters } from "../testing/sampleText";
 import { parsePdf } from "./parsePdf";
 import { buildPdf, drawImage, drawText, toUtf16Hex } from "./testing/buildPdf";
 import { buildSamplePdf, buildVerticalPdf, VERTICAL_SAMPLE_TEXT } from "./testing/buildSamplePdf";
+import { createAes256Encryption, createRc4Encryption } from "./testing/encryption";
 
 const SENTENCE = "The river carries sand.";
 const TEXT_PAGE = drawText({ text: SENTENCE, x: 72, y: 200 });
@@ -40,6 +41,11 @@ describe("text", () => {
     );
     const bytes = buildPdf({ pages: [page.join("")], unicodeMap: { "2d": "00ad" } });
     expect(await parseTexts(bytes)).toEqual(["The sea-level is read from the sediment."]);
+  });
+
+  it("has no spaces where a listing pads its tokens", async () => {
+    const page = "BT /Code 10 Tf 72 600 Td [(read)-150(\\(day,)-600(hour\\))] TJ ET";
+    expect(await parseTexts(buildPdf({ pages: [page] }))).toEqual(["read(day, hour)"]);
   });
 
   it("is classified by the names of its fonts", async () => {
@@ -87,17 +93,31 @@ describe("refusals", () => {
   it.each([
     ["scanned", () => ({ pages: [SCANNED_PAGE] })],
     ["empty", () => ({ pages: [""] })],
-    ["password", () => ({ pages: [TEXT_PAGE], userPassword: "sand" })],
+    ["password", () => ({ pages: [TEXT_PAGE], encryption: createRc4Encryption("sand") })],
+    ["password", () => ({ pages: [TEXT_PAGE], encryption: createAes256Encryption("sand") })],
     ["wordCount", () => ({ pages: Array(25_001).fill("") })],
     ["unpackedSize", () => ({ pages: [new Uint8Array(65 * 2 ** 20).fill(0x20)] })],
   ])("name the reason %s", async (reason, getOptions) => {
     await expect(parseBytes(buildPdf(getOptions()))).rejects.toMatchObject({ reason });
   });
 
-  it("spare a file with only an owner password", async () => {
-    expect(await parseTexts(buildPdf({ pages: [TEXT_PAGE], userPassword: "" }))).toEqual([
-      SENTENCE,
-    ]);
+  it.each([
+    ["RC4", createRc4Encryption("")],
+    ["AES-256", createAes256Encryption("")],
+  ])("spare an %s file with only an owner password", async (_, encryption) => {
+    expect(await parseTexts(buildPdf({ pages: [TEXT_PAGE], encryption }))).toEqual([SENTENCE]);
+  });
+
+  it.each([
+    ["beside other text", TEXT_PAGE],
+    ["alone", ""],
+  ])("name a CMap that fails to load for text that stands %s", async (_, otherText) => {
+    const page = otherText + drawText({ text: "川", x: 500, y: 100, font: "Vertical" });
+    await expect(
+      parseBytes(buildPdf({ pages: [page] }), {
+        loadCMap: () => Promise.reject(new Error("ENOSPC")),
+      }),
+    ).rejects.toMatchObject({ reason: "characterMap" });
   });
 });
 
@@ -139,6 +159,14 @@ describe("while it runs", () => {
     expect(onProgress).not.toHaveBeenCalled();
   });
 
+  it("stops at the last piece of a page", async () => {
+    const controller = new AbortController();
+    const loadAndCancel = (name) => loadCMap(name).finally(() => controller.abort());
+    await expect(
+      parseBytes(buildVerticalPdf(), { loadCMap: loadAndCancel, signal: controller.signal }),
+    ).rejects.toMatchObject({ name: "AbortError" });
+  });
+
   it("leaves the bytes intact, because they are stored as the original", async () => {
     const copy = bytes.slice();
     await parseBytes(bytes);
@@ -151,7 +179,11 @@ it.each([
   ["a file that needs CMaps", buildVerticalPdf()],
   [
     "an encrypted file",
-    buildPdf({ pages: [TEXT_PAGE, SCANNED_PAGE], userPassword: "", frontPageCount: 1 }),
+    buildPdf({
+      pages: [TEXT_PAGE, SCANNED_PAGE],
+      encryption: createRc4Encryption(""),
+      frontPageCount: 1,
+    }),
   ],
 ])("returns a document or an ImportError when %s is truncated or corrupted", async (_, bytes) => {
   const index = fc.nat(bytes.length - 1);

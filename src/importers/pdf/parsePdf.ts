@@ -1,5 +1,7 @@
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
+import { AbortError } from "@/domain/createYieldPoint";
+
 import { toImportFailure } from "../completeDocument";
 import { countWords } from "../countWords";
 import { ImportError } from "../ImportError";
@@ -11,6 +13,7 @@ import { createPageLayout } from "./page/createPageLayout";
 import { openPdf } from "./pdfjs/openPdf";
 import { readOutline } from "./pdfjs/readOutline";
 import { readPageContent } from "./pdfjs/readPageContent";
+import { watchCMapFailures } from "./pdfjs/watchCMapFailures";
 import type { PageLayout } from "./types";
 
 const MAX_PAGE_COUNT = 25_000;
@@ -57,20 +60,28 @@ async function readDocument(pdf: PDFDocumentProxy, context: ParseContext): Promi
   return { title: await readTitle(pdf), languageCode: null, ...layout };
 }
 
+function toPdfFailure(error: unknown): ImportError | AbortError {
+  if (error instanceof Error && error.name === "PasswordException") {
+    return new ImportError("password", "The PDF requires a user password.", { cause: error });
+  }
+  if (error instanceof Error && error.message.includes(OVERSIZED_STREAM_MESSAGE)) {
+    return new ImportError("unpackedSize", "A stream of the PDF exceeds 64 MB.", { cause: error });
+  }
+  return toImportFailure(error);
+}
+
 /** Extracts the text of a PDF. Rejects with an `ImportError`, or an `AbortError` on `signal`. */
 export async function parsePdf(bytes: Uint8Array, options: ImportOptions): Promise<ParsedDocument> {
-  const context = createParseContext(options);
-  const loadingTask = openPdf(bytes, options.loadCMap);
+  const { loadCMap, context } = watchCMapFailures(options.loadCMap, createParseContext(options));
+  const loadingTask = openPdf(bytes, loadCMap, {
+    mergeGlyphs: true,
+    yieldPoint: context.yieldPoint,
+  });
   try {
     return await readDocument(await loadingTask.promise, context);
   } catch (error) {
-    if (error instanceof Error && error.name === "PasswordException") {
-      throw new ImportError("password", "The PDF requires a user password.", { cause: error });
-    }
-    if (error instanceof Error && error.message.includes(OVERSIZED_STREAM_MESSAGE)) {
-      throw new ImportError("unpackedSize", "A stream of the PDF exceeds 64 MB.", { cause: error });
-    }
-    throw toImportFailure(error);
+    // An error that is thrown inside pdf.js loses its class.
+    throw options.signal?.aborted ? new AbortError() : toPdfFailure(error);
   } finally {
     await loadingTask.destroy();
   }

@@ -12,10 +12,19 @@ import type { ImportOptions } from "../../types";
 import { createLoopbackPort } from "./createLoopbackPort";
 import { restoreBuiltins } from "./restoreBuiltins";
 
+/** Options that the project's patch adds. Without them pdf.js does the work that it does as published. */
+interface PatchOptions {
+  /** Computes a position for each run of letters instead of each glyph. The text is the same. */
+  readonly mergeGlyphs: boolean;
+  /** Awaited between the rounds that derive the key of an AES-256 file. */
+  readonly yieldPoint: () => Promise<void>;
+}
+
 /** Starts loading `bytes` for text extraction. The caller must `destroy()` the returned task. */
 export function openPdf(
   bytes: Uint8Array,
   loadCMap: ImportOptions["loadCMap"],
+  patchOptions?: PatchOptions,
 ): PDFDocumentLoadingTask {
   class CMapReaderFactory {
     async fetch({ name }: { name: string }): Promise<object> {
@@ -25,7 +34,7 @@ export function openPdf(
 
   const port = createLoopbackPort();
   WorkerMessageHandler.initializeFromPort(port);
-  const loadingTask = getDocument({
+  const parameters = {
     // pdf.js refuses Node's Buffer subclass.
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
     // pdf.js declares a DOM Worker here but uses only the two methods of `LoopbackPort`.
@@ -37,7 +46,9 @@ export function openPdf(
     isEvalSupported: false,
     useWorkerFetch: false,
     useWasm: false,
-  });
+    patchOptions,
+  };
+  const loadingTask = getDocument(parameters);
   restoreBuiltins();
   return loadingTask;
 }

@@ -69,8 +69,9 @@ export async function readPageContent(
       await context.yieldPoint();
     }
   } catch (error) {
-    // An unread stream would keep the worker's task, and with it `destroy()`, pending.
-    await reader.cancel(new Error("Text extraction was stopped.", { cause: error }));
+    // An unread stream would keep the worker's task, and with it `destroy()`, pending. The worker
+    // never answers when it has just closed the stream, so the cancellation is not awaited.
+    reader.cancel(new Error("Text extraction was stopped.", { cause: error })).catch(() => {});
     throw error;
   }
   return { view: page.view, items, styles, imageTransforms };

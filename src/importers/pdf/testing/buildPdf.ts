@@ -1,5 +1,6 @@
-import { createHash } from "node:crypto";
 import { deflateSync } from "node:zlib";
+
+import type { Encryption } from "./encryption";
 
 export const PAGE_WIDTH = 612;
 export const PAGE_HEIGHT = 792;
@@ -21,10 +22,6 @@ const WIN_ANSI_CODES: Record<string, string> = {
   "’": "\x92",
   "•": "\x95",
 };
-const PASSWORD_PADDING = Buffer.from(
-  "28bf4e5e4e758a4164004e56fffa01082e2e00b6d0683e802f0ca9fe6453697a",
-  "hex",
-);
 
 /** `x` and `y` are the start of the baseline, in points from the top left corner. */
 export interface TextRun {
@@ -42,8 +39,7 @@ export interface PdfOptions {
   readonly bookmarks?: readonly { title: string; pageIndex: number }[];
   /** Number of pages that are labelled i, ii and so on. */
   readonly frontPageCount?: number;
-  /** Encrypts the page streams. An empty string leaves only the owner password. */
-  readonly userPassword?: string;
+  readonly encryption?: Encryption;
   /** A Unicode map for the font called "Regular", as pairs of hex strings. */
   readonly unicodeMap?: Readonly<Record<string, string>>;
 }
@@ -68,38 +64,6 @@ export function drawImage(x: number, y: number, width: number, height: number): 
   return `q ${width} 0 0 ${height} ${x} ${PAGE_HEIGHT - y - height} cm /Picture Do Q\n`;
 }
 
-function applyRc4(key: Buffer, data: Buffer): Buffer {
-  const state = Array.from({ length: 256 }, (_, index) => index);
-  const swapBytes = (first: number, second: number) =>
-    ([state[first], state[second]] = [state[second]!, state[first]!]);
-  for (let i = 0, j = 0; i < 256; i += 1)
-    swapBytes(i, (j = (j + state[i]! + key[i % key.length]!) % 256));
-  let j = 0;
-  return Buffer.from(
-    data.map((byte, index) => {
-      const i = (index + 1) % 256;
-      swapBytes(i, (j = (j + state[i]!) % 256));
-      return byte ^ state[(state[i]! + state[j]!) % 256]!;
-    }),
-  );
-}
-
-/** The 40-bit standard security handler of PDF 1.1. */
-function createEncryption(userPassword: string) {
-  const hashBytes = (...parts: Buffer[]) => createHash("md5").update(Buffer.concat(parts)).digest();
-  const ownerEntry = Buffer.alloc(32, 7);
-  const paddedPassword = Buffer.concat([Buffer.from(userPassword), PASSWORD_PADDING], 32);
-  const permissions = Buffer.from([0xc0, 0xff, 0xff, 0xff]);
-  const key = hashBytes(paddedPassword, ownerEntry, permissions, Buffer.from("id")).subarray(0, 5);
-  const userEntry = applyRc4(key, PASSWORD_PADDING);
-  return {
-    trailer: `/ID [(id) (id)] /Encrypt << /Filter /Standard /V 1 /R 2 /P -64
-      /O <${ownerEntry.toString("hex")}> /U <${userEntry.toString("hex")}> >>`,
-    encrypt: (data: Buffer, id: number) =>
-      applyRc4(hashBytes(key, Buffer.from([id, id >> 8, 0, 0, 0])).subarray(0, 10), data),
-  };
-}
-
 function serializeObjects(objects: readonly string[], trailer: string): Uint8Array {
   let file = "%PDF-1.4\n";
   const entries = objects.map((object, index) => {
@@ -114,8 +78,7 @@ function serializeObjects(objects: readonly string[], trailer: string): Uint8Arr
 }
 
 export function buildPdf(options: PdfOptions): Uint8Array {
-  const { pages, title, bookmarks = [], frontPageCount, userPassword, unicodeMap } = options;
-  const encryption = userPassword === undefined ? null : createEncryption(userPassword);
+  const { pages, title, bookmarks = [], frontPageCount, encryption, unicodeMap } = options;
   const objects = ["page tree"];
   const addObject = (object: string) => `${objects.push(object)} 0 R`;
   const addStream = (content: string | Uint8Array, entries = "") => {

@@ -1,0 +1,54 @@
+import fc from "fast-check";
+
+import { loadCMap } from "../../../../scripts/loadCMap";
+import { buildPdf } from "../testing/buildPdf";
+import { createAes256Encryption } from "../testing/encryption";
+import { openPdf } from "./openPdf";
+
+async function readItems(bytes, mergeGlyphs) {
+  const loadingTask = openPdf(bytes, loadCMap, { mergeGlyphs, yieldPoint: async () => {} });
+  const page = await (await loadingTask.promise).getPage(1);
+  const { items } = await page.getTextContent();
+  await loadingTask.destroy();
+  return items.map(({ str, width, transform }) => ({ str, width, x: transform[4] }));
+}
+
+it("reports the same items with and without mergeGlyphs", async () => {
+  const string = fc.stringMatching(/^[a-d ,]{1,8}$/).map((text) => `(${text})`);
+  const gap = fc.constantFrom(30, -20, -280, -900);
+  const operator = fc.oneof(
+    fc.constantFrom("0 Tc", "0.2 Tc", "-0.2 Tc", "2 Tc", "3 Tw", "80 Tz", "0 -12 Td"),
+    fc
+      .array(fc.oneof(string, gap), { maxLength: 5 })
+      .map((operands) => `[${operands.join(" ")}] TJ`),
+  );
+  const property = fc.asyncProperty(fc.array(operator, { maxLength: 6 }), async (operators) => {
+    const bytes = buildPdf({ pages: [`BT /Regular 10 Tf 20 700 Td ${operators.join(" ")} ET`] });
+    expect(await readItems(bytes, true)).toEqual(
+      (await readItems(bytes, false)).map(({ str, width, x }) => ({
+        str,
+        width: expect.closeTo(width),
+        x: expect.closeTo(x),
+      })),
+    );
+  });
+  await fc.assert(property, { seed: 3, numRuns: 100 });
+});
+
+it("awaits yieldPoint in each of the 64 or more rounds of the two hashes of an AES-256 key", async () => {
+  const yieldPoint = jest.fn(async () => {});
+  const bytes = buildPdf({ pages: [""], encryption: createAes256Encryption("") });
+  const loadingTask = openPdf(bytes, loadCMap, { mergeGlyphs: true, yieldPoint });
+  await loadingTask.promise;
+  await loadingTask.destroy();
+  expect(yieldPoint.mock.calls.length).toBeGreaterThanOrEqual(128);
+});
+
+it("stops deriving an AES-256 key when yieldPoint rejects", async () => {
+  const yieldPoint = jest.fn(() => Promise.reject(new Error("Cancelled.")));
+  const bytes = buildPdf({ pages: [""], encryption: createAes256Encryption("sand") });
+  const loadingTask = openPdf(bytes, loadCMap, { mergeGlyphs: true, yieldPoint });
+  await expect(loadingTask.promise).rejects.toThrow("Cancelled.");
+  await loadingTask.destroy();
+  expect(yieldPoint).toHaveBeenCalledTimes(1);
+});
