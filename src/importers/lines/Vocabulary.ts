@@ -1,3 +1,5 @@
+import { startsLowercase } from "./characters";
+
 /** Anything but the letters, digits and hyphens of a word. `\p{L}` is three times slower. */
 const WORD_BOUNDARY = /[\s!-,./:-@[-`{-¬®-¿\u2012-\u206f]+/;
 const HYPHENS = "-\u2010\u2011";
@@ -15,6 +17,7 @@ export interface WordBreak {
   readonly tail: string;
   /** True when either side has a further hyphen, as in "state-of-the-art". */
   readonly isInCompound: boolean;
+  readonly isCapitalized: boolean;
 }
 
 /** Whether a text splits words at line ends. A short text may not show it. */
@@ -22,13 +25,15 @@ export type HyphenationUse = "used" | "unused" | "unknown";
 
 export function findWordBreak(before: string, after: string): WordBreak | null {
   if (!HYPHENS.includes(before.slice(-1))) return null;
-  const lastWord = before.slice(-MAX_WORD_LENGTH, -1).toLowerCase().split(WORD_BOUNDARY).pop();
+  const lastWord = before.slice(-MAX_WORD_LENGTH, -1).split(WORD_BOUNDARY).pop() ?? "";
   const [firstWord] = after.slice(0, MAX_WORD_LENGTH).toLowerCase().split(WORD_BOUNDARY);
-  const heads = (lastWord ?? "").split("-");
+  const heads = lastWord.toLowerCase().split("-");
   const tails = (firstWord ?? "").split("-");
   const head = heads[heads.length - 1];
   const [tail] = tails;
-  return head && tail ? { head, tail, isInCompound: heads.length + tails.length > 2 } : null;
+  if (!head || !tail) return null;
+  const isInCompound = heads.length + tails.length > 2;
+  return { head, tail, isInCompound, isCapitalized: !startsLowercase(lastWord) };
 }
 
 /** The words of one text in lower case, as evidence of how it spells them. */

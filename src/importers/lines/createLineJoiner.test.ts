@@ -54,6 +54,25 @@ it.each([
     "see http://example.org for maps",
   ],
   ["an address with a hyphen", "http://example.org/east-", "bank", "http://example.org/east-bank"],
+  [
+    "an address before a value",
+    "see https://example.org/?q=",
+    "Sand",
+    "see https://example.org/?q=Sand",
+  ],
+  [
+    "an address that is hyphenated after a slash",
+    "https://example.org/-",
+    "maps",
+    "https://example.org/maps",
+  ],
+  ["a list of paths", "in /usr/bin/sand,", "/usr/bin/silt", "in /usr/bin/sand, /usr/bin/silt"],
+  ["an acronym", "the GPS-", "guided boat", "the GPS-guided boat"],
+  ["a word and a participle", "the network-", "mounted gauge", "the network-mounted gauge"],
+  ["a participle and a word", "the mixed-", "case name", "the mixed-case name"],
+  ["two common words", "a variable-", "length pier", "a variable-length pier"],
+  ["a common word that is made of two", "the frame-", "work", "the framework"],
+  ["a prefix that is a word", "the under-", "watered field", "the underwatered field"],
   ["Japanese", "川は山", "から", "川は山から"],
 ])("joins %s", (_, before, after, expected) => {
   expect(joinLines(before, after)).toBe(expected);
@@ -77,4 +96,20 @@ it("keeps every hyphen in a long text that never splits a word", () => {
   expect(joinLines("a red-", "hot poker", Array(200).fill("the river runs"))).toBe(
     "a red-hot poker",
   );
+});
+
+it("drops the hyphen of a word whose plural the text spells whole", () => {
+  const otherLines = [...HYPHENATED_TEXT, "floodplains, each a plain in flood, are flood-prone"];
+  expect(joinLines("the flood-", "plain", otherLines)).toBe("the floodplain");
+});
+
+it("drops the hyphen of a common word in a long text that splits no other", () => {
+  expect(joinLines("it is nec-", "essary", Array(200).fill("the river runs"))).toBe(
+    "it is necessary",
+  );
+});
+
+it("drops the hyphen between two German words", () => {
+  const otherLines = [...HYPHENATED_TEXT, "nicht überein, sie stimmen nicht überein-ander"];
+  expect(joinLines("die überein-", "stimmen", otherLines)).toBe("die übereinstimmen");
 });

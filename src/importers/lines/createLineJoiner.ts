@@ -1,5 +1,6 @@
 import { startsLowercase, UNSPACED_CHARACTER } from "./characters";
-import { findWordBreak, Vocabulary, type WordBreak } from "./Vocabulary";
+import { resemblesCompound } from "./resemblesCompound";
+import { findWordBreak, Vocabulary } from "./Vocabulary";
 
 /** Marks that only ever split a word: the soft hyphen and what OCR makes of a hyphen. */
 const SOFT_HYPHENS = "\u00ad¬⸗";
@@ -12,17 +13,8 @@ const ADDRESS = /https?:|www\.|\w\/\w.*\/|\.\w+\/\w/;
 const OPEN_PAIR = /[ (]\p{L}+\/$/u;
 const MAX_PAIR_LENGTH = 24;
 
-const createWordSet = (words: string): Set<string> => new Set(words.split(" "));
-
 /** After a suspended hyphen, as in "pre- and postwar". */
-const CONJUNCTIONS = createWordSet("and or und oder bzw sowie och og и или");
-
-// English elements that take a hyphen. The weak prefixes also begin words such as "highlight".
-const STRONG_PREFIXES = createWordSet("self well one two three third twenty thirty forty fifty");
-const WEAK_PREFIXES = createWordSet("half cross non so all high low long short");
-const SUFFIXES = createWordSet(
-  "based specific related dependent oriented driven level scale free known defined shaped sized",
-);
+const CONJUNCTIONS = new Set("and or und oder bzw sowie och og и или".split(" "));
 
 /** How two lines are joined: `trimCount` characters leave the first, and `separator` follows. */
 interface Joint {
@@ -46,9 +38,10 @@ function endsInAddress(text: string): boolean {
 
 function isSplitAddress(before: string, after: string): boolean {
   if (before.endsWith("@")) return true;
-  if (!endsInAddress(before)) return false;
+  if (!endsInAddress(before) || /[,;]$/.test(before)) return false;
   // After the full stop of a sentence, the next word would be capitalised.
-  if (/[._=]$/.test(before)) return /^[a-z0-9]/.test(after);
+  if (before.endsWith(".")) return /^[a-z0-9]/.test(after);
+  if (/[_=&]$/.test(before)) return /^\w/.test(after);
   return /^[./][a-z/]/.test(after) || (before.endsWith("/") && /^[^ ]*[/._][^ ]/.test(after));
 }
 
@@ -56,6 +49,7 @@ function getUnhyphenatedJoint(before: string, after: string): Joint {
   const lastCharacter = before.slice(-1);
   const isAttached = before.length > 1 && before.slice(-2, -1) !== " ";
   if (SOFT_HYPHENS.includes(lastCharacter) && isAttached) return WITHOUT_HYPHEN;
+  if (before.endsWith("/-") && endsInAddress(before)) return WITHOUT_HYPHEN;
   if (UNSPACED_CHARACTER.test(lastCharacter) && UNSPACED_CHARACTER.test(after.charAt(0)))
     return DIRECT;
   const isClosedDash =
@@ -66,38 +60,14 @@ function getUnhyphenatedJoint(before: string, after: string): Joint {
   return isClosedDash || isOpenPair || isSplitAddress(before, after) ? DIRECT : SPACE;
 }
 
-/** Judges a break whose word the text spells neither whole nor with the hyphen. */
-function resemblesCompound(
-  { head, tail, isInCompound }: WordBreak,
-  vocabulary: Vocabulary,
-): boolean {
-  const { words, compoundHeads, compoundTails } = vocabulary;
-  const isHeadWord = words.has(head) || compoundHeads.has(head);
-  const isTailWord = tail.length > 2 && (words.has(tail) || compoundTails.has(tail));
-  if (SUFFIXES.has(tail) && head.length > 3) return true;
-  if (STRONG_PREFIXES.has(head) && (isTailWord || tail.length > 4)) return true;
-  if (WEAK_PREFIXES.has(head) && isTailWord) return true;
-
-  // Syllables of up to three letters, such as "for" and "the", are often words by chance.
-  const isLongHeadWord = isHeadWord && head.length > 3;
-  const isLongTailWord = isTailWord && tail.length > 3;
-  switch (vocabulary.getHyphenationUse()) {
-    case "unused":
-      return true;
-    case "unknown":
-      return isInCompound || isLongHeadWord || isLongTailWord;
-    case "used":
-      if (isInCompound) return isHeadWord && (isTailWord || words.has(tail));
-      return (
-        isLongHeadWord && isLongTailWord && (compoundHeads.has(head) || compoundTails.has(tail))
-      );
-  }
-}
-
 /** True for the second part of a name, but not inside a word that is set in capitals. */
 function startsCapitalizedWord(before: string, after: string): boolean {
   const isInCapitals = /\p{Lu}{2}.$/u.test(before.slice(-3)) && /^\p{Lu}{2}/u.test(after);
   return /^\p{Lu}/u.test(after) && !isInCapitals;
+}
+
+function followsAcronym(before: string, after: string): boolean {
+  return /[A-Z]{2}.$/.test(before.slice(-3)) && startsLowercase(after);
 }
 
 /** Decides how lines join, using the text's own spelling to tell compounds from split words. */
@@ -121,6 +91,7 @@ export function createLineJoiner(): LineJoiner {
     const keepsHyphen =
       isUnsplittable ||
       startsCapitalizedWord(before, after) ||
+      followsAcronym(before, after) ||
       resemblesCompound(wordBreak, vocabulary);
     return keepsHyphen ? DIRECT : WITHOUT_HYPHEN;
   }
