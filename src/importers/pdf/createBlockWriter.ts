@@ -16,6 +16,9 @@ const MAX_LIST_INDENT = 12;
 /** A step of this many times the font size between lines of code is a blank line. */
 const MIN_BLANK_LINE_STEP = 1.9;
 
+/** The dots that fill a table cell up to the next one. */
+const CELL_LEADER = /(?<=[^. ]) \.(?: ?\.)+$/;
+
 function joinLines(lines: readonly Pick<Line, "text">[], joiner: LineJoiner): string[] {
   return lines.map(({ text }, index) => {
     const next = lines[index + 1]?.text;
@@ -62,7 +65,9 @@ function formatTableRow(lines: readonly Line[], joiner: LineJoiner): string {
       else columns.push([cell]);
     }
   }
-  return columns.map((cells) => joinLines(cells, joiner).join("")).join("\t");
+  return columns
+    .map((cells) => joinLines(cells, joiner).join("").replace(CELL_LEADER, ""))
+    .join("\t");
 }
 
 /** Returns the text of each line with its separator or, for a table row, the whole text. */

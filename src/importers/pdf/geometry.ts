@@ -3,6 +3,9 @@ import type { Extent } from "./types";
 /** A smaller shift of a line's start, in multiples of the font size, is not an indent. */
 export const MIN_INDENT = 0.6;
 
+/** A narrower line, in multiples of the font size, is a label rather than wrapped prose. */
+export const MAX_LABEL_WIDTH = 10;
+
 /** Font sizes within this ratio count as equal. */
 const SAME_SIZE_RATIO = 1.07;
 

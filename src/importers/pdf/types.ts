@@ -27,6 +27,7 @@ export interface Cell extends Extent {
 
 /** `isBold` and `isMonospace` hold only when they apply to the whole line. */
 export interface Line extends Span {
+  readonly startsBold: boolean;
   readonly pageIndex: number;
   readonly cells: readonly Cell[];
 }

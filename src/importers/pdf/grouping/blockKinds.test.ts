@@ -92,6 +92,24 @@ describe("tables", () => {
     expect(blocks).toEqual(["paragraph: Sand from every hill will settle in pools"]);
   });
 
+  it("go on after a row that is many lines deep", async () => {
+    const blocks = await describePage(
+      createRow(200, "Soil", "Where", "Notes"),
+      createRow(220, "Sand", "Weir", "coarse"),
+      stackLines(Array(6).fill("and wet"), { x: 372, y: 232 }),
+      createRow(310, "Clay", "Ford", "fine"),
+    );
+    expect(blocks[2]).toBe("tableRow: Clay\tFord\tfine");
+  });
+
+  it("lose the dots that fill their cells", async () => {
+    const blocks = await describePage(
+      createRow(200, "May ......", "2.5"),
+      createRow(214, "June ..", "1.5"),
+    );
+    expect(blocks).toEqual(["tableRow: May\t2.5", "tableRow: June\t1.5"]);
+  });
+
   it("of contents lose their dot leaders", async () => {
     const blocks = await describePage(
       stackLines(["1 Sand . . . . . . . . . . . . . 3", "2 Silt . . . . . . . . . . . . . 9"]),
@@ -125,6 +143,12 @@ describe("figures", () => {
   it("are not found in a sentence about one", async () => {
     expect(await describePage({ text: "Figure 3 shows the weir.", x: 72, y: 200 })).toEqual([
       "paragraph: Figure 3 shows the weir.",
+    ]);
+  });
+
+  it("have the axis of a chart without a caption in one note", async () => {
+    expect(await describePage(stackLines(["4", "2", "0", "−2"], { pitch: 40 }))).toEqual([
+      "note: 4 2 0 −2",
     ]);
   });
 

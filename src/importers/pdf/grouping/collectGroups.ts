@@ -8,7 +8,7 @@ import { addUncaptionedFigures, createDecorationTest } from "./figures";
 import { groupLines } from "./groupLines";
 import { joinChapterLabels } from "./headings";
 import { getLastLine } from "./lineGroups";
-import { foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
+import { foldAxisLabels, foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
 import { mergeTableCells } from "./mergeTableCells";
 
 /** True when `page` is a step of a slide that `nextPage` shows again with more on it. */
@@ -27,7 +27,9 @@ function findPageGroups(
   isDecoration: (image: Box) => boolean,
 ): readonly LineGroup[] {
   const textGroups = mergeTableCells(mergeFormulaParts(groupLines(lines, body), body));
-  const groups = joinChapterLabels(foldDiagramLabels(textGroups, page.images, body));
+  const groups = joinChapterLabels(
+    foldAxisLabels(foldDiagramLabels(textGroups, page.images, body)),
+  );
   return addUncaptionedFigures(groups, page, isDecoration);
 }
 
@@ -37,7 +39,7 @@ export async function collectGroups(
   body: BodyStyle,
   context: ParseContext,
 ): Promise<LineGroup[]> {
-  const joiner = createGroupJoiner();
+  const joiner = createGroupJoiner(body);
   const isDecoration = createDecorationTest(pages);
   const notesByAnchor = new Map<Line, LineGroup[]>();
   let lastNote: LineGroup | undefined;

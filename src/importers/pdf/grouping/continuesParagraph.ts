@@ -1,6 +1,6 @@
 import { startsLowercase } from "../../lines/characters";
-import { endsSentence } from "../characters";
-import { getCenter, getSizeRatio, getWidth, MIN_INDENT } from "../geometry";
+import { endsMidSentence, endsSentence } from "../characters";
+import { getCenter, getSizeRatio, getWidth, MAX_LABEL_WIDTH, MIN_INDENT } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 import { getLastLine } from "./lineGroups";
 import { findListMarker, isCaption } from "./linePatterns";
@@ -12,7 +12,7 @@ const MIN_LINE_STEP = 0.8;
 
 // Widths are in multiples of the font size too.
 const MAX_FORMULA_GAP = 2;
-const MAX_LABEL_WIDTH = 10;
+const MAX_FLUSH_OFFSET = 0.2;
 
 // The limits are looser where a sentence evidently goes on.
 const MAX_PITCH_RATIO = 1.2;
@@ -61,15 +61,19 @@ function startsGlossaryEntry(previous: Line, line: Line): boolean {
   );
 }
 
-/** True for one bold line that is too short to have wrapped in any column. */
-function isBoldLabel({ lines }: LineGroup): boolean {
+/** True for one bold line that is too short to have wrapped, or that a new sentence follows. */
+function isBoldLabel({ lines }: LineGroup, next: Line): boolean {
   const [line] = lines;
-  return lines.length === 1 && line.isBold && getWidth(line) < line.fontSize * MAX_LABEL_WIDTH;
+  if (lines.length > 1 || !line.isBold || next.isBold) return false;
+  const startsSentence = !next.startsBold && /^\p{Lu}/u.test(next.text);
+  return startsSentence || getWidth(line) < line.fontSize * MAX_LABEL_WIDTH;
 }
 
 /** True when a bold title ends at `line`, or one begins there. */
 function crossesBoldTitle(group: LineGroup, line: Line): boolean {
   const previous = getLastLine(group);
+  const isNextTerm = line.startsBold && !previous.isBold && group.lines[0].startsBold;
+  if (isNextTerm && endsSentence(previous.text)) return true;
   if (previous.isBold === line.isBold) return false;
   if (line.isBold) return endsSentence(previous.text);
   return !group.isLastLineFull && group.lines[0].isBold;
@@ -79,6 +83,8 @@ function matchesIndentation(group: LineGroup, line: Line): boolean {
   const previous = getLastLine(group);
   // A first line may be indented or, in a list or a bibliography, outdented.
   if (group.lines.length === 1 || Math.abs(getIndent(previous, line)) < MIN_INDENT) return true;
+  const isFlushRight = Math.abs(line.right - previous.right) < line.fontSize * MAX_FLUSH_OFFSET;
+  if (isFlushRight && endsMidSentence(previous.text)) return true;
   return isCentered(previous, line) && !endsSentence(previous.text);
 }
 
@@ -101,7 +107,7 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
     );
   }
   if (line.left > previous.right || startsGlossaryEntry(previous, line)) return false;
-  if (isBoldLabel(group) && !line.isBold) return false;
+  if (isBoldLabel(group, line)) return false;
 
   const pitchRatio = step / body.getLinePitch(fontSize);
   const sizeRatio = getSizeRatio(line.fontSize, previous.fontSize);

@@ -1,8 +1,9 @@
 import { countWords } from "../../countWords";
 import { endsSentence } from "../characters";
-import { getSizeRatio, getWidth, isSameSize, MIN_INDENT } from "../geometry";
-import type { Line, LineGroup } from "../types";
+import { getSizeRatio, getWidth, isSameSize, MAX_LABEL_WIDTH, MIN_INDENT } from "../geometry";
+import type { BodyStyle, Line, LineGroup } from "../types";
 import { continuesSentence } from "./continuesParagraph";
+import { hasGutter } from "./isTableRow";
 import { getLastLine, isOverlong } from "./lineGroups";
 import { isCaption } from "./linePatterns";
 
@@ -11,8 +12,7 @@ const MAX_PAGE_DISTANCE = 3;
 const MAX_SKIPPED_GROUP_COUNT = 150;
 const MAX_OPEN_PARAGRAPH_COUNT = 4;
 
-// Widths are in multiples of the font size. A narrower line is a label rather than wrapped prose.
-const MIN_PROSE_WIDTH = 10;
+// Distances are in multiples of the font size.
 const MIN_SINGLE_LINE_WIDTH = 17;
 
 const MIN_STRAY_LINE_DISTANCE = 2.5;
@@ -24,8 +24,9 @@ interface OpenParagraph {
   readonly skippedGroups: LineGroup[];
 }
 
-function isProse({ kind, lines }: LineGroup): boolean {
-  return (kind === "paragraph" || kind === "listItem") && !isCaption(lines[0].text);
+function isProse({ kind, lines: [line] }: LineGroup): boolean {
+  const isLoose = kind === "paragraph" || kind === "listItem";
+  return isLoose && !isCaption(line.text) && !hasGutter(line);
 }
 
 function isWide(line: Line, minWidth: number): boolean {
@@ -33,7 +34,7 @@ function isWide(line: Line, minWidth: number): boolean {
 }
 
 export function isWrappedProse(group: LineGroup): boolean {
-  return isProse(group) && group.lines.length > 1 && isWide(group.lines[0], MIN_PROSE_WIDTH);
+  return isProse(group) && group.lines.length > 1 && isWide(group.lines[0], MAX_LABEL_WIDTH);
 }
 
 function isIndented({ lines: [first, second] }: LineGroup): boolean {
@@ -43,7 +44,7 @@ function isIndented({ lines: [first, second] }: LineGroup): boolean {
 function canStayOpen(group: LineGroup): boolean {
   const line = getLastLine(group);
   const isUnfinished = group.isLastLineFull || !endsSentence(line.text);
-  return isProse(group) && isUnfinished && isWide(line, MIN_PROSE_WIDTH) && !isOverlong(group);
+  return isProse(group) && isUnfinished && isWide(line, MAX_LABEL_WIDTH) && !isOverlong(group);
 }
 
 function startsNewColumn(previous: Line, line: Line): boolean {
@@ -70,12 +71,20 @@ function isStrayLine({ kind, lines }: LineGroup, previous: Line, next: Line): bo
   );
 }
 
+function isTitleOf(group: LineGroup | undefined, line: Line): boolean {
+  if (group?.kind !== "heading") return false;
+  const { pageIndex, baseline } = getLastLine(group);
+  const step = (line.baseline - baseline) / line.fontSize;
+  return pageIndex === line.pageIndex && step > 0 && step <= MIN_STRAY_LINE_DISTANCE;
+}
+
 /** True when `next` follows a break of column or page, or a figure or table with a caption. */
 function followsInterruption({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
   const previous = getLastLine(group);
   const [line] = next.lines;
   const isLabel = next.lines.length === 1 && countWords(line.text) < 4 && !endsSentence(line.text);
   if (skippedGroups.length > 0 && (isLabel || !group.isLastLineFull)) return false;
+  if (isTitleOf(skippedGroups[skippedGroups.length - 1], line)) return false;
   const skipsCaption = skippedGroups.some(({ lines }) => isCaption(lines[0].text));
   const skipsOnlyStrayLines =
     line.pageIndex > previous.pageIndex &&
@@ -106,12 +115,18 @@ function resumesParagraph(open: OpenParagraph, next: LineGroup): boolean {
   return skippedGroups.length === 0 && isIndented(group) && isWrappedProse(next);
 }
 
-function isStillOpen({ group, skippedGroups }: OpenParagraph, next: LineGroup): boolean {
+function isStillOpen(
+  { group, skippedGroups }: OpenParagraph,
+  next: LineGroup,
+  body: BodyStyle,
+): boolean {
   const { pageIndex, fontSize } = getLastLine(group);
-  if (isWrappedProse(next) && isSameSize(next.lines[0].fontSize, fontSize)) return false;
+  const [line] = next.lines;
+  const isLaterBodyText = line.pageIndex > pageIndex && isSameSize(line.fontSize, body.fontSize);
+  if (isWrappedProse(next) && (isSameSize(line.fontSize, fontSize) || isLaterBodyText))
+    return false;
   return (
-    next.lines[0].pageIndex - pageIndex < MAX_PAGE_DISTANCE &&
-    skippedGroups.length < MAX_SKIPPED_GROUP_COUNT
+    line.pageIndex - pageIndex < MAX_PAGE_DISTANCE && skippedGroups.length < MAX_SKIPPED_GROUP_COUNT
   );
 }
 
@@ -131,7 +146,7 @@ export interface GroupJoiner {
 }
 
 /** Collects groups in reading order and rejoins paragraphs that a column or a page has split. */
-export function createGroupJoiner(): GroupJoiner {
+export function createGroupJoiner(body: BodyStyle): GroupJoiner {
   const groups: LineGroup[] = [];
   let openParagraphs: OpenParagraph[] = [];
 
@@ -153,12 +168,12 @@ export function createGroupJoiner(): GroupJoiner {
       openParagraphs = openParagraphs.filter(
         (open) =>
           open.group !== resumed &&
-          isStillOpen(open, resumed) &&
+          isStillOpen(open, resumed, body) &&
           getLastLine(open.group).fontSize > next.lines[0].fontSize,
       );
     } else {
       groups.push(next);
-      openParagraphs = openParagraphs.filter((open) => isStillOpen(open, next));
+      openParagraphs = openParagraphs.filter((open) => isStillOpen(open, next, body));
       for (const open of openParagraphs) open.skippedGroups.push(next);
     }
     const group = resumed ?? next;

@@ -35,6 +35,7 @@ function createFigureGroup({ left, right, top }: Box, pageIndex: number): LineGr
     baseline: top,
     fontSize: 0,
     isBold: false,
+    startsBold: false,
     isMonospace: false,
     pageIndex,
     cells: [],

@@ -16,11 +16,13 @@ function classifyLine(
   lines: readonly Line[],
   index: number,
   line: Line,
+  previousGroup: LineGroup | undefined,
   body: BodyStyle,
 ): GroupKind {
   if (hasDotLeader(line.text)) return "tableRow";
   if (line.isMonospace && !body.isMonospace) return "preformatted";
-  if (isTableRow(lines, index)) return "tableRow";
+  const previousRow = previousGroup?.kind === "tableRow" ? previousGroup.lines[0] : undefined;
+  if (isTableRow(lines, index, previousRow)) return "tableRow";
   if (isFigureCaption(line.text)) return "figure";
   return findListMarker(line.text) ? "listItem" : "paragraph";
 }
@@ -82,7 +84,7 @@ export function groupLines(lines: readonly Line[], body: BodyStyle): LineGroup[]
   const groups: LineGroup[] = [];
   let group: LineGroup | undefined;
   lines.forEach((line, index) => {
-    const kind = classifyLine(lines, index, line, body);
+    const kind = classifyLine(lines, index, line, group, body);
     if (group && continuesGroup(group, line, kind, body)) {
       group.lines.push(line);
       if (kind === "tableRow") group.kind = kind;

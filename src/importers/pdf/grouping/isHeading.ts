@@ -2,6 +2,7 @@ import { startsLowercase } from "../../lines/characters";
 import { countWords } from "../../countWords";
 import { isSameSize } from "../geometry";
 import type { BodyStyle, LineGroup } from "../types";
+import { hasGutter } from "./isTableRow";
 import { getGroupText } from "./lineGroups";
 import { findListMarker, isCaption } from "./linePatterns";
 
@@ -33,6 +34,7 @@ export function isHeading(group: LineGroup, body: BodyStyle): boolean {
   const isLarge = lines.every((line) => line.fontSize >= body.minHeadingSize);
   const isBold = !body.isBold && lines.every((line) => line.isBold);
   if (!isLarge && !isBold) return false;
+  if (lines.some((line) => line.cells.length > 2 && hasGutter(line))) return false;
 
   const text = getGroupText(group);
   const isSmall = fontSize < body.fontSize && !isSameSize(fontSize, body.fontSize);

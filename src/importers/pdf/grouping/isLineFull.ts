@@ -1,6 +1,6 @@
 import { UNSPACED_CHARACTER } from "../../lines/characters";
 import { endsSentence } from "../characters";
-import { getSizeRatio, getWidth, sharesColumn } from "../geometry";
+import { getSizeRatio, getWidth, MAX_LABEL_WIDTH, sharesColumn } from "../geometry";
 import type { Line } from "../types";
 
 // Distances are in multiples of the font size.
@@ -48,6 +48,8 @@ export function isLineFull(lines: readonly Line[], index: number): boolean {
   const line = lines[index];
   if (!line) return false;
   const neighbors = findColumnNeighbors(lines, index, line);
+  const isLabel = neighbors.length === 1 && getWidth(line) < line.fontSize * MAX_LABEL_WIDTH;
+  if (isLabel) return false;
   const columnRight = neighbors.reduce((maxRight, { right }) => Math.max(maxRight, right), 0);
   const isNarrow = columnRight - line.left < line.fontSize * MIN_WIDE_COLUMN_WIDTH;
   if (isNarrow && areSeparateSentences(neighbors, line.left)) return false;

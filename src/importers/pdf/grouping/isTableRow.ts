@@ -41,6 +41,15 @@ function isLooselyJustified(line: Line): boolean {
   return isMostlyWords && (isEven || isNarrow);
 }
 
+/** True for a gap that no word space explains, unless it follows a term or a list marker. */
+export function hasGutter(line: Line): boolean {
+  return (
+    hasTabularCells(line) &&
+    !isLooselyJustified(line) &&
+    Math.max(...getGaps(line)) >= MIN_OBVIOUS_GAP
+  );
+}
+
 function countAlignedCells(line: Line, other: Line): number {
   const tolerance = line.fontSize * ALIGNMENT_TOLERANCE;
   const isAligned = (cell: Cell, otherCell: Cell): boolean =>
@@ -55,15 +64,31 @@ function countAlignedCells(line: Line, other: Line): number {
     .filter((cell) => otherCells.some((otherCell) => isAligned(cell, otherCell))).length;
 }
 
-/** True when `lines[index]` has cells that match those of a nearby row. */
-export function isTableRow(lines: readonly Line[], index: number): boolean {
+/** True when `line` ends flush with the prose above it, and a sentence runs into or out of it. */
+function isMidParagraph(previous: Line | undefined, line: Line, next: Line | undefined): boolean {
+  const maxOffset = line.fontSize / 2;
+  if (previous?.cells.length !== 1 || Math.abs(previous.right - line.right) >= maxOffset)
+    return false;
+  const isNextFlush =
+    next !== undefined &&
+    Math.abs(next.left - line.left) < maxOffset &&
+    Math.abs(next.right - line.right) < maxOffset;
+  return (
+    continuesSentence(previous, line) ||
+    (isNextFlush && !hasGutter(next) && continuesSentence(line, next))
+  );
+}
+
+/**
+ * True when `lines[index]` has cells that match those of a nearby line, or of `previousRow`: the
+ * first line of the row directly before it, which is further up when its cells wrap.
+ */
+export function isTableRow(lines: readonly Line[], index: number, previousRow?: Line): boolean {
   const line = lines[index];
   if (!line || !hasTabularCells(line)) return false;
-  const previous = lines[index - 1];
-  const isMidParagraph =
-    previous?.cells.length === 1 && Math.abs(previous.right - line.right) < line.fontSize / 2;
-  if (isMidParagraph && continuesSentence(previous, line)) return false;
+  if (isMidParagraph(lines[index - 1], line, lines[index + 1])) return false;
   const gapCount = line.cells.length - 1;
+  if (previousRow && countAlignedCells(line, previousRow) >= Math.max(2, gapCount - 1)) return true;
   const isLoose = isLooselyJustified(line);
   return NEIGHBOR_OFFSETS.some((offset) => {
     const other = lines[index + offset];

@@ -16,6 +16,8 @@ const MIN_LABEL_COUNT = 3;
 const PROSE = /[A-Za-zÀ-ɏЀ-ԯ]{3,},? [A-Za-zÀ-ɏЀ-ԯ]{3}|[\u0590-\u1fff\u3040-\ud7a3]{2}/;
 const MATH_SYMBOL = /[=+<>^|±×·\u0391-\u03c9\u2190-\u23ff]|\ud835|^[^A-Za-zÀ-ɏЀ-ԯ]+$/;
 
+const AXIS_LABELS = /^[\d.,% −-]+$/;
+
 function isFormulaPart(group: LineGroup): boolean {
   const isLoose = group.kind === "paragraph" || group.kind === "listItem";
   return isLoose && group.lines.every(({ text }) => !PROSE.test(text));
@@ -66,6 +68,26 @@ function takeTrailingLabels(groups: LineGroup[], body: BodyStyle): Line[] {
     groups.findLastIndex((group) => group.kind === "note" || !isDiagramLabel(group, body)) + 1;
   if (groups.length - startIndex < MIN_LABEL_COUNT) return [];
   return groups.splice(startIndex).flatMap(({ lines }) => lines);
+}
+
+/** Turns each run of bare numbers, which is the axis of a chart without a caption, into one note. */
+export function foldAxisLabels(groups: readonly LineGroup[]): LineGroup[] {
+  const runs: [LineGroup, ...LineGroup[]][] = [];
+  let isInRun = false;
+  for (const group of groups) {
+    const isNumeric =
+      group.kind === "paragraph" && group.lines.every(({ text }) => AXIS_LABELS.test(text));
+    if (isNumeric && isInRun) runs[runs.length - 1]?.push(group);
+    else runs.push([group]);
+    isInRun = isNumeric;
+  }
+  return runs.flatMap((run): LineGroup[] => {
+    if (run.length < MIN_LABEL_COUNT) return run;
+    const [first, ...others] = run;
+    return [
+      { ...first, kind: "note", lines: [...first.lines, ...others.flatMap(({ lines }) => lines)] },
+    ];
+  });
 }
 
 /**

@@ -68,6 +68,56 @@ describe("on one page", () => {
     ]);
   });
 
+  it("joins lines that are flush right", async () => {
+    const texts = [...OPENING, "Holland and in Flanders."];
+    const page = stackLines(texts).map((line) => ({ ...line, x: 500 - line.text.length * 5 }));
+    expect(await describePages(page)).toEqual([`paragraph: ${texts.join(" ")}`]);
+  });
+
+  it("starts a paragraph at each bold term of a glossary", async () => {
+    const blocks = await describePages([
+      { text: "weir", x: 72, y: 200, font: "Bold" },
+      {
+        text: "A low wall that is built across the bed of a river to raise the water.",
+        x: 95,
+        y: 200,
+      },
+      { text: "ford", x: 72, y: 212, font: "Bold" },
+      { text: "A shallow place.", x: 95, y: 212 },
+    ]);
+    expect(blocks).toHaveLength(2);
+  });
+
+  it("ends a long bold title at the sentence under it", async () => {
+    const blocks = await describePages([
+      ...createFiller(0, { y: 100 }),
+      { text: "Example 9 (a bank in the river)", x: 72, y: 200, font: "Bold" },
+      { text: "Let the sand settle.", x: 72, y: 212 },
+    ]);
+    expect(blocks).toEqual([
+      "heading1: Example 9 (a bank in the river)",
+      "paragraph: Let the sand settle.",
+    ]);
+  });
+
+  it("keeps a centred heading apart from the one under it in double-spaced text", async () => {
+    const blocks = await describePages([
+      ...createFiller(0, { y: 100, pitch: 24 }),
+      { text: "Method", x: 280, y: 200, font: "Bold" },
+      { text: "Gauges", x: 72, y: 224, font: "Bold" },
+    ]);
+    expect(blocks).toEqual(["heading1: Method", "heading1: Gauges"]);
+  });
+
+  it("keeps two long headings apart when no heading wraps", async () => {
+    const headings = ["Part Four: Sand, Silt and Clay", "Where the River Drops Its Load"];
+    const blocks = await describePages([
+      ...stackLines(headings, { y: 60, size: 14, pitch: 29 }),
+      ...[0, 1].flatMap((seed) => createFiller(seed, { y: 200 + seed * 40 })),
+    ]);
+    expect(blocks).toEqual(headings.map((text) => `heading1: ${text}`));
+  });
+
   it("ignores the varying font sizes of an OCR layer", async () => {
     const lines = stackLines([...OPENING, "Holland."]).map((line, index) => ({
       ...line,
@@ -133,6 +183,38 @@ describe("across pages", () => {
       { text: "the plain.", x: 72, y: 100 },
     ]);
     expect(blocks).toEqual([`${UNFINISHED} the plain.`, "paragraph: Survey Notes"]);
+  });
+
+  it("does not go on in the header of a table that interrupts it", async () => {
+    const blocks = await describePages(stackLines(OPENING), [
+      { text: "Soil", x: 72, y: 100 },
+      { text: "Depth of the layer.", x: 200, y: 100 },
+      { text: "Table 2: The bank in May.", x: 72, y: 200 },
+      { text: "the plain.", x: 72, y: 240 },
+    ]);
+    expect(blocks[0]).toBe(`${UNFINISHED} the plain.`);
+  });
+
+  it("does not go on in the lower-case text of a heading", async () => {
+    const blocks = await describePages(stackLines(OPENING), [
+      { text: "Figure 2: The bank in May.", x: 72, y: 200 },
+      { text: "Keywords", x: 72, y: 240, size: 14 },
+      { text: "sand, silt, clay, peat", x: 72, y: 256 },
+    ]);
+    expect(blocks[0]).toBe(UNFINISHED);
+  });
+
+  it("does not go on from small print past the body text of a later page", async () => {
+    const address = { text: "Survey Office, Canal Street, Leiden", x: 72, y: 700, size: 9 };
+    const blocks = await describePages(
+      [...createFiller(0), address],
+      [
+        ...createFiller(1),
+        { text: "Figure 2: May.", x: 72, y: 300 },
+        { text: "and so it ends.", x: 72, y: 340 },
+      ],
+    );
+    expect(blocks[0]).toBe(`paragraph: ${address.text}`);
   });
 
   it("does not go on past a heading", async () => {

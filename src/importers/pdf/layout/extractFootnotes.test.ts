@@ -26,13 +26,16 @@ it.each([
   expect(await describePages(page, NEXT_PAGE)).toEqual([PARAGRAPH, "note: 1. A painted post."]);
 });
 
-it("joins a note that goes on at the foot of the next page", async () => {
-  const blocks = await describePages(
-    [...BODY, ...createNote("A painted post with")],
-    [...NEXT_PAGE, { text: "a mark for each foot.", x: 72, y: 700, size: 8 }],
-  );
-  expect(blocks).toEqual([PARAGRAPH, "note: 1. A painted post with a mark for each foot."]);
-});
+it.each(["A post with", "The miller’s"])(
+  "joins the note %j to its rest on the next page",
+  async (text) => {
+    const blocks = await describePages(
+      [...BODY, ...createNote(text)],
+      [...NEXT_PAGE, { text: "a mark for each foot.", x: 72, y: 700, size: 8 }],
+    );
+    expect(blocks).toEqual([PARAGRAPH, `note: 1. ${text} a mark for each foot.`]);
+  },
+);
 
 it("does not take small print on the next page for more of a finished note", async () => {
   const blocks = await describePages(

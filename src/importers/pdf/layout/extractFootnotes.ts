@@ -1,4 +1,4 @@
-import { fromSuperscript, toSuperscript } from "../characters";
+import { endsMidSentence, fromSuperscript, toSuperscript } from "../characters";
 import { isSameSize, sharesColumn } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 
@@ -12,8 +12,6 @@ const PLAIN_MARKER = /^\d{1,3}(?=\.? ?[^\d\s.])/;
 
 /** A raised number after a word or punctuation. After one letter or a digit it may be a power. */
 const REFERENCE = /(?<=\p{L}{2}|[\u3040-\u9fff]|[.,;:!?"'’”»)\]。，]|\d{3}) ?([⁰¹²³⁴-⁹]+)/gu;
-/** A word in lower case, as opposed to a full stop, a name, a number or an address. */
-const UNFINISHED_ENDING = / \p{Ll}+[-,;]?$|\p{L}-$/u;
 const SUPERSCRIPT = /[⁰¹²³⁴-⁹]/;
 
 interface Footnote {
@@ -68,7 +66,7 @@ function findUnfinishedLine(
   );
   return [...(previousNoteLine ? [previousNoteLine] : []), ...lastLines].find(
     ({ text, fontSize }) =>
-      fontSize <= body.fontSize * MAX_NOTE_SIZE_RATIO && UNFINISHED_ENDING.test(text),
+      fontSize <= body.fontSize * MAX_NOTE_SIZE_RATIO && endsMidSentence(text),
   );
 }
 

@@ -10,6 +10,7 @@ const MIN_HEADING_SIZE_RATIO = 1.14;
 const DEFAULT_PITCH = 1.25;
 const MIN_PITCH = 0.8;
 const MAX_PITCH = 2.6;
+const MAX_HEADING_PITCH = 1.6;
 
 /** A line of this length that ends mid-sentence is almost always followed by its own paragraph. */
 const MIN_WRAPPED_LINE_LENGTH = 20;
@@ -62,9 +63,18 @@ export function measureBodyStyle(pages: readonly PageLayout[]): BodyStyle {
   const proseLines = isMonospace ? lines : lines.filter((line) => !line.isMonospace);
   const pitchesBySize = measurePitches(proseLines);
   const fontSize = findBodySize(proseLines);
+  const minHeadingSize = fontSize * MIN_HEADING_SIZE_RATIO;
+  // Headings seldom wrap, so what is measured in their sizes can be the step between two of them.
+  const maxHeadingPitch = Math.max(
+    MAX_HEADING_PITCH,
+    (pitchesBySize.get(fontSize) ?? 0) / fontSize,
+  );
+  for (const [size, pitch = 0] of pitchesBySize) {
+    if (size >= minHeadingSize) pitchesBySize.set(size, Math.min(pitch, size * maxHeadingPitch));
+  }
   return {
     fontSize,
-    minHeadingSize: fontSize * MIN_HEADING_SIZE_RATIO,
+    minHeadingSize,
     isBold: getTextShare(proseLines, (line) => line.isBold) > 0.5,
     isMonospace,
     getLinePitch: (size) => pitchesBySize.get(roundToHalf(size)) ?? size * DEFAULT_PITCH,

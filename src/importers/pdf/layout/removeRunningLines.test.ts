@@ -33,6 +33,16 @@ describe("removes", () => {
     expect(await describePages(...createPages(4, getRuns))).toEqual([]);
   });
 
+  it("a large header with the page number on every second page", async () => {
+    const createHeader = (index) => [
+      { text: String(index + 1), x: 72, y: 50, size: 14 },
+      { text: "A. Surveyor", x: 110, y: 50, size: 14 },
+    ];
+    expect(
+      await describePages(...createPages(6, (index) => (index % 2 ? createHeader(index) : []))),
+    ).toEqual([]);
+  });
+
   it("the page number of a single page", async () => {
     expect(await describePages([...createFiller(0), { text: "1", x: 300, y: 700 }])).toEqual([]);
   });

@@ -74,11 +74,17 @@ function createRowClassifier(
   const countRepeatedRows = createInsetCounter([...repeatedRows]);
   const rowCountsByText = new Map<string, number>();
   repeatedRows.forEach(({ text }) => addToTally(rowCountsByText, text));
+  const rowCountsByPattern = new Map<string, number>();
+  repeatedRows.forEach(({ pattern }) => addToTally(rowCountsByPattern, pattern));
   const pageCount = rowsByPage.length;
 
   // A slide's title repeats on its continuation slides, but only a header is on most pages.
   function isLargeRowRunning(row: MarginRow): boolean {
     if (row.isBarePageNumber) return repeatedRows.has(row);
+    // A header with the page number in a cell of its own may be on every second page.
+    if (row.pageNumbers.length > 0 && !row.resemblesContent && repeatedRows.has(row)) {
+      if ((rowCountsByPattern.get(row.pattern) ?? 0) >= Math.max(3, pageCount * 0.3)) return true;
+    }
     return (rowCountsByText.get(row.text) ?? 0) >= Math.max(3, pageCount * 0.6);
   }
 

@@ -24,6 +24,9 @@ const INNER_SOFT_HYPHEN = /\u00ad(?=.)/g;
 const UNMAPPED_GLYPHS =
   /[\u0000-\u001f\u007f-\u009f\ue000-\uf8ff\ufffd-\uffff]|[\udb80-\udbff][\udc00-\udfff]/g;
 
+/** The hooks and extensions from which a tall bracket is drawn, each on its own baseline. */
+const BRACKET_PIECES = /[\u239b-\u23ad]/g;
+
 /** A letter-spaced word in capitals, which pdf.js reports with a space after each letter. */
 const SPACED_CAPITALS = /^(?:[A-ZÀ-ÞА-Я] ){3,}[A-ZÀ-ÞА-Я]$/;
 
@@ -45,6 +48,7 @@ export function cleanGlyphText(text: string): string {
     .replace(PRIVATE_BULLET, "•")
     .replace(INNER_SOFT_HYPHEN, "-")
     .replace(UNMAPPED_GLYPHS, "")
+    .replace(BRACKET_PIECES, "")
     .replace(/\s+/g, " ")
     .replace(/ (?=[\u0300-\u036f\u064b-\u0652])/g, "");
 }

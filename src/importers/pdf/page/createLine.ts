@@ -1,6 +1,7 @@
-import { RTL_LETTER, toSuperscript } from "../characters";
+import { RTL_LETTER } from "../characters";
 import { isSameSize } from "../geometry";
 import type { Cell, Line, Span } from "../types";
+import { formatExponents } from "./formatExponents";
 import { joinSpanTexts } from "./joinSpanTexts";
 
 // Distances are in multiples of the font size.
@@ -9,8 +10,7 @@ const MIN_CELL_GAP = 0.9;
 
 const MAX_STACKED_OFFSET = 0.6;
 const MAX_OVERPRINT_OFFSET = 0.12;
-const MIN_SUPERSCRIPT_RISE = 0.18;
-const MAX_SUPERSCRIPT_SIZE = 0.86;
+const MIN_STACKED_WORD_SHIFT = 0.8;
 
 const LETTER = /\p{L}/u;
 
@@ -49,15 +49,19 @@ function orderBidirectionally(spans: readonly Span[], isRtlPage: boolean): reado
 function isOverprint(previous: Span, span: Span): boolean {
   const maxOffset = span.fontSize * MAX_OVERPRINT_OFFSET;
   return (
-    Math.abs(span.left - previous.left) < maxOffset && span.text.trim() === previous.text.trim()
+    Math.abs(span.left - previous.left) < maxOffset &&
+    Math.abs(span.baseline - previous.baseline) < maxOffset * 2 &&
+    span.text.trim() === previous.text.trim()
   );
 }
 
-function isSuperscriptNumber(span: Span, main: Span): boolean {
+/** True for the two lines of a table cell, set above and below the baseline of its neighbours. */
+function areStackedWords(previous: Span | undefined, span: Span, main: Span): boolean {
   return (
-    span.fontSize <= main.fontSize * MAX_SUPERSCRIPT_SIZE &&
-    main.baseline - span.baseline >= main.fontSize * MIN_SUPERSCRIPT_RISE &&
-    /^[\d, ]+$/.test(span.text)
+    previous !== undefined &&
+    Math.abs(span.baseline - previous.baseline) >= main.fontSize * MIN_STACKED_WORD_SHIFT &&
+    isSameSize(span.fontSize, main.fontSize) &&
+    isSameSize(previous.fontSize, main.fontSize)
   );
 }
 
@@ -76,22 +80,25 @@ function unmirrorBrackets(text: string): string {
 function createCells(spans: readonly Span[], main: Span): Cell[] {
   const cells: { text: string; left: number; right: number }[] = [];
   let previous: Span | undefined;
-  for (const span of spans) {
-    if (previous && isOverprint(previous, span)) continue;
-    const text = isSuperscriptNumber(span, main) ? toSuperscript(span.text) : span.text;
+  const texts = formatExponents(spans, main);
+  spans.forEach((span, index) => {
+    if (previous && isOverprint(previous, span)) return;
+    const text = texts[index] ?? "";
     const cell = cells[cells.length - 1];
     const gap = cell
       ? (Math.max(span.left, cell.left) - Math.min(span.right, cell.right)) / main.fontSize
       : Infinity;
     if (cell && gap < MIN_CELL_GAP) {
-      cell.text = joinSpanTexts(cell.text, text, gap);
+      cell.text = areStackedWords(previous, span, main)
+        ? `${cell.text} ${text}`
+        : joinSpanTexts(cell.text, text, gap);
       cell.left = Math.min(cell.left, span.left);
       cell.right = Math.max(cell.right, span.right);
     } else {
       cells.push({ text, left: span.left, right: span.right });
     }
     previous = span;
-  }
+  });
   for (const cell of cells) cell.text = unmirrorBrackets(tidyText(cell.text));
   const [firstCell] = cells;
   if (firstCell && cells.length === 2 && SYMBOL_FONT_BULLET.test(firstCell.text))
@@ -132,9 +139,20 @@ export function createLineFromCells(
     left = Math.min(left, cell.left);
     right = Math.max(right, cell.right);
   }
-  const { pageIndex, baseline, fontSize, isBold, isMonospace } = style;
+  const { pageIndex, baseline, fontSize, isBold, startsBold, isMonospace } = style;
   const text = cells.map((cell) => cell.text).join(" ");
-  return { text, left, right, baseline, fontSize, isBold, isMonospace, pageIndex, cells };
+  return {
+    text,
+    left,
+    right,
+    baseline,
+    fontSize,
+    isBold,
+    startsBold,
+    isMonospace,
+    pageIndex,
+    cells,
+  };
 }
 
 /** Joins the spans of one baseline, of which there is at least one, in reading order. */
@@ -148,6 +166,7 @@ export function createLine(spans: readonly Span[], pageIndex: number, isRtlPage:
     baseline: main.baseline,
     fontSize: main.fontSize,
     isBold: main.isBold && spans.every((span) => span.isBold || isIncidental(span)),
+    startsBold: orderedSpans[0]?.isBold === true,
     isMonospace:
       spans.some((span) => span.isMonospace) &&
       spans.every((span) => span.isMonospace || (span !== main && isIncidental(span))),

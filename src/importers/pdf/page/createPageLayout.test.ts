@@ -109,6 +109,41 @@ describe("lines", () => {
     expect(await describePages(page)).toEqual([`paragraph: ${texts.join(" ")}`]);
   });
 
+  it.each([1, 5])(
+    "drops a few line numbers that interrupt a sentence every %i lines",
+    async (step) => {
+      const texts = Array(step * 3).fill("the river runs on and on past the mill and the weir and");
+      const page = stackLines(texts).flatMap((line, index) =>
+        (index + 1) % step === 0 ? [{ text: String(index + 11), x: 40, y: line.y }, line] : [line],
+      );
+      expect(await describePages(page)).toEqual([`paragraph: ${texts.join(" ")}`]);
+    },
+  );
+
+  it("drops a column of line numbers that is drawn apart from the text", async () => {
+    const numbers = Array.from({ length: 15 }, (_, index) => String(index + 1));
+    const texts = Array(30).fill("the river runs on and");
+    const page = [...stackLines(numbers, { x: 40, pitch: 24 }), ...stackLines(texts)];
+    expect(await describePages(page)).toEqual([`paragraph: ${texts.join(" ")}`]);
+  });
+
+  it("keeps the numbers of a short list", async () => {
+    const page = stackLines(["sand sinks", "silt drifts", "clay floats"]).flatMap((line, index) => [
+      { text: String(index + 1), x: 50, y: line.y },
+      line,
+    ]);
+    expect((await describePages(page)).join()).toMatch(/1\ssand.*2\ssilt.*3\sclay/);
+  });
+
+  it("separates two words that are stacked in a table's header", async () => {
+    const line = await describeLine(
+      { text: "Month", x: 72 },
+      { text: "Mean", x: 200, y: 95.5 },
+      { text: "depth", x: 200, y: 104.5 },
+    );
+    expect(line).toBe("paragraph: Month Mean depth");
+  });
+
   it("drops ruby", async () => {
     const blocks = await describePages([
       { text: "かわ", x: 72, y: 91, size: 5 },

@@ -4,6 +4,7 @@ import { addToTally, findMode } from "../tally";
 import type { Extent, PageLayout, Span } from "../types";
 import { buildLines } from "./buildLines";
 import { cleanGlyphText } from "./cleanGlyphText";
+import { decodeMathGlyphs } from "./decodeMathGlyphs";
 import { decodeTexGlyphs } from "./decodeTexGlyphs";
 import {
   createReadingFrame,
@@ -83,7 +84,9 @@ function mirrorShape<Shape extends Extent>(shape: Shape, pageWidth: number): Sha
 /** Turns the text items of a page into lines in the reading frame of its main text direction. */
 export function createPageLayout(content: PageContent, pageIndex: number): PageLayout {
   const { view, styles } = content;
-  const { items, texts } = collectVisibleItems(decodeTexGlyphs(content));
+  const { items, texts } = collectVisibleItems(
+    decodeMathGlyphs({ items: decodeTexGlyphs(content), styles }),
+  );
   const traitsByFont = new Map(
     Object.entries(styles).map(([id, style]) => [id, getFontTraits(style)]),
   );

@@ -11,6 +11,8 @@ const STYLES = {
   Bold: { name: "ABCDEF+Times-Bold", fontFamily: "serif" },
   Code: { name: "Courier", fontFamily: "monospace" },
   Bitmap: { name: "Type3", fontFamily: "sans-serif" },
+  MathSymbols: { name: "ABCDEF+CMSY10", fontFamily: "sans-serif" },
+  MathExtension: { name: "ABCDEF+CMEX10", fontFamily: "sans-serif" },
   Vertical: { name: "Mincho", fontFamily: "monospace", vertical: true },
 };
 

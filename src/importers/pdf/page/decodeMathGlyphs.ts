@@ -1,0 +1,61 @@
+import type { PageContent, TextItem } from "../pdfjs/readPageContent";
+
+const NEGATION_SLASH = "\u0338";
+const MAPS_TO_BAR = "\u22a6";
+
+const createTable = (codes: string, symbols: string): ReadonlyMap<string, string> =>
+  new Map([...codes].map((code, index) => [code, symbols.charAt(index)]));
+
+/**
+ * For a glyph without a Unicode value, pdf.js reports its code in the font. These are the codes in
+ * TeX's mathematics fonts that are no character of the same font, with the symbols at them.
+ */
+const SYMBOL_TABLES = [
+  {
+    fontName: /CMB?SY\d|LMMathSymbols|\btxb?sy/,
+    symbols: createTable(
+      "\0\x01\x02\x06\x11\x12\x14\x15\x18\x19\x1a\x1c\x1d!'0123456789<=>?`afgjkprtuvw",
+      `−·×±≡⊆≤≥∼≈⊂≪≫→≃′∞∈∋△▽${NEGATION_SLASH}${MAPS_TO_BAR}∀∃ℜℑ⊤⊥⊢⊣{}|‖√∇⊔⊓⊑⊒`,
+    ),
+  },
+  {
+    fontName: /CMEX\d|LMMathExtension|\btxex/,
+    symbols: createTable(
+      "\0\x01\x02\x03\x10\x11\x12\x13\x14\x15PQRSTXYZhinopqrs",
+      "()[]()()[]∑∏∫⋃⋂∑∏∫[]{}√√√√",
+    ),
+  },
+  { fontName: /CMMIB?\d|LMMathItalic/, symbols: createTable("\x0f%?@`", "ϵϱ⋆∂ℓ") },
+  { fontName: /MSAM\d/, symbols: createTable("\x03\x04&.6>]", "□∎≳≲⩽⩾∡") },
+  { fontName: /MSBM\d/, symbols: createTable("(?@", "⊊∅∄") },
+];
+
+/** TeX draws "≠" as a slash and then "=", and "↦" as a bar and then "→". */
+const TRAILING_PREFIX = /[\u0338\u22a6]$/;
+
+function combinePrefixes(text: string): string {
+  return text.replace(/\u0338 ?(\S)/g, `$1${NEGATION_SLASH}`).replace(/\u22a6 ?[−→]/g, "↦");
+}
+
+/** Returns the items of a page with the symbols of TeX's mathematics fonts restored. */
+export function decodeMathGlyphs({
+  items,
+  styles,
+}: Pick<PageContent, "items" | "styles">): readonly TextItem[] {
+  const symbolsByFont = new Map<string, ReadonlyMap<string, string>>();
+  for (const [fontId, { name = "" }] of Object.entries(styles)) {
+    const table = SYMBOL_TABLES.find(({ fontName }) => fontName.test(name));
+    if (table) symbolsByFont.set(fontId, table.symbols);
+  }
+  if (symbolsByFont.size === 0) return items;
+
+  let prefix = "";
+  return items.map((item) => {
+    const symbols = symbolsByFont.get(item.fontName);
+    if (item.str.trim() === "" || (!symbols && prefix === "")) return item;
+    const decoded = [...item.str].map((code) => symbols?.get(code) ?? code).join("");
+    const text = prefix + decoded;
+    prefix = TRAILING_PREFIX.exec(decoded)?.[0] ?? "";
+    return { ...item, str: combinePrefixes(text.slice(0, text.length - prefix.length)) };
+  });
+}
