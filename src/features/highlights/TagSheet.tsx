@@ -1,17 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { playHaptic, Sheet } from "@/components/primitives";
-import { ListRow, SectionLabel } from "@/components/shared";
+import { SectionLabel, useIsShortWindow } from "@/components/shared";
 import { findHighlight, findHighlightAtRange, type HighlightWithCard } from "@/domain/study";
 import { HIGHLIGHT_TAGS, type HighlightTag, type Study } from "@/domain/study/types";
 import { useAllStudies } from "@/stores";
 import { spacing } from "@/theme";
 
 import { useOpenCardEditor } from "./CardEditorProvider";
+import { type TagAction, TagActions } from "./TagActions";
 import { TagTile } from "./TagTile";
 import { type TextSelection, useHighlightActions } from "./useHighlightActions";
+
+/** Above the text, the sheet leaves the rest of the window to the words that it acts on. */
+const MAX_HEIGHT_FRACTION = 0.6;
 
 export type TagTarget =
   | TextSelection
@@ -41,9 +45,11 @@ export function TagSheet({
   const studies = useAllStudies();
   const actions = useHighlightActions();
   const openCardEditor = useOpenCardEditor();
+  const isShortWindow = useIsShortWindow();
+  const { height } = useWindowDimensions();
+  const isAboveText = onShowInText === undefined;
 
   const existing = target && findTargetHighlight(studies[target.documentId], target);
-  const card = existing?.card;
   const isUnderstood = target !== null && "highlightId" in target && target.isUnderstood === true;
   const tags = HIGHLIGHT_TAGS.filter((tag) => !(isUnderstood && tag === "unclear"));
   const existingTitleKey = isUnderstood ? "understoodTitle" : "existingTitle";
@@ -62,15 +68,48 @@ export function TagSheet({
     else if (target && "range" in target) void actions.tagSelection(target, tag);
   }
 
+  function listActions(entry: HighlightWithCard): TagAction[] {
+    const { card, highlight } = entry;
+    const candidates: (TagAction | null)[] = [
+      card
+        ? {
+            icon: "create-outline",
+            title: t("highlights.tagSheet.editCard"),
+            onPress: closeBefore(() => openCardEditor(highlight.documentId, card)),
+          }
+        : null,
+      onShowInText && !isUnderstood
+        ? {
+            icon: "reader-outline",
+            title: t("highlights.seeInText"),
+            onPress: closeBefore(() => onShowInText(entry)),
+          }
+        : null,
+      {
+        icon: "trash-outline",
+        title: t("highlights.tagSheet.remove"),
+        isDestructive: true,
+        onPress: closeBefore(() => actions.removeHighlight(entry)),
+      },
+    ];
+    return candidates.filter((action) => action !== null);
+  }
+
+  const tagActions = existing ? listActions(existing) : [];
+
   return (
     <Sheet
       isOpen={target !== null}
       onClose={onClose}
       label={title}
-      isDimmed={onShowInText !== undefined}
+      isDimmed={!isAboveText}
+      maxHeight={isAboveText ? height * MAX_HEIGHT_FRACTION : undefined}
       onHeightChange={onHeightChange}
     >
-      <SectionLabel>{title}</SectionLabel>
+      <View style={styles.heading}>
+        <SectionLabel>{title}</SectionLabel>
+        {isShortWindow && <TagActions actions={tagActions} isInline />}
+      </View>
       <View style={styles.tiles}>
         {tags.map((tag) => (
           <TagTile
@@ -81,33 +120,7 @@ export function TagSheet({
           />
         ))}
       </View>
-      {existing && (
-        <View>
-          {card && (
-            <ListRow
-              icon="create-outline"
-              title={t("highlights.tagSheet.editCard")}
-              trailing={null}
-              onPress={closeBefore(() => openCardEditor(existing.highlight.documentId, card))}
-            />
-          )}
-          {onShowInText && !isUnderstood && (
-            <ListRow
-              icon="reader-outline"
-              title={t("highlights.seeInText")}
-              trailing={null}
-              onPress={closeBefore(() => onShowInText(existing))}
-            />
-          )}
-          <ListRow
-            icon="trash-outline"
-            title={t("highlights.tagSheet.remove")}
-            trailing={null}
-            isDestructive
-            onPress={closeBefore(() => actions.removeHighlight(existing))}
-          />
-        </View>
-      )}
+      {!isShortWindow && <TagActions actions={tagActions} isInline={false} />}
     </Sheet>
   );
 }
@@ -124,5 +137,12 @@ function findTargetHighlight(
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.lg,
+  },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

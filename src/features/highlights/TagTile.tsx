@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/primitives";
+import { useIsShortWindow } from "@/components/shared";
 import type { HighlightTag } from "@/domain/study/types";
 import { radii, spacing, useTheme } from "@/theme";
 
@@ -20,6 +21,7 @@ export function TagTile({ tag, isCurrent, onPress }: TagTileProps): ReactNode {
   const { t } = useTranslation();
   const { tones, isLargeText } = useTheme();
   const isNarrow = useWindowDimensions().width <= MAX_NARROW_SCREEN_WIDTH;
+  const isShortWindow = useIsShortWindow();
   const { fill, text } = tones[tag];
   const label = t(`highlights.tags.${tag}`);
   const detail = t(`highlights.tagSheet.${tag === "unclear" ? "savedToReread" : "makesCard"}`);
@@ -32,7 +34,7 @@ export function TagTile({ tag, isCurrent, onPress }: TagTileProps): ReactNode {
         styles.tile,
         { backgroundColor: fill, borderColor: isCurrent ? text : fill },
         isNarrow && styles.narrowTile,
-        isLargeText && styles.fullWidth,
+        (isLargeText || isShortWindow) && styles.contentSizedTile,
       ]}
     >
       <View style={styles.title}>
@@ -62,7 +64,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   narrowTile: { paddingHorizontal: spacing.sm },
-  fullWidth: { flexBasis: "100%" },
+  // As many tiles share a row as their labels allow.
+  contentSizedTile: { flexBasis: "auto" },
   title: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -17,6 +17,7 @@ import { useIsTopSheet } from "./SheetHost";
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const BACKDROP_OPACITY = 0.42;
+const HANDLE_HEIGHT = spacing.xl;
 
 export interface SheetProps {
   readonly isOpen: boolean;
@@ -125,7 +126,9 @@ export function SheetPanel({
           <BottomSheetScrollView keyboardShouldPersistTaps="handled" bounces={false}>
             <View
               onLayout={({ nativeEvent }) =>
-                onHeightChange?.(nativeEvent.layout.height + spacing.xl)
+                onHeightChange?.(
+                  Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight ?? Infinity),
+                )
               }
               style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
             >
@@ -169,7 +172,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: shadows.overlay,
     pointerEvents: "none",
   },
-  handle: { height: spacing.xl, alignItems: "center", justifyContent: "center" },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
   handleBar: { width: 36, height: 4, borderRadius: radii.round, backgroundColor: colors.divider },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
   fullHeightContent: { flex: 1 },
