@@ -31,3 +31,9 @@ captureState("card-editor-error", "review", async (page) => {
   await page.getByRole("textbox", { name: "Answer" }).fill("");
   await tapButton(page, "Save");
 });
+
+captureState("card-editor-discard", "review", async (page) => {
+  await tapButton(page, "Edit");
+  await page.getByRole("textbox", { name: "Answer" }).fill("Water moving through a membrane.");
+  await tapButton(page, "Cancel");
+});

@@ -16,3 +16,7 @@ captureState("review-cloze-answer", "review", async (page) => {
 });
 
 captureState("review-summary", "review-one-card", (page) => gradeCurrentCard(page, "Good"));
+
+captureState("review-round-end", "review-two-rounds", async (page) => {
+  for (let cardIndex = 0; cardIndex < 20; cardIndex += 1) await gradeCurrentCard(page, "Good");
+});

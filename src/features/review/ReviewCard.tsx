@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, Divider, Surface } from "@/components/primitives";
+import { useIsShortWindow } from "@/components/shared";
 import { getHighlightRange } from "@/domain/study";
 import type { Card, Highlight } from "@/domain/study/types";
 import { ExcerptText, TagBadge, useOpenCardEditor } from "@/features/highlights";
@@ -37,14 +38,40 @@ export function ReviewCard({
   const { documentId } = highlight;
   const { height } = useWindowDimensions();
   const { isLargeText } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const isShortQuestion = card.question.length <= MAX_HEADING_LENGTH;
   // A fixed offset, since a centred question would jump when the answer appears.
   const spareHeight = isShortQuestion && !isLargeText ? Math.max(0, height - MIN_SCREEN_HEIGHT) : 0;
   const isTermAnswer = card.answer.length <= MAX_TERM_ANSWER_LENGTH;
+  const links = (
+    <View style={[styles.row, isShortWindow && styles.inlineLinks]}>
+      <Button
+        label={t("highlights.seeInText")}
+        variant="plain"
+        size="link"
+        onPress={() =>
+          navigation.navigate("Reread", { documentId, range: getHighlightRange(highlight) })
+        }
+      />
+      <Button
+        label={t("common.edit")}
+        variant="plain"
+        size="link"
+        onPress={() => openCardEditor(documentId, card)}
+        style={styles.lastLink}
+      />
+    </View>
+  );
+
   return (
-    <Surface style={styles.card}>
-      <TagBadge tag={highlight.tag} />
-      <View style={[styles.content, { marginTop: spareHeight / 2 }]}>
+    <Surface style={[styles.card, isShortWindow && styles.shortCard]}>
+      <View style={styles.row}>
+        <View>
+          <TagBadge tag={highlight.tag} />
+        </View>
+        {isShortWindow && links}
+      </View>
+      <View style={[!isShortWindow && styles.content, { marginTop: spareHeight / 2 }]}>
         <ExcerptText
           role="heading"
           aria-label={spokenQuestion}
@@ -55,7 +82,7 @@ export function ReviewCard({
         {isRevealed && (
           <View
             onLayout={({ nativeEvent }) => onAnswerLayout(nativeEvent.layout.y)}
-            style={styles.answer}
+            style={isShortWindow ? styles.shortAnswer : styles.answer}
           >
             <Divider />
             <ExcerptText
@@ -67,22 +94,7 @@ export function ReviewCard({
           </View>
         )}
       </View>
-      <View style={styles.links}>
-        <Button
-          label={t("highlights.seeInText")}
-          variant="plain"
-          size="link"
-          onPress={() =>
-            navigation.navigate("Reread", { documentId, range: getHighlightRange(highlight) })
-          }
-        />
-        <Button
-          label={t("common.edit")}
-          variant="plain"
-          size="link"
-          onPress={() => openCardEditor(documentId, card)}
-        />
-      </View>
+      {!isShortWindow && links}
     </Surface>
   );
 }
@@ -97,5 +109,14 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, paddingVertical: spacing.lg },
   answer: { gap: spacing.screen, paddingTop: spacing.screen },
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  shortCard: { paddingTop: spacing.xs },
+  shortAnswer: { gap: spacing.sm, paddingTop: spacing.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  inlineLinks: { columnGap: spacing.sm },
+  lastLink: { justifyContent: "flex-end" },
 });
