@@ -29,3 +29,18 @@ export const MIXED_BLOCKS: readonly SourceBlock[] = [
 
 export const LONG_SENTENCE =
   "When a leaf has wilted in the heat of the afternoon, and the soil around the roots has been watered again, water moves from the soil into the root hairs, from the root hairs into the vessels of the stem, and from the vessels into every cell of the blade, where it presses the membrane against the wall until the whole leaf, which an hour before hung like wet paper, stands out flat to the light once more.";
+
+const ORGANELLE_ROWS = [
+  "Nucleus\tDouble\t6 micrometres\tStores the instructions\t1831",
+  "Mitochondrion\tDouble\t1 micrometre\tReleases energy\t1857",
+  "Ribosome\t\t25 nanometres\tAssembles proteins\t1955",
+];
+
+/** Too wide for a phone, and long enough to reach a third page. */
+export const WIDE_TABLE_BLOCKS: readonly SourceBlock[] = [
+  { kind: "heading", level: 1, text: "Parts of a cell" },
+  { kind: "tableRow", text: "Organelle\tMembrane\tTypical width\tJob\tDescribed" },
+  ...Array.from({ length: 32 }, () => ORGANELLE_ROWS)
+    .flat()
+    .map((text): SourceBlock => ({ kind: "tableRow", text })),
+];

@@ -1,10 +1,12 @@
 import { createId } from "@/domain/createId";
 import { getRangeText, type SourceDocument, type WordRange } from "@/domain/document";
+import { createTestSource } from "@/domain/document/testing/createTestDocument";
 import { addHighlight } from "@/domain/study";
 import type { HighlightTag } from "@/domain/study/types";
 
 import { createLayoutSample } from "../samples/createLayoutSample";
 import { createSampleDocument, type SampleOptions } from "../samples/createSampleDocument";
+import { WIDE_TABLE_BLOCKS } from "../samples/readerSamples";
 import { createReaderScenario } from "./reader";
 import type { Scenario, ScenarioContext, ScenarioRoute, Scenarios } from "./types";
 
@@ -69,6 +71,10 @@ export const PAGE_SCENARIOS: Scenarios = {
     mode: "page",
     createSource: createLayoutSample,
     hasOriginal: true,
+  }),
+  "page-wide-table": createReaderScenario({
+    mode: "page",
+    createSource: () => createTestSource(WIDE_TABLE_BLOCKS, { title: "Lab handbook" }),
   }),
   "page-highlights": {
     tier: "free",

@@ -17,6 +17,7 @@ captureState("page-lists", "page-layouts");
 captureState("page-tables", "page-layouts", (page) =>
   openChapter(page, "Tables, code and figures"),
 );
+captureState("page-wide-table", "page-wide-table");
 captureState("page-scripts", "page-layouts", (page) => openChapter(page, "Other scripts"));
 
 captureState("page-sentence-list", "page-highlights", (page) =>
@@ -25,6 +26,12 @@ captureState("page-sentence-list", "page-highlights", (page) =>
 captureState("page-selection", "page-start", async (page) => {
   await tapButton(page, "Highlight a sentence");
   await tapButton(page, /^Proteins set into/);
+});
+captureState("page-new-card", "page-start", async (page) => {
+  await tapButton(page, "Highlight a sentence");
+  await tapButton(page, /^Osmosis is/);
+  await tapButton(page, "Definition");
+  await page.getByRole("status").waitFor();
 });
 captureState("page-retag", "page-highlights", (page) =>
   getCurrentPage(page).getByTestId("highlight-keypoint").first().tap(),

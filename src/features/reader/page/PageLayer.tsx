@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 
-import type { Page, PageBlock, WordRange } from "@/domain/document";
+import { Divider } from "@/components/primitives";
+import type { DocumentText, Page, PageBlock, WordRange } from "@/domain/document";
 import { spacing } from "@/theme";
 
 import { BlockList, useReadingTextStyle, WordSurface, WordSurfaceContext } from "../text";
@@ -21,6 +22,7 @@ const MATCH_CONTEXT_LINE_COUNT = 2;
 
 interface PageLayerProps {
   readonly documentId: string;
+  readonly text: DocumentText;
   readonly page: Page;
   /** Null for a neighbouring page, which is mounted but hidden. */
   readonly anchor: PageAnchor | null;
@@ -47,6 +49,7 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
   const textStyle = useReadingTextStyle();
   const isAnimated = !useReducedMotion();
   const blocks = useStagedBlocks(page, anchor);
+  const [isScrolled, setIsScrolled] = useState(false);
   const highlights = usePageHighlights(documentId, page);
   const gesture = useSelectionGesture(selection, page, props.onSelect);
   usePageMarks(surface, { page, highlights, anchor, spokenWordIndex, selectedRange });
@@ -83,11 +86,13 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
       <ScrollView
         ref={setScrollView}
         testID="page-scroll-view"
+        tabIndex={anchor ? 0 : -1}
         persistentScrollbar
         scrollsToTop={anchor !== null}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => scroller.setViewportHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) => {
+          setIsScrolled(nativeEvent.contentOffset.y > 0);
           const topWordIndex = scroller.handleScroll(nativeEvent.contentOffset.y);
           if (topWordIndex !== null) props.onTopWordChange?.(topWordIndex);
         }}
@@ -101,6 +106,7 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
           >
             <WordSurfaceContext value={surface}>
               <BlockList
+                text={props.text}
                 blocks={blocks}
                 onOpenOriginal={props.onOpenOriginal}
                 onHighlightAction={props.onHighlightAction}
@@ -118,6 +124,11 @@ export const PageLayer = memo(function PageLayer(props: PageLayerProps): ReactNo
         </GestureDetector>
         {bottomSpace > 0 && <View onLayout={revealAboveSheet} style={{ height: bottomSpace }} />}
       </ScrollView>
+      {isScrolled && (
+        <View style={styles.topEdge}>
+          <Divider />
+        </View>
+      )}
     </View>
   );
 });
@@ -134,5 +145,6 @@ function createControllers(pageRange: WordRange): {
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: "none" },
+  topEdge: { position: "absolute", top: 0, width: "100%" },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.xl },
 });

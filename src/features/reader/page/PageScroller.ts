@@ -58,7 +58,7 @@ export class PageScroller {
       this.command = isApproaching ? { offset: this.command.offset, distance } : null;
       if (isApproaching) return null;
     }
-    const wordIndex = this.findTopWordIndex();
+    const wordIndex = this.findTopWordIndex(offset);
     if (wordIndex === this.pinned.wordIndex) return null;
     this.pinned = { wordIndex, contextLineCount: 0 };
     return wordIndex;
@@ -78,7 +78,12 @@ export class PageScroller {
       return;
     }
     const { y, height } = this.surface.measureWord(wordIndex);
-    this.scrollTo(this.clampOffset(y - contextLineCount * height), isAnimated);
+    // The space between two blocks is not a whole line, so the context starts at a measured line.
+    const top =
+      contextLineCount === 0
+        ? y
+        : this.surface.measureWord(this.findTopWordIndex(y - contextLineCount * height)).y;
+    this.scrollTo(this.clampOffset(top), isAnimated);
   }
 
   /** Scrolls only when `wordIndex` is out of view or about to be. */
@@ -117,9 +122,9 @@ export class PageScroller {
     return Math.max(0, Math.min(offset, this.surface.measureHeight() - this.viewportHeight));
   }
 
-  /** Returns the first word whose line is at least half in view. It measures about nine words. */
-  private findTopWordIndex(): number {
-    const lastHiddenOffset = findLastIndexAtOrBefore(this.wordIndexes, this.offset, (wordIndex) => {
+  /** Returns the first word whose line is at least half below `offset`, measuring about nine. */
+  private findTopWordIndex(offset: number): number {
+    const lastHiddenOffset = findLastIndexAtOrBefore(this.wordIndexes, offset, (wordIndex) => {
       const { y, height } = this.surface.measureWord(wordIndex);
       return y + height / 2;
     });

@@ -118,6 +118,7 @@ export function PageView({
           <PageLayer
             key={mountedPage.pageIndex}
             documentId={documentId}
+            text={text}
             page={mountedPage}
             onSelect={tagSelection}
             onHighlightPress={retagHighlight}

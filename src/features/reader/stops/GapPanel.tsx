@@ -38,7 +38,7 @@ export function GapPanel({ session: { documentId, player }, gap }: GapPanelProps
     <ScrollView key={gap.range.start} contentContainerStyle={styles.content}>
       <SectionLabel>{t(`reader.gap.${titleKey}`)}</SectionLabel>
       {isPrecedingTextShown && <PrecedingText text={precedingText} style={textStyle} />}
-      <BlockList blocks={gap.shownBlocks} onOpenOriginal={openOriginal} />
+      <BlockList text={player.text} blocks={gap.shownBlocks} onOpenOriginal={openOriginal} />
     </ScrollView>
   );
 }

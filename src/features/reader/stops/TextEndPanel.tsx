@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "@/components/primitives";
 import { EmptyState, OpenBookIllustration } from "@/components/shared";
+import { spacing } from "@/theme";
 
 import { useIsCompactHeight } from "../layoutHooks";
 import type { ReadingSession } from "../session/ReadingSession";
@@ -39,4 +40,4 @@ export function TextEndPanel({ session, onEnd }: TextEndPanelProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: spacing.sm } });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
-import type { PageBlock } from "@/domain/document";
+import type { DocumentText, PageBlock } from "@/domain/document";
 
 import { FigureMarker } from "./FigureMarker";
 import { useReadingTypography } from "./readingTypography";
@@ -9,6 +9,7 @@ import { TableBlock } from "./TableBlock";
 import { TextBlock } from "./TextBlock";
 
 interface BlockListProps {
+  readonly text: DocumentText;
   readonly blocks: readonly PageBlock[];
   /** Figure markers offer the source file when this is given. */
   readonly onOpenOriginal?: () => void;
@@ -20,6 +21,7 @@ interface BlockListProps {
 type BlockGroup = [PageBlock, ...PageBlock[]];
 
 export const BlockList = memo(function BlockList({
+  text,
   blocks,
   onOpenOriginal,
   onHighlightAction,
@@ -30,7 +32,7 @@ export const BlockList = memo(function BlockList({
   function renderGroup(group: BlockGroup): ReactNode {
     const [block] = group;
     const sharedProps = { typography, onHighlightAction };
-    if (block.kind === "tableRow") return <TableBlock rows={group} {...sharedProps} />;
+    if (block.kind === "tableRow") return <TableBlock text={text} rows={group} {...sharedProps} />;
     if (block.kind !== "figure") return <TextBlock block={block} {...sharedProps} />;
     return <FigureMarker block={block} typography={typography} onOpenOriginal={onOpenOriginal} />;
   }

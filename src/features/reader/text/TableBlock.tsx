@@ -1,28 +1,31 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
-import { getTextDirection, joinWords, type PageBlock } from "@/domain/document";
+import { type DocumentText, getTextDirection, joinWords, type PageBlock } from "@/domain/document";
 import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
 import { useFontWidthScale } from "../layoutHooks";
-import { getColumnWidths } from "./getColumnWidths";
+import { getCellLabels, getTableLayout } from "./getTableLayout";
 import { ReadableBlock } from "./ReadableBlock";
 import type { ReadingTypography } from "./readingTypography";
 import { splitSpans } from "./splitSpans";
+import { useTableHeader } from "./useTableHeader";
 import { WordRow } from "./WordRow";
 import { isReversed } from "./wordStyles";
 
 interface TableBlockProps {
-  readonly rows: readonly PageBlock[];
+  readonly text: DocumentText;
+  readonly rows: readonly [PageBlock, ...PageBlock[]];
   readonly typography: ReadingTypography;
   readonly onHighlightAction: ((block: PageBlock) => void) | undefined;
 }
 
 /**
- * Draws a grid when the columns fit, and otherwise lets the cells of each row wrap. It never
- * scrolls sideways, because a sideways drag selects words.
+ * Draws a grid when the columns fit. Otherwise every row wraps at the same columns, and each cell
+ * repeats its column's header. It never scrolls sideways, because a sideways drag selects words.
  */
 export const TableBlock = memo(function TableBlock({
+  text,
   rows,
   typography,
   onHighlightAction,
@@ -32,16 +35,19 @@ export const TableBlock = memo(function TableBlock({
   const fontWidthScale = useFontWidthScale();
   const cellsByRow = rows.map((row) => splitSpans(row, "\t"));
   const direction = getTextDirection(rows.map((row) => joinWords(row.words)).join(" "));
-  const columnWidths = getColumnWidths(cellsByRow, {
+  const { isWrapped, columnPercentages } = getTableLayout(cellsByRow, {
     tableWidth: Math.min(width, sizes.maxColumnWidth) - 2 * spacing.xl,
     emWidth: typography.small.fontSize * fontWidthScale,
     cellPadding: 2 * spacing.sm,
   });
+  const header = useTableHeader(text, isWrapped ? rows[0] : null);
+  const labelStyle = [typography.label, isReversed(direction) && styles.reversedLabel];
 
   return (
     <View style={styles.table}>
       {rows.map((row, rowIndex) => {
         const cells = cellsByRow[rowIndex] ?? [];
+        const labels = header ? getCellLabels(row, header) : [];
         return (
           <ReadableBlock
             key={row.startWordIndex}
@@ -49,28 +55,30 @@ export const TableBlock = memo(function TableBlock({
             onHighlightAction={onHighlightAction}
             style={[
               isReversed(direction) ? styles.reversedRow : styles.row,
-              !columnWidths && styles.wrappingRow,
+              isWrapped && styles.wrappedRow,
+              row.startWordIndex === header?.startWordIndex && styles.wrappedHeader,
               rowIndex > 0 && styles.laterRow,
             ]}
           >
-            {(columnWidths ?? cells).map((_, columnIndex) => {
-              const cell = cells[columnIndex];
-              const flex = columnWidths?.[columnIndex];
-              return (
-                <View key={columnIndex} style={flex === undefined ? styles.tile : { flex }}>
-                  <View style={styles.cell}>
-                    {cell && (
-                      <WordRow
-                        words={cell.words}
-                        startWordIndex={cell.startWordIndex}
-                        textStyle={typography.small}
-                        direction={direction}
-                      />
-                    )}
-                  </View>
-                </View>
-              );
-            })}
+            {cells.map((cell, columnIndex) => (
+              <View
+                key={columnIndex}
+                testID="table-cell"
+                style={[styles.cell, { width: `${columnPercentages[columnIndex] ?? 0}%` }]}
+              >
+                {labels[columnIndex] !== undefined && (
+                  <Text allowFontScaling={false} numberOfLines={2} style={labelStyle}>
+                    {labels[columnIndex]}
+                  </Text>
+                )}
+                <WordRow
+                  words={cell.words}
+                  startWordIndex={cell.startWordIndex}
+                  textStyle={typography.small}
+                  direction={direction}
+                />
+              </View>
+            ))}
           </ReadableBlock>
         );
       })}
@@ -80,6 +88,7 @@ export const TableBlock = memo(function TableBlock({
 
 const useStyles = createStylesHook(({ colors }) => ({
   table: {
+    overflow: "hidden",
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.button,
@@ -87,13 +96,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   row: { flexDirection: "row", paddingVertical: spacing.xs },
   reversedRow: { flexDirection: "row-reverse", paddingVertical: spacing.xs },
-  wrappingRow: {
-    flexWrap: "wrap",
-    gap: spacing.xs,
-    padding: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  wrappedRow: { flexWrap: "wrap", paddingVertical: spacing.sm },
+  wrappedHeader: { backgroundColor: colors.fill },
   laterRow: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
-  tile: { maxWidth: "100%", borderRadius: radii.badge, backgroundColor: colors.fill },
   cell: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  reversedLabel: { textAlign: "right" },
 }));

@@ -16,6 +16,8 @@ export interface ReadingTypography {
   readonly subheading: ReadingTextStyle;
   readonly small: ReadingTextStyle;
   readonly note: ReadingTextStyle;
+  /** A column's header, repeated above a cell. */
+  readonly label: ReadingTextStyle;
   readonly code: ReadingTextStyle;
 }
 
@@ -57,6 +59,11 @@ export function useReadingTypography(): ReadingTypography {
       subheading: { ...scaleStyle(body, 1.06, MAX_HEADING_LINE_SPACING), ...bold },
       small,
       note: { ...small, color: colors.textSecondary },
+      label: {
+        ...scaleStyle(body, 0.7, MAX_HEADING_LINE_SPACING),
+        ...bold,
+        color: colors.textSecondary,
+      },
       code: font === "dyslexic" ? code : { ...code, fontFamily: MONOSPACE_FONT_FAMILY },
     };
   }, [body, colors.textSecondary, font]);
