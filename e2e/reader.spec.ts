@@ -52,6 +52,7 @@ for (const mode of ["Spot", "Line"]) {
     await expect.poll(() => getSavedWordIndex(page)).toBe(wordIndex);
 
     await relaunchAndContinue(page);
+    await tapButton(page, /^Starting in/);
 
     await expect(
       page.getByTestId(new RegExp(`^${mode.toLowerCase()}-\\w+-${wordIndex}$`)),
@@ -73,6 +74,17 @@ for (const mode of ["Spot", "Line"]) {
     expect(Math.max(...commits.map(({ elementCount }) => elementCount))).toBeLessThanOrEqual(5);
   });
 }
+
+test("Continue plays with no second tap", async ({ page }) => {
+  await openScenario(page, "reader-book");
+  await expect
+    .poll(async () => (await readStoredState(page)).documents[0]!.lastReadAt)
+    .toBeTruthy();
+
+  await relaunchAndContinue(page);
+
+  await expect.poll(() => getWordIndex(page)).toBeGreaterThan(782);
+});
 
 test("Page finds the same line after the app is closed", async ({ page }) => {
   await openScenario(page, "reader-book-page");

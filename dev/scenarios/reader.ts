@@ -25,6 +25,7 @@ interface ReaderScenarioOptions {
   readonly preferences?: Partial<Preferences>;
   readonly hasOriginal?: boolean;
   readonly areFilesMissing?: boolean;
+  readonly shouldAutoPlay?: boolean;
 }
 
 function createOsmosisSource(): SourceDocument {
@@ -40,6 +41,7 @@ export function createReaderScenario({
   preferences,
   hasOriginal = false,
   areFilesMissing = false,
+  shouldAutoPlay = false,
 }: ReaderScenarioOptions = {}): Scenario {
   return {
     tier,
@@ -58,7 +60,7 @@ export function createReaderScenario({
         stores.updateStudy(documentId, (study) => ({ ...study, exam }));
       }
       services.storageFaults.areFilesMissing = areFilesMissing;
-      return [{ name: "Reader", params: { documentId, mode, breathingMin: 0 } }];
+      return [{ name: "Reader", params: { documentId, mode, breathingMin: 0, shouldAutoPlay } }];
     },
   };
 }
@@ -76,6 +78,7 @@ const ARABIC_SENTENCE =
 export const READER_SCENARIOS: Scenarios = {
   "reader-spot": createReaderScenario(AT_MEMBRANE),
   "reader-line": createReaderScenario({ ...AT_MEMBRANE, mode: "line" }),
+  "reader-lead-in": createReaderScenario({ ...AT_MEMBRANE, shouldAutoPlay: true }),
   "reader-free": createReaderScenario({ ...AT_MEMBRANE, tier: "free" }),
   "reader-book": createReaderScenario({ ...BOOK, wordIndex: 780 }),
   "reader-book-page": createReaderScenario({ ...BOOK, wordIndex: 780, mode: "page" }),

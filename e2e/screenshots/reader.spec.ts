@@ -10,6 +10,7 @@ async function playToStop(page: Page, stopTitle: string) {
 }
 
 captureState("spot-paused", "reader-spot");
+captureState("spot-lead-in", "reader-lead-in");
 captureState("spot-playing", "reader-book", (page) => tapButton(page, "Play"));
 captureState("spot-quota", "reader-book");
 captureState("spot-long-word", "reader-long-word");
@@ -21,6 +22,7 @@ captureState("spot-after-jump", "reader-spot", (page) => page.getByTestId("word-
 captureState("spot-tagging", "reader-spot", (page) => tapButton(page, "Highlight this sentence"));
 
 captureState("line-paused", "reader-line");
+captureState("line-after-jump", "reader-line", (page) => page.getByTestId("word-22").tap());
 captureState("line-playing", "reader-long-sentence", (page) => tapButton(page, "Play"));
 captureState("line-long-sentence", "reader-long-sentence");
 captureState("line-right-to-left", "reader-right-to-left");
@@ -44,6 +46,11 @@ captureState("reader-figure", "reader-figures", (page) => playToStop(page, "Paus
 captureState("reader-table", "reader-figures", async (page) => {
   await playToStop(page, "Paused for a figure");
   await playToStop(page, "Paused for a table");
+});
+captureState("reader-code", "reader-figures", async (page) => {
+  await playToStop(page, "Paused for a figure");
+  await playToStop(page, "Paused for a table");
+  await playToStop(page, "Paused for some code");
 });
 captureState("reader-target", "reader-near-quota", (page) =>
   playToStop(page, "That’s today’s reading"),

@@ -4,6 +4,8 @@ import { tapButton } from "../support/test";
 captureState("session-setup", "session-setup");
 captureState("session-setup-free", "session-setup-free");
 
+captureState("session-recall-empty", "session-recall", (page) => tapButton(page, "Save"));
+
 captureState("session-recall", "session-recall", (page) =>
   page
     .getByLabel("Your sentence")

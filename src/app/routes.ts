@@ -15,6 +15,8 @@ type ReadingParams = {
   mode: ReadingMode;
   /** Overrides the stored resume position. */
   startWordIndex?: number;
+  /** Starts playback after a lead-in, without a tap on Play. */
+  shouldAutoPlay?: boolean;
 };
 
 export type RootStackParamList = {

@@ -18,4 +18,5 @@ export { TabHeader } from "./TabHeader";
 export { ToastProvider, useShowToast } from "./ToastProvider";
 export { useConfirmDiscard, useDiscardGuard } from "./useDiscardGuard";
 export { useIsKeyboardOpen } from "./useIsKeyboardOpen";
+export { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 export { useIsShortWindow } from "./useIsShortWindow";

@@ -37,6 +37,7 @@ export function NoiseControls({ onOpenNote }: { readonly onOpenNote: () => void 
           <View style={styles.actions}>
             <IconButton
               icon="information-circle-outline"
+              color="primary"
               label={t("audio.noise.whyLabel")}
               onPress={onOpenNote}
             />

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { FadingView } from "./controls/FadingView";
 import { ReaderToolbar } from "./controls/ReaderToolbar";
+import { ReturnOffer } from "./controls/ReturnOffer";
+import { useIsLandscapePhone } from "./layoutHooks";
 import { type ReaderSheetName, ReaderSheets } from "./ReaderSheets";
 import type { ReadingSession } from "./session/ReadingSession";
 import type { ReadingSettings } from "./session/useReadingSettings";
@@ -10,6 +12,7 @@ interface ReaderHeaderProps {
   readonly session: ReadingSession;
   readonly settings: ReadingSettings;
   readonly isVisible: boolean;
+  readonly isReturnOfferFloating: boolean;
   readonly onEnd: () => void;
 }
 
@@ -18,9 +21,11 @@ export function ReaderHeader({
   session,
   settings,
   isVisible,
+  isReturnOfferFloating,
   onEnd,
 }: ReaderHeaderProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<ReaderSheetName | null>(null);
+  const isLandscapePhone = useIsLandscapePhone();
 
   function showSheet(name: ReaderSheetName): void {
     session.player.pause();
@@ -37,8 +42,13 @@ export function ReaderHeader({
           onToggleSpeech={settings.toggleSpeech}
           onOpenSheet={showSheet}
           onEnd={onEnd}
-        />
+        >
+          {isLandscapePhone && <ReturnOffer session={session} placement="toolbar" />}
+        </ReaderToolbar>
       </FadingView>
+      {!isLandscapePhone && (
+        <ReturnOffer session={session} placement={isReturnOfferFloating ? "floating" : "inline"} />
+      )}
       <ReaderSheets
         session={session}
         settings={settings}

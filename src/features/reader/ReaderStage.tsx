@@ -35,6 +35,8 @@ export function ReaderStage(props: ReaderStageProps): ReactNode {
   const { documentId, player } = session;
   const wpm = usePreference("wpm");
   const stop = useStore(player.store, (state) => state.stop);
+  const isLeadIn = useStore(player.store, (state) => state.isLeadIn);
+  const hasReturnOffer = useStore(session.store, (state) => state.returnWordIndex !== null);
 
   function highlightSentence(): void {
     const { page, wordIndex } = player.store.getState();
@@ -53,16 +55,25 @@ export function ReaderStage(props: ReaderStageProps): ReactNode {
   if (settings.mode === "page") return <PageStage {...props} />;
   if (stop?.kind === "gap") return <GapPanel session={session} gap={stop.gap} />;
 
-  const PlayedView = settings.mode === "spot" ? SpotView : LineView;
+  const viewProps = {
+    player,
+    wpm: settings.isSpeechOn ? null : wpm,
+    onWordPress: session.jumpTo,
+    onHighlight: highlightSentence,
+  };
   return (
     // A tap beside the words plays, as it pauses. Screen readers and keyboards use the Play button.
-    <Pressable accessible={false} tabIndex={-1} onPress={player.play} style={styles.fill}>
-      <PlayedView
-        player={player}
-        wpm={settings.isSpeechOn ? null : wpm}
-        onWordPress={session.jumpTo}
-        onHighlight={highlightSentence}
-      />
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={isLeadIn ? player.pause : player.play}
+      style={styles.fill}
+    >
+      {settings.mode === "spot" ? (
+        <SpotView {...viewProps} />
+      ) : (
+        <LineView {...viewProps} hasReturnOffer={hasReturnOffer} />
+      )}
     </Pressable>
   );
 }

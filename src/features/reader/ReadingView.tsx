@@ -10,12 +10,12 @@ import { FadingView } from "./controls/FadingView";
 import { PauseOverlay } from "./controls/PauseOverlay";
 import { PlaybackControls } from "./controls/PlaybackControls";
 import { ProgressFooter } from "./controls/ProgressFooter";
-import { ReturnOffer } from "./controls/ReturnOffer";
 import type { TextPosition } from "./loading/useTextPosition";
 import { SpeechDriver } from "./playback/SpeechDriver";
 import { ReaderHeader } from "./ReaderHeader";
 import { ReaderStage } from "./ReaderStage";
 import { ReadingSession } from "./session/ReadingSession";
+import { useAutoPlay } from "./session/useAutoPlay";
 import { useReadingSettings } from "./session/useReadingSettings";
 import { useSessionLifecycle } from "./session/useSessionLifecycle";
 import { useSessionNoise } from "./session/useSessionNoise";
@@ -45,6 +45,8 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
   const isTextShown = stopKind !== "textEnd" && stopKind !== "loadError";
   const areControlsVisible = !(mode === "spot" && isPlaying);
 
+  useAutoPlay(player, params.shouldAutoPlay === true && hasPlayback);
+
   const requestTag = useCallback(
     (target: TagTarget) => {
       player.pause();
@@ -66,9 +68,9 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
           session={session}
           settings={settings}
           isVisible={areControlsVisible}
+          isReturnOfferFloating={!isPage && stopKind === undefined}
           onEnd={endSession}
         />
-        <ReturnOffer session={session} isFloating={!isPage && stopKind === undefined} />
         <View style={styles.fill}>
           <ReaderStage
             session={session}

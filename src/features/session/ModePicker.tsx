@@ -102,7 +102,7 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
     backgroundColor: colors.textSecondary,
     opacity: 0.45,
   },
-  longBar: { width: 70 },
+  longBar: { width: 62 },
   pointerBar: { width: 26 },
   activeBar: { backgroundColor: colors.primary, opacity: 1 },
 }));

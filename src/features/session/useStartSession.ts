@@ -7,9 +7,14 @@ import { useStores } from "@/stores";
 /** `startWordIndex` overrides the resume position. A locked document opens the upgrade prompt. */
 type StartAction = (documentId: string, startWordIndex?: number) => void;
 
+interface StartOptions {
+  readonly canBreathe: boolean;
+  readonly shouldAutoPlay: boolean;
+}
+
 interface SessionStarter {
   readonly openSessionSetup: StartAction;
-  /** Starts with the last settings; breathing comes only before the day's first session. */
+  /** Plays with the last settings; breathing comes only before the day's first session. */
   readonly continueReading: StartAction;
   /** Replaces Session setup with the session that it describes. */
   readonly startFromSetup: StartAction;
@@ -23,13 +28,13 @@ export function useStartSession(): SessionStarter {
   function getFirstScreen(
     documentId: string,
     startWordIndex: number | undefined,
-    canBreathe: boolean,
+    { canBreathe, shouldAutoPlay }: StartOptions,
   ): ["Breathing" | "Reader", object] {
     const { defaultMode, isBreathingOn, breathingMinutes } = stores.getLibrary().preferences;
     const breathingMin = isBreathingOn && canBreathe ? breathingMinutes : 0;
     return [
       breathingMin > 0 ? "Breathing" : "Reader",
-      { documentId, mode: defaultMode, startWordIndex, breathingMin },
+      { documentId, mode: defaultMode, startWordIndex, breathingMin, shouldAutoPlay },
     ];
   }
 
@@ -53,15 +58,17 @@ export function useStartSession(): SessionStarter {
     openSessionSetup: guardAction((documentId, startWordIndex) =>
       navigation.navigate("SessionSetup", { documentId, startWordIndex }),
     ),
-    continueReading: guardAction((documentId, startWordIndex) =>
+    continueReading: guardAction((documentId, startWordIndex) => {
+      const options = { canBreathe: !hasReadToday(), shouldAutoPlay: true };
       navigation.dispatch(
-        CommonActions.navigate(...getFirstScreen(documentId, startWordIndex, !hasReadToday())),
-      ),
-    ),
-    startFromSetup: guardAction((documentId, startWordIndex) =>
+        CommonActions.navigate(...getFirstScreen(documentId, startWordIndex, options)),
+      );
+    }),
+    startFromSetup: guardAction((documentId, startWordIndex) => {
+      const options = { canBreathe: true, shouldAutoPlay: false };
       navigation.dispatch(
-        StackActions.replace(...getFirstScreen(documentId, startWordIndex, true)),
-      ),
-    ),
+        StackActions.replace(...getFirstScreen(documentId, startWordIndex, options)),
+      );
+    }),
   };
 }

@@ -55,7 +55,12 @@ export const ChapterRow = memo(function ChapterRow({
         <Text variant="secondary" color={isCurrent ? "primary" : "textSecondary"}>
           {details}
         </Text>
-        {isStarted && <ProgressBar fraction={readFraction} style={styles.progress} />}
+        {isStarted && (
+          <ProgressBar
+            fraction={readFraction}
+            style={[styles.progress, isCurrent && styles.currentProgress]}
+          />
+        )}
       </Touchable>
       <Touchable
         role="checkbox"
@@ -85,5 +90,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   currentRow: { backgroundColor: colors.primaryTint },
   link: { flex: 1, paddingVertical: 10 },
   progress: { marginTop: spacing.xs },
+  currentProgress: { backgroundColor: colors.surface },
   toggle: { alignItems: "center", justifyContent: "center" },
 }));

@@ -4,9 +4,10 @@ import { Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/components/primitives";
+import { useTheme } from "@/theme";
 
-/** Clears the progress footer. */
-const HINT_BOTTOM_OFFSET = 60;
+/** Clears the progress footer, apart from its line of labels. */
+const HINT_BOTTOM_OFFSET = 44;
 
 interface PauseOverlayProps {
   /** True when the controls are hidden and the overlay is the only Pause button. */
@@ -18,6 +19,7 @@ interface PauseOverlayProps {
 export function PauseOverlay({ isOnlyControl, onPause }: PauseOverlayProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { typography } = useTheme();
   if (!isOnlyControl) {
     return (
       <Pressable aria-hidden tabIndex={-1} onPress={onPause} style={StyleSheet.absoluteFill} />
@@ -31,7 +33,7 @@ export function PauseOverlay({ isOnlyControl, onPause }: PauseOverlayProps): Rea
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,
-        { paddingBottom: insets.bottom + HINT_BOTTOM_OFFSET },
+        { paddingBottom: insets.bottom + HINT_BOTTOM_OFFSET + typography.caption.lineHeight },
       ]}
     >
       <Text variant="caption" color="textSecondary" isCentered>

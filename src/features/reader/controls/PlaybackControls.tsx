@@ -8,6 +8,7 @@ import { sizes, spacing } from "@/theme";
 
 import { useIsLandscapePhone, useIsCompactHeight } from "../layoutHooks";
 import type { Player } from "../playback/Player";
+import { LeadInButton } from "./LeadInButton";
 import { SpeedStepper } from "./SpeedStepper";
 
 const PLAY_BUTTON_SIZE = 68;
@@ -28,11 +29,12 @@ export function PlaybackControls({
   const isLandscapePhone = useIsLandscapePhone();
   const isCompactHeight = useIsCompactHeight();
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
+  const isLeadIn = useStore(player.store, (state) => state.isLeadIn);
   const isAtGap = useStore(player.store, (state) => state.stop?.kind === "gap");
   const isOneRow = isMinimal || isLandscapePhone;
   const buttonSize = isMinimal || isCompactHeight ? sizes.button : PLAY_BUTTON_SIZE;
 
-  const mainButton = isAtGap ? (
+  const playButton = isAtGap ? (
     <Button label={t("reader.gap.goOn")} icon="play" onPress={player.play} />
   ) : (
     <IconButton
@@ -45,6 +47,7 @@ export function PlaybackControls({
       style={[{ width: buttonSize, height: buttonSize }, !isPlaying && styles.playIcon]}
     />
   );
+  const mainButton = isLeadIn ? <LeadInButton player={player} /> : playButton;
 
   return (
     <View style={[styles.controls, isCompactHeight && styles.tight, isOneRow && styles.oneRow]}>
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: 320,
   },
-  inlineTransport: { width: 240 },
+  inlineTransport: { width: "auto", minWidth: 272 },
   // The triangle looks centred only when it sits slightly to the right.
   playIcon: { paddingLeft: 3 },
   speed: { flexShrink: 1, maxWidth: "100%" },

@@ -42,6 +42,7 @@ export function ProgressFooter({
   const plan = getDailyPlan({ exam, wordCount: index.wordCount, progress, today });
   const { readWordCount, totalWordCount } = getTargetProgress(target, progress.progressWord, plan);
   const sourcePage = hasSourcePage && !isLargeText && findSourcePage(index, progress.progressWord);
+  const counts = { read: readWordCount, count: totalWordCount };
   const duration = formatMinutes((totalWordCount - readWordCount) / wpm);
 
   return (
@@ -50,10 +51,11 @@ export function ProgressFooter({
       <FadingView isVisible={areLabelsVisible}>
         <View style={styles.labels}>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.count}>
-            {t(`reader.progress.${isLargeText ? "short" : target.kind}`, {
-              read: readWordCount,
-              total: totalWordCount,
-            })}
+            {isLargeText
+              ? t("reader.progress.short", counts)
+              : t(`reader.progress.${target.kind}`, {
+                  wordCount: t("reader.progress.wordCount", counts),
+                })}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {joinDetails([

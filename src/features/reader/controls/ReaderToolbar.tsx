@@ -17,6 +17,8 @@ interface ReaderToolbarProps {
   readonly onToggleSpeech: () => void;
   readonly onOpenSheet: (name: ReaderSheetName) => void;
   readonly onEnd: () => void;
+  /** Placed after the title, which shrinks to make room. */
+  readonly children?: ReactNode;
 }
 
 export function ReaderToolbar({
@@ -26,6 +28,7 @@ export function ReaderToolbar({
   onToggleSpeech,
   onOpenSheet,
   onEnd,
+  children,
 }: ReaderToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -52,6 +55,7 @@ export function ReaderToolbar({
       >
         {chapterTitle}
       </Text>
+      {children}
       <IconButton
         icon="list-outline"
         label={t("reader.toolbar.contents")}

@@ -6,26 +6,23 @@ import { useStore } from "zustand";
 import { Button, IconButton } from "@/components/primitives";
 import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
-import { useIsLandscapePhone } from "../layoutHooks";
 import type { ReadingSession } from "../session/ReadingSession";
 
 interface ReturnOfferProps {
   readonly session: ReadingSession;
-  /** True lays it over the empty top of Spot and Line, so that their text does not move. */
-  readonly isFloating: boolean;
+  /** `floating` lays it over the empty top of Spot and Line, so that their text does not move. */
+  readonly placement: "inline" | "floating" | "toolbar";
 }
 
-export function ReturnOffer({ session, isFloating }: ReturnOfferProps): ReactNode {
+export function ReturnOffer({ session, placement }: ReturnOfferProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffered = useStore(session.store, (state) => state.returnWordIndex !== null);
   const isPlaying = useStore(session.player.store, (state) => state.isPlaying);
-  const isLandscapePhone = useIsLandscapePhone();
-  if (!isOffered || (isFloating && isPlaying)) return null;
+  if (!isOffered || (placement === "floating" && isPlaying)) return null;
 
-  const portraitStyle = isFloating ? styles.floating : styles.inline;
   return (
-    <View style={[styles.offer, isLandscapePhone ? styles.overToolbar : portraitStyle]}>
+    <View style={[styles.offer, styles[placement]]}>
       <Button
         label={t("reader.jump.back")}
         icon="arrow-undo-outline"
@@ -56,7 +53,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   floating: { position: "absolute", top: sizes.header, zIndex: 1 },
-  overToolbar: { position: "absolute", top: spacing.xs, zIndex: 1 },
+  toolbar: { flexShrink: 1, marginHorizontal: spacing.sm },
   inline: { marginBottom: spacing.xs },
   button: { flexShrink: 1 },
 }));

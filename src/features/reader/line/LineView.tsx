@@ -6,7 +6,12 @@ import { spacing } from "@/theme";
 
 import { FadingView } from "../controls/FadingView";
 import { HighlightSentenceButton } from "../controls/HighlightSentenceButton";
-import { useFontWidthScale, useIsCompactHeight, useMeasuredSize } from "../layoutHooks";
+import {
+  useFontWidthScale,
+  useIsCompactHeight,
+  useIsLandscapePhone,
+  useMeasuredSize,
+} from "../layoutHooks";
 import type { PlayedViewProps } from "../playback/PlayedViewProps";
 import { useReadingTextStyle } from "../text";
 import { LinePart } from "./LinePart";
@@ -19,9 +24,23 @@ const MIN_ROW_WIDTH_EM = 7;
 const PRECEDING_SIZE_RATIO = 0.66;
 /** The share of the height above the current sentence, which always starts at the same point. */
 const PRECEDING_HEIGHT_FRACTION = 0.25;
+/** The height of "Back to where I was" at the largest text size. */
+const RETURN_OFFER_HEIGHT = 56;
 
-export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewProps): ReactNode {
+interface LineViewProps extends PlayedViewProps {
+  /** True while "Back to where I was" is offered, which floats over the preceding text. */
+  readonly hasReturnOffer: boolean;
+}
+
+export function LineView({
+  player,
+  wpm,
+  hasReturnOffer,
+  onWordPress,
+  onHighlight,
+}: LineViewProps): ReactNode {
   const fontWidthScale = useFontWidthScale();
+  const isLandscapePhone = useIsLandscapePhone();
   const gap = useIsCompactHeight() ? spacing.xs : spacing.lg;
   const [{ width, height }, handleLayout] = useMeasuredSize();
   const maxScale = width / (MIN_ROW_WIDTH_EM * fontWidthScale * useReadingTextStyle().fontSize);
@@ -46,11 +65,21 @@ export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewPr
   );
   const part = useStore(player.store, (state) => findPart(state.page, state.wordIndex));
   const precedingText = getPrecedingText(player.text, page, part.start);
+  const coveredRowCount =
+    hasReturnOffer && !isPlaying && !isLandscapePhone
+      ? Math.ceil(RETURN_OFFER_HEIGHT / precedingStyle.lineHeight)
+      : 0;
+  const coveredHeight = Math.min(precedingHeight, coveredRowCount * precedingStyle.lineHeight);
 
   return (
     <View style={styles.container}>
       <View onLayout={handleLayout} style={[styles.text, { gap }]}>
-        <View style={[styles.preceding, { height: precedingHeight }]}>
+        <View
+          style={[
+            styles.preceding,
+            { marginTop: coveredHeight, height: precedingHeight - coveredHeight },
+          ]}
+        >
           <PrecedingText text={precedingText} style={[precedingStyle, styles.precedingText]} />
         </View>
         <LinePart
@@ -70,7 +99,7 @@ export function LineView({ player, wpm, onWordPress, onHighlight }: PlayedViewPr
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, paddingHorizontal: spacing.xl },
+  container: { flex: 1, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   text: { flex: 1, overflow: "hidden" },
   // A long sentence overflows at the top, so that its last rows stay visible.
   preceding: { overflow: "hidden" },

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Button, IconCircle } from "@/components/primitives";
 import { EmptyState } from "@/components/shared";
+import { spacing } from "@/theme";
 
 interface TextLoadErrorProps {
   readonly onRetry: () => void;
@@ -27,4 +28,4 @@ export function TextLoadError({ onRetry, children }: TextLoadErrorProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: spacing.sm } });

@@ -34,6 +34,7 @@ export const FontPicker = memo(function FontPicker(): ReactNode {
             allowFontScaling={false}
             style={[
               isCompactHeight ? styles.compactSample : styles.sample,
+              isLargeText && styles.alignedSample,
               readingFontFaces[font].regular,
               { color: colors.text },
             ]}
@@ -60,5 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   sample: { fontSize: 26, lineHeight: 38 },
+  alignedSample: { minWidth: 52, textAlign: "center" },
   compactSample: { fontSize: 20, lineHeight: 28 },
 });

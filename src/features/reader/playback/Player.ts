@@ -53,9 +53,15 @@ export class Player {
       anchor: { wordIndex },
       passage: getPassage(page, wordIndex),
       isPlaying: false,
+      isLeadIn: false,
       stop: findStopAround(page, wordIndex),
     }));
     this.prefetchAround(page);
+  }
+
+  /** Has no effect at a stop, which waits for the user. */
+  startLeadIn(): void {
+    this.store.setState(({ stop }) => ({ isLeadIn: stop === null }));
   }
 
   readonly play = (): void => {
@@ -75,7 +81,9 @@ export class Player {
   };
 
   readonly pause = (): void => {
-    if (!this.store.getState().isPlaying) return;
+    const { isPlaying, isLeadIn } = this.store.getState();
+    if (isLeadIn) this.store.setState({ isLeadIn: false });
+    if (!isPlaying) return;
     this.pausedAt = this.options.clock.now();
     this.store.setState({ isPlaying: false });
   };
@@ -93,7 +101,7 @@ export class Player {
     const isOnPage = wordIndex >= page.range.start && wordIndex < page.range.end;
     if (isPlaying || !isOnPage || (stop !== null && stop.kind !== "gap")) return;
     this.pausedAt = -Infinity;
-    this.store.setState({ wordIndex, stop: findStopAround(page, wordIndex) });
+    this.store.setState({ wordIndex, isLeadIn: false, stop: findStopAround(page, wordIndex) });
   };
 
   readonly anchorAtPosition = (): void => {
@@ -204,13 +212,14 @@ export class Player {
       stepId: state.stepId + 1,
       anchor: isNewPage ? { wordIndex } : state.anchor,
       passage: getPassage(page, wordIndex),
+      isLeadIn: false,
       ...changes,
     });
     if (isNewPage) this.prefetchAround(page);
   }
 
   private stopWith(stop: PlayerStop): void {
-    this.store.setState({ isPlaying: false, stop });
+    this.store.setState({ isPlaying: false, isLeadIn: false, stop });
   }
 
   /** The words that one step back or forward treats as a unit. */

@@ -26,6 +26,8 @@ export interface PlayerState {
   /** What speech says. Replaced by every seek, start of playback and new sentence. */
   readonly passage: SpeechPassage;
   readonly isPlaying: boolean;
+  /** True while playback is about to start by itself. A pause, a move or a stop cancels it. */
+  readonly isLeadIn: boolean;
   readonly stop: PlayerStop | null;
 }
 

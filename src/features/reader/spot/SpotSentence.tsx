@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
 import { getSentenceRange, joinWords } from "@/domain/document";
@@ -12,11 +12,13 @@ import { useReadingTextStyle, WordRow, type WordRowHandle } from "../text";
 
 interface SpotSentenceProps {
   readonly player: Player;
+  /** Rounded down to whole lines, so that none is cut. */
+  readonly maxHeight: number;
   readonly onWordPress: (wordIndex: number) => void;
 }
 
 /** The paused word in its sentence. A long sentence scrolls to keep that word in view. */
-export function SpotSentence({ player, onWordPress }: SpotSentenceProps): ReactNode {
+export function SpotSentence({ player, maxHeight, onWordPress }: SpotSentenceProps): ReactNode {
   const { colors } = useTheme();
   const { page, wordIndex } = useStore(player.store);
   const readingStyle = useReadingTextStyle();
@@ -24,6 +26,7 @@ export function SpotSentence({ player, onWordPress }: SpotSentenceProps): ReactN
   const scrollRef = useRef<ScrollView>(null);
   const rowRef = useRef<WordRowHandle>(null);
 
+  const maxLineCount = Math.max(1, Math.floor(maxHeight / readingStyle.lineHeight));
   const { start, end } = getSentenceRange(page, wordIndex);
   const words = useMemo(() => getWords(page, { start, end }), [page, start, end]);
   const textStyle = useMemo(
@@ -46,7 +49,7 @@ export function SpotSentence({ player, onWordPress }: SpotSentenceProps): ReactN
       ref={scrollRef}
       testID="spot-sentence"
       onLayout={handleLayout}
-      style={styles.scroll}
+      style={{ maxHeight: maxLineCount * readingStyle.lineHeight }}
     >
       <View accessible role="group" aria-label={joinWords(words)}>
         <View aria-hidden>
@@ -64,5 +67,3 @@ export function SpotSentence({ player, onWordPress }: SpotSentenceProps): ReactN
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({ scroll: { flexGrow: 0, flexShrink: 1 } });
