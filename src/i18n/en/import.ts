@@ -21,7 +21,7 @@ export default {
     title_one: "{{count}} part couldn’t be read",
     title_other: "{{count, number}} parts couldn’t be read",
     message:
-      "The rest of “{{title}}” is on your shelf. If you miss something, download or save the file again and import that copy.",
+      "The rest of “{{title}}” is on your shelf. If something is missing, download or save the file again and import that copy.",
   },
   acknowledge: "Got it",
   duplicate: {
