@@ -146,9 +146,9 @@ describe("figures", () => {
     ]);
   });
 
-  it("have the axis of a chart without a caption in one note", async () => {
-    expect(await describePage(stackLines(["4", "2", "0", "−2"], { pitch: 40 }))).toEqual([
-      "note: 4 2 0 −2",
+  it("have the bare labels of a chart without a caption in one note", async () => {
+    expect(await describePage(stackLines(["y", "2", "0", "−2"], { pitch: 40 }))).toEqual([
+      "note: y 2 0 −2",
     ]);
   });
 
@@ -168,4 +168,12 @@ it("joins the parts of a displayed formula", async () => {
     { text: "a", x: 230, y: 208 },
   );
   expect(blocks).toEqual(["paragraph: v = q + r a"]);
+});
+
+it("finds a numbered heading whose code is not bold", async () => {
+  const blocks = await describePage(
+    { text: "2.1 Reading with", x: 72, y: 200, font: "Bold" },
+    { text: "gauge()", x: 155, y: 200, font: "Code" },
+  );
+  expect(blocks).toEqual(["heading1: 2.1 Reading with gauge()"]);
 });

@@ -8,7 +8,7 @@ import { addUncaptionedFigures, createDecorationTest } from "./figures";
 import { groupLines } from "./groupLines";
 import { joinChapterLabels } from "./headings";
 import { getLastLine } from "./lineGroups";
-import { foldAxisLabels, foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
+import { foldBareLabels, foldDiagramLabels, mergeFormulaParts } from "./mergeFragmentGroups";
 import { mergeTableCells } from "./mergeTableCells";
 
 /** True when `page` is a step of a slide that `nextPage` shows again with more on it. */
@@ -28,7 +28,7 @@ function findPageGroups(
 ): readonly LineGroup[] {
   const textGroups = mergeTableCells(mergeFormulaParts(groupLines(lines, body), body));
   const groups = joinChapterLabels(
-    foldAxisLabels(foldDiagramLabels(textGroups, page.images, body)),
+    foldBareLabels(foldDiagramLabels(textGroups, page.images, body)),
   );
   return addUncaptionedFigures(groups, page, isDecoration);
 }

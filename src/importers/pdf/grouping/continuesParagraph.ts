@@ -113,8 +113,9 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
   const sizeRatio = getSizeRatio(line.fontSize, previous.fontSize);
   const isMidSentence = continuesSentence(previous, line);
   if (isMidSentence && group.isLastLineFull && sizeRatio < MAX_MID_SENTENCE_SIZE_RATIO) {
-    const isIndented = getIndent(previous, line) >= MIN_INDENT;
-    return pitchRatio < (isIndented ? MAX_PITCH_RATIO : MAX_MID_SENTENCE_PITCH_RATIO);
+    // A formula can push lines apart, but a gap under a caption is where the interrupted text resumes.
+    const isStrict = getIndent(previous, line) >= MIN_INDENT || isCaption(group.lines[0].text);
+    return pitchRatio < (isStrict ? MAX_PITCH_RATIO : MAX_MID_SENTENCE_PITCH_RATIO);
   }
   if (pitchRatio > MAX_PITCH_RATIO || sizeRatio > MAX_SIZE_RATIO) return false;
   if (crossesBoldTitle(group, line) || !matchesIndentation(group, line)) return false;

@@ -16,6 +16,7 @@ const MAX_SENTENCE_WORD_COUNT = 8;
 const MIN_SMALL_SIZE_RATIO = 0.85;
 
 const SECTION_NUMBER = /^(?:[\d.]+|[IVX]+\.|[A-Z]\.) /;
+const SUBSECTION_TITLE = /^\d+(?:\.\d+)+\.? \p{Lu}[^.:?]*$/u;
 const WORD = /\p{L}{3}|[\u3040-\u9fff\uac00-\ud7a3]/u;
 const CHAPTER_NUMBER = /^(?:\d+|[IVX]+)\.?$/;
 const NUMBERED_TITLE = /^\p{L}+ \d+[:.] /u;
@@ -26,13 +27,19 @@ function endsInPageNumber({ lines }: LineGroup): boolean {
   );
 }
 
+/** Code and formulas in a numbered heading are often not bold, unlike the rest of it. */
+function isPartlyBoldTitle({ lines }: LineGroup): boolean {
+  const [{ startsBold, text }] = lines;
+  return lines.length === 1 && startsBold && SUBSECTION_TITLE.test(text);
+}
+
 /** True when the prose in `group` is short and set larger or bolder than the body. */
 export function isHeading(group: LineGroup, body: BodyStyle): boolean {
   const { lines } = group;
   const [{ fontSize }] = lines;
   if (lines.length > MAX_LINE_COUNT) return false;
   const isLarge = lines.every((line) => line.fontSize >= body.minHeadingSize);
-  const isBold = !body.isBold && lines.every((line) => line.isBold);
+  const isBold = !body.isBold && (lines.every((line) => line.isBold) || isPartlyBoldTitle(group));
   if (!isLarge && !isBold) return false;
   if (lines.some((line) => line.cells.length > 2 && hasGutter(line))) return false;
 

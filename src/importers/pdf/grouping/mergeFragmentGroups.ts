@@ -16,7 +16,8 @@ const MIN_LABEL_COUNT = 3;
 const PROSE = /[A-Za-zÀ-ɏЀ-ԯ]{3,},? [A-Za-zÀ-ɏЀ-ԯ]{3}|[\u0590-\u1fff\u3040-\ud7a3]{2}/;
 const MATH_SYMBOL = /[=+<>^|±×·\u0391-\u03c9\u2190-\u23ff]|\ud835|^[^A-Za-zÀ-ɏЀ-ԯ]+$/;
 
-const AXIS_LABELS = /^[\d.,% −-]+$/;
+/** Numbers and single letters, without any operator. */
+const BARE_LABELS = /^(?:(?:[−-]?\d[\d.,]*%?|[A-Za-z\u0391-\u03c9]\d?)(?: |$))+$/;
 
 function isFormulaPart(group: LineGroup): boolean {
   const isLoose = group.kind === "paragraph" || group.kind === "listItem";
@@ -70,16 +71,17 @@ function takeTrailingLabels(groups: LineGroup[], body: BodyStyle): Line[] {
   return groups.splice(startIndex).flatMap(({ lines }) => lines);
 }
 
-/** Turns each run of bare numbers, which is the axis of a chart without a caption, into one note. */
-export function foldAxisLabels(groups: readonly LineGroup[]): LineGroup[] {
+/** Turns each run of bare numbers and letters, which label a chart without a caption, into one note. */
+export function foldBareLabels(groups: readonly LineGroup[]): LineGroup[] {
   const runs: [LineGroup, ...LineGroup[]][] = [];
   let isInRun = false;
   for (const group of groups) {
-    const isNumeric =
-      group.kind === "paragraph" && group.lines.every(({ text }) => AXIS_LABELS.test(text));
-    if (isNumeric && isInRun) runs[runs.length - 1]?.push(group);
+    const isBare =
+      (group.kind === "paragraph" || group.kind === "preformatted") &&
+      group.lines.every(({ text }) => BARE_LABELS.test(text));
+    if (isBare && isInRun) runs[runs.length - 1]?.push(group);
     else runs.push([group]);
-    isInRun = isNumeric;
+    isInRun = isBare;
   }
   return runs.flatMap((run): LineGroup[] => {
     if (run.length < MIN_LABEL_COUNT) return run;

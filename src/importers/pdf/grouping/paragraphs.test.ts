@@ -168,6 +168,14 @@ describe("across pages", () => {
     expect(blocks).toEqual([`${UNFINISHED} the plain.`, "caption: Figure 2: The bank in May."]);
   });
 
+  it("does not take the rest of a sentence into the caption close above it", async () => {
+    const blocks = await describePages(stackLines(OPENING), [
+      { text: "Figure 2: The bank in May", x: 72, y: 300 },
+      { text: "the plain.", x: 72, y: 321 },
+    ]);
+    expect(blocks).toEqual([`${UNFINISHED} the plain.`, "caption: Figure 2: The bank in May"]);
+  });
+
   it("moves small print out of the sentence that it interrupts", async () => {
     const smallPrint = { text: "Printed by the survey.", x: 72, y: 700, size: 7 };
     const blocks = await describePages(

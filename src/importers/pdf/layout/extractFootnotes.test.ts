@@ -81,3 +81,17 @@ it("keeps a power that has the number of a note", async () => {
   ];
   expect(await describePages(page)).toContain("paragraph: Take x¹");
 });
+
+it("removes two references with the comma between them", async () => {
+  const page = [
+    { text: "It floods.", x: 72, y: 100 },
+    { text: "1,2", x: 122, y: 96, size: 7 },
+    ...createFiller(0),
+    ...stackLines(["1 In May.", "2 In June."], { y: 700, size: 8 }),
+  ];
+  expect(await describePages(page)).toEqual([
+    "paragraph: It floods.",
+    "note: 1. In May.",
+    "note: 2. In June.",
+  ]);
+});

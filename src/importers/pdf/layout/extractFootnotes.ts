@@ -10,8 +10,9 @@ const MAX_TEXT_LINE_COUNT = 1000;
 const RAISED_MARKER = /^(?:[⁰¹²³⁴-⁹]+|[*∗†‡§¶]{1,3})(?=.*\S)/;
 const PLAIN_MARKER = /^\d{1,3}(?=\.? ?[^\d\s.])/;
 
-/** A raised number after a word or punctuation. After one letter or a digit it may be a power. */
-const REFERENCE = /(?<=\p{L}{2}|[\u3040-\u9fff]|[.,;:!?"'’”»)\]。，]|\d{3}) ?([⁰¹²³⁴-⁹]+)/gu;
+/** Raised numbers after a word or punctuation. After one letter or a digit one may be a power. */
+const REFERENCE =
+  /(?<=\p{L}{2}|[\u3040-\u9fff]|[.,;:!?"'’”»)\]。，]|\d{3}) ?([⁰¹²³⁴-⁹]+(?:, ?[⁰¹²³⁴-⁹]+)*)/gu;
 const SUPERSCRIPT = /[⁰¹²³⁴-⁹]/;
 
 interface Footnote {
@@ -86,7 +87,9 @@ function findContinuation(
 function removeReferences(line: Line, markers: ReadonlySet<string>): Line {
   if (!SUPERSCRIPT.test(line.text)) return line;
   const stripMarker = (text: string): string =>
-    text.replace(REFERENCE, (reference, marker: string) => (markers.has(marker) ? "" : reference));
+    text.replace(REFERENCE, (reference, list: string) =>
+      list.split(/, ?/).every((marker) => markers.has(marker)) ? "" : reference,
+    );
   const cells = line.cells.map((cell) => ({ ...cell, text: stripMarker(cell.text) }));
   return { ...line, text: stripMarker(line.text), cells };
 }

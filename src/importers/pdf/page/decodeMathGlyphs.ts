@@ -12,20 +12,20 @@ const createTable = (codes: string, symbols: string): ReadonlyMap<string, string
  */
 const SYMBOL_TABLES = [
   {
-    fontName: /CMB?SY\d|LMMathSymbols|\btxb?sy/,
+    fontName: /CMB?SY\d|LMMathSymbols|[tp]xb?sy/,
     symbols: createTable(
       "\0\x01\x02\x06\x11\x12\x14\x15\x18\x19\x1a\x1c\x1d!'0123456789<=>?`afgjkprtuvw",
       `−·×±≡⊆≤≥∼≈⊂≪≫→≃′∞∈∋△▽${NEGATION_SLASH}${MAPS_TO_BAR}∀∃ℜℑ⊤⊥⊢⊣{}|‖√∇⊔⊓⊑⊒`,
     ),
   },
   {
-    fontName: /CMEX\d|LMMathExtension|\btxex/,
+    fontName: /CMEX\d|LMMathExtension|[tp]xex/,
     symbols: createTable(
       "\0\x01\x02\x03\x10\x11\x12\x13\x14\x15PQRSTXYZhinopqrs",
       "()[]()()[]∑∏∫⋃⋂∑∏∫[]{}√√√√",
     ),
   },
-  { fontName: /CMMIB?\d|LMMathItalic/, symbols: createTable("\x0f%?@`", "ϵϱ⋆∂ℓ") },
+  { fontName: /CMMIB?\d|LMMathItalic|[tp]xb?mi(?!a)/, symbols: createTable("\x0f%?@`", "ϵϱ⋆∂ℓ") },
   { fontName: /MSAM\d/, symbols: createTable("\x03\x04&.6>]", "□∎≳≲⩽⩾∡") },
   { fontName: /MSBM\d/, symbols: createTable("(?@", "⊊∅∄") },
 ];

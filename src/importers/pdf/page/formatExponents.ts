@@ -11,7 +11,7 @@ const NOTE_NUMBERS = /^[\d, ]+$/;
 const SIGNED_NUMBER = /^[−-]\d+$|^\d?[+−-]$/;
 
 /** A variable, a number or a bracket, as opposed to a word that takes a note mark. */
-const BASE_ENDING = /(?:^|[^\p{L}.,])[A-Za-z] ?$|[\d)] ?$/u;
+const BASE_ENDING = /(?:^|[^\p{L}.,])[A-Za-z] ?$|[\d)\]] ?$/u;
 const EXPONENT = /^[a-z\d+−/-]{1,8}$/;
 const ORDINAL_SUFFIX = /^(?:st|[nr]d|th|[aeo]|er|re|nde?)s?$/;
 
@@ -33,6 +33,7 @@ function encloseTexts(texts: readonly string[], opening: string, closing: string
 
 function formatRun(texts: readonly string[], baseText: string, nextText: string): string[] {
   const runText = texts.join("").trimEnd();
+  if (runText === "◦" && /\d$/.test(baseText)) return texts.map((text) => text.replace("◦", "°"));
   const hasBase = BASE_ENDING.test(baseText);
   if (hasBase ? isSuperscriptText(runText) : SIGNED_NUMBER.test(runText))
     return texts.map(toSuperscript);

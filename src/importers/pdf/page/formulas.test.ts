@@ -41,6 +41,7 @@ it.each([
   ["a negative exponent", ["rate of 10", raise("−"), raise("5")], "rate of 10⁻⁵"],
   ["the power of a unit", ["per cm", raise("−2")], "per cm⁻²"],
   ["the charge of an ion", ["free Ca", raise("2+")], "free Ca²⁺"],
+  ["a raised ring as degrees", ["at 90", raise("◦")], "at 90°"],
   ["the exponent n", ["take x", raise("n+1")], "take xⁿ⁺¹"],
   ["another letter", ["take 2", raise("k")], "take 2^k"],
   ["a letter before a factor", ["take 2", raise("k"), "b"], "take 2^(k)b"],

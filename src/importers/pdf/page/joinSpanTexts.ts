@@ -8,7 +8,7 @@ const MAX_ITALIC_CORRECTION = 0.26;
 
 /** Punctuation or an exponent. */
 const MARK = /^[(),.\]”^¹²³⁰-ⁿ]/;
-const CLOSING_MARK = /^(?:[),\]”]|\.(?![\w/.]| \.))/;
+const CLOSING_MARK = /^(?:[),\]”]|\.(?![\w/.)]| \.))/;
 const VARIABLE = /^[^A-Za-z]?[A-Zb-z]$/;
 
 /** The combining mark for each accent that TeX prints as a separate glyph over a letter. */
@@ -32,6 +32,7 @@ const COMBINING_MARKS = new Map([
 const OVERSTRUCK_SYMBOLS = new Map([
   ["/∈", "∉"],
   ["∈/", "∉"],
+  ["∼=", "≅"],
   ["c©", "©"],
   ["©c", "©"],
   ["=⇒", "⇒"],
