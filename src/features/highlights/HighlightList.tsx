@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useCallback, useDeferredValue, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, ChipGroup, IconCircle } from "@/components/primitives";
 import { EmptyState } from "@/components/shared";
@@ -21,7 +20,8 @@ import { RecallRow } from "./RecallRow";
 import { RECALL_ICON, TAG_ICONS } from "./tagIcons";
 import { TagSheet, type TagTarget } from "./TagSheet";
 
-const DRAW_DISTANCE = 250;
+const TYPICAL_ROW_HEIGHT = 180;
+const MOUNTED_SCREEN_COUNT = 7;
 const FILTERS = ["all", "unclear", "definition", "date", "keypoint", "recall"] as const;
 type Filter = (typeof FILTERS)[number];
 type Item = HighlightWithCard | RecallSentence;
@@ -43,8 +43,7 @@ export function HighlightList({
   const navigation = useNavigation();
   const [filter, setFilter] = useState<Filter>("all");
   const [tagTarget, setTagTarget] = useState<TagTarget | null>(null);
-  // The first frame renders only the visible rows.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const { height } = useWindowDimensions();
 
   const allItems = [...entries, ...recallSentences];
   const filterItems = (value: Filter): Item[] =>
@@ -112,13 +111,14 @@ export function HighlightList({
           </EmptyState>
         </ScrollView>
       ) : (
-        <FlashList
+        // FlatList fills the first frame in one commit; FlashList needs four, each with a layout.
+        <FlatList
           key={filter}
           data={items}
           keyExtractor={(item) => ("highlight" in item ? item.highlight.id : item.sessionId)}
-          getItemType={getItemKind}
           renderItem={renderItem}
-          drawDistance={drawDistance}
+          initialNumToRender={Math.ceil(height / TYPICAL_ROW_HEIGHT)}
+          windowSize={MOUNTED_SCREEN_COUNT}
           contentContainerStyle={styles.listContent}
         />
       )}
