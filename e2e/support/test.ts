@@ -10,11 +10,13 @@ declare global {
 /** Sunday 10 January 2027, in the time zone of the Playwright config. */
 const START_TIME = "2027-01-10T09:41:00";
 
-/** Notices about a prop that React Navigation passes, and about the emulated motion setting. */
-const LIBRARY_NOTICES = [
-  /^props\.pointerEvents is deprecated/,
-  /^\[Reanimated\] Reduced motion setting is enabled/,
-];
+/**
+ * Only the development server's build logs these: one is about a prop that React Navigation
+ * passes, and one about the emulated motion setting.
+ */
+const LIBRARY_NOTICES = process.env.DEV_SERVER_URL
+  ? [/^props\.pointerEvents is deprecated/, /^\[Reanimated\] Reduced motion setting is enabled/]
+  : [];
 
 /** Playwright's `test`, failing on any console error, console warning or uncaught exception. */
 export const test = baseTest.extend({
