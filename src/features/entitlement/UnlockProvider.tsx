@@ -13,7 +13,7 @@ import { useShowToast } from "@/components/shared";
 import { recordPurchase, startTrial, TRIAL_DAY_COUNT } from "@/domain/entitlement";
 import { useServices, useStores } from "@/stores";
 
-import { requestUnlock } from "./requestUnlock";
+import { deduplicateRequest, requestUnlock } from "./requestUnlock";
 
 type StoreAction = "buy" | "restore";
 
@@ -36,6 +36,11 @@ export function UnlockProvider({ children }: { readonly children: ReactNode }): 
   const [isStoreUnavailable, setIsStoreUnavailable] = useState(false);
   // A second tap can arrive before the busy state has rendered.
   const isPendingRef = useRef(false);
+  // The store may still have a purchase open after the timeout, so a retry waits for that one.
+  const [storeRequests] = useState(() => ({
+    buy: deduplicateRequest(() => billingStore.buy()),
+    restore: () => billingStore.restore(),
+  }));
 
   function applyPurchase(token: string): void {
     stores.updateEntitlement((entitlement) => recordPurchase(entitlement, token));
@@ -48,7 +53,7 @@ export function UnlockProvider({ children }: { readonly children: ReactNode }): 
     isPendingRef.current = true;
     setPendingAction(action);
     setIsStoreUnavailable(false);
-    const status = await requestUnlock(() => billingStore[action](), applyPurchase);
+    const status = await requestUnlock(storeRequests[action], applyPurchase);
     isPendingRef.current = false;
     setPendingAction(null);
     setIsStoreUnavailable(status === "unavailable");

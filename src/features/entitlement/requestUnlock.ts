@@ -22,3 +22,14 @@ export function requestUnlock(
       .finally(() => clearTimeout(timer));
   });
 }
+
+/** Returns a function that calls `sendRequest` only when no earlier call is still unsettled. */
+export function deduplicateRequest(
+  sendRequest: () => Promise<StoreResult>,
+): () => Promise<StoreResult> {
+  let openRequest: Promise<StoreResult> | null = null;
+  return () => {
+    openRequest ??= sendRequest().finally(() => (openRequest = null));
+    return openRequest;
+  };
+}
