@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, startTransition, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -100,7 +100,8 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
             )}
           </View>
         }
-        onLoad={() => startTransition(() => setHasLoaded(true))}
+        // Not a transition: FlashList keeps the row count of a render that React discards.
+        onLoad={() => setHasLoaded(true)}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
