@@ -97,3 +97,9 @@ test("first-letter fading: fades the user’s own passage and recalls it", async
   await expectScore(page, "9 of 10 words recalled");
   await expect(page.getByText("Slipped away: the")).toBeVisible();
 });
+
+test("opening a lesson's sources scrolls them into view", async ({ page }) => {
+  await openScenario(page, "learn-lesson");
+  await tapButton(page, "Sources");
+  await expect(page.getByText(/^Yang, Luo/)).toBeInViewport({ ratio: 1 });
+});

@@ -83,3 +83,17 @@ test("the empty Shelf shows both of its buttons in landscape", async ({ page }) 
   await openScenario(page, "shelf-empty");
   await expect(page.getByRole("button", { name: "Paste text" })).toBeInViewport({ ratio: 1 });
 });
+
+for (const [layout, viewport] of [
+  ["portrait", { width: 320, height: 568 }],
+  ["landscape", { width: 844, height: 390 }],
+] as const) {
+  test(`the end of the trial shows its buttons below many texts in ${layout}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openScenario(page, "shelf-many-on-trial");
+    await page.evaluate(() => stillpage.services.clock.advanceDays(8));
+    for (const name of ["Keep reading this one", "Buy once"]) {
+      await expect(page.getByRole("button", { name })).toBeInViewport({ ratio: 1 });
+    }
+  });
+}

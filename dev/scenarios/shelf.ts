@@ -72,6 +72,25 @@ async function seedThreeDocuments(context: ScenarioContext): Promise<ScenarioRou
   return [];
 }
 
+async function seedManyDocuments(context: ScenarioContext): Promise<ScenarioRoute[]> {
+  await addReadDocument(context, { title: LONG_TITLE, wordCount: 900 }, 1);
+  await addReadDocument(
+    context,
+    { title: "Ö", format: "paste", wordCount: 1, chapterCount: 1 },
+    1,
+    2,
+  );
+  for (let week = 1; week <= 10; week += 1) {
+    await addReadDocument(
+      context,
+      { title: `Week ${week} notes`, format: "txt", wordCount: 900 },
+      week / 12,
+      week + 2,
+    );
+  }
+  return [];
+}
+
 function createSetupScenario(
   tier: Scenario["tier"],
   title: string | undefined,
@@ -107,27 +126,25 @@ export const SHELF_SCENARIOS: Scenarios = {
   },
   shelf: { tier: "trial", seed: seedThreeDocuments },
   "shelf-locked": { tier: "trialEnded", seed: seedThreeDocuments },
-  "shelf-long": {
-    tier: "purchased",
-    async seed(context) {
-      await addReadDocument(context, { title: LONG_TITLE, wordCount: 900 }, 1);
-      await addReadDocument(
-        context,
-        { title: "Ö", format: "paste", wordCount: 1, chapterCount: 1 },
-        1,
-        2,
+  "shelf-long": { tier: "purchased", seed: seedManyDocuments },
+  "shelf-body-finished": {
+    tier: "free",
+    async seed({ stores, services }) {
+      const source = createSampleDocument({ title: "Cell Biology", wordCount: 1000 });
+      const bodyStartBlockIndex = source.chapters[1]?.startBlockIndex ?? 0;
+      const { id, wordCount } = await stores.addDocument({ ...source, bodyStartBlockIndex });
+      stores.updateProgress(id, (progress) => ({
+        ...progress,
+        progressWord: wordCount - 1,
+        readRanges: [{ start: progress.progressWord, end: wordCount }],
+      }));
+      stores.updateLibrary((library) =>
+        patchDocument(library, id, { lastReadAt: services.clock.now() }),
       );
-      for (let week = 1; week <= 10; week += 1) {
-        await addReadDocument(
-          context,
-          { title: `Week ${week} notes`, format: "txt", wordCount: 900 },
-          week / 12,
-          week + 2,
-        );
-      }
       return [];
     },
   },
+  "shelf-many-on-trial": { tier: "trial", seed: seedManyDocuments },
   "shelf-load-error": {
     tier: "trial",
     async seed(context) {

@@ -1,4 +1,5 @@
 import { addCalendarDays } from "@/domain/calendar/calendarDate";
+import { patchDocument } from "@/domain/library/library";
 import { markRangeRead } from "@/domain/progress";
 import { editCard, recordGrade, setExamDate } from "@/domain/study";
 import type { Study } from "@/domain/study/types";
@@ -41,6 +42,10 @@ async function addStudyDocument(context: ScenarioContext, options: StudyOptions)
   stores.updateProgress(documentId, (progress) =>
     markRangeRead(progress, { start: 0, end: readTodayWordCount }, today),
   );
+  if (readTodayWordCount > 0) {
+    const lastReadAt = services.clock.now();
+    stores.updateLibrary((library) => patchDocument(library, documentId, { lastReadAt }));
+  }
   return documentId;
 }
 

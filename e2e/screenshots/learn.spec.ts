@@ -46,11 +46,18 @@ captureState("practice-form-error", "learn-loci", async (page) => {
   await fillField(page, "Your list", "Vertebra\n".repeat(33));
   await tapButton(page, "Start practising");
 });
+captureState("practice-own-list", "learn-loci", (page) => tapButton(page, "Use my own list"));
 captureState("practice-own-long-items", "learn-pegwords", async (page) => {
   await tapButton(page, "Use my own list");
   await fillField(page, "Your list", "Rough endoplasmic reticulum, or rough ER\n".repeat(10));
   await tapButton(page, "Start practising");
-  await matchPegs(page, ["bun", "shoe"]);
+  await matchPegs(page, [...Object.keys(PLANET_SCENES), "sticks", "heaven", "gate", "vine", "hen"]);
+  await describeScenes(page, [PLANET_SCENES.bun]);
+});
+captureState("practice-discard", "learn-loci", async (page) => {
+  await tapButton(page, "Use my own list");
+  await fillField(page, "Your list", "Vertebra");
+  await tapButton(page, "Close");
 });
 
 capturePractice("loci", "choose", (page) => placeItems(page, LOCUS_NAMES.slice(0, 2)));
@@ -91,6 +98,7 @@ capturePractice("pegwords", "result", async (page) => {
   await recallItems(page, ["Saturn", "Uranus", "Mars", "", "Jupiter"]);
 });
 capturePractice("fading", "text", (page) => fadePassage(page, 0));
+capturePractice("fading", "initials", (page) => fadePassage(page, 1));
 capturePractice("fading", "peek", async (page) => {
   await fadePassage(page, 3);
   await tapButton(page, "Peek at word 8");

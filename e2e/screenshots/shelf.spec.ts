@@ -10,6 +10,7 @@ for (const scenario of [
   "shelf-starter",
   "shelf-long",
   "shelf-locked",
+  "shelf-body-finished",
   "shelf-load-error",
 ]) {
   captureState(scenario, scenario);
@@ -68,6 +69,15 @@ captureState("paste-long", "shelf-empty", async (page) => {
 });
 
 captureState("shelf-cards-due", "study-review-only", (page) => openTab(page, "Shelf"));
+
+captureState("shelf-today-done", "study-today-done", (page) => openTab(page, "Shelf"));
+
+captureState("shelf-rename-error", "shelf", async (page) => {
+  await tapButton(page, "More for Biology of the Cell");
+  await tapButton(page, "Rename");
+  await page.getByRole("textbox", { name: "Title" }).fill("");
+  await tapButton(page, "Save");
+});
 
 captureState("import-missing-part", "shelf", async (page) => {
   const entries = createEpubEntries({ bodies: { "one.xhtml": "Sand.", "two.xhtml": "Clay." } });

@@ -26,6 +26,10 @@ captureState("study-calendar", "study-in-progress", (page) =>
 captureState("study-all-texts", "study-long", (page) => tapButton(page, "All texts"));
 captureState("study-date-picker", "study", (page) => tapButton(page, "Change the exam date"));
 
+captureState("study-exam-cleared", "study-exam-passed", (page) =>
+  tapButton(page, "Clear the date"),
+);
+
 captureState("study-past-date", "study-no-exam", async (page) => {
   await tapButton(page, "Set exam date");
   await tapDay(page, "Friday 8 January");

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from "react";
-import { type LayoutChangeEvent, ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { createStylesHook, radii, spacing } from "@/theme";
 
@@ -16,10 +16,14 @@ export function ChipGroup<Value extends string | number>({
 }: SelectProps<Value>): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const rowRef = useRef<View>(null);
+  const selectedChipRef = useRef<View>(null);
 
-  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
-    const x = Math.max(0, nativeEvent.layout.x - spacing.xxl * 2);
-    scrollRef.current?.scrollTo({ x, animated: false });
+  function revealSelectedChip(): void {
+    if (!rowRef.current) return;
+    selectedChipRef.current?.measureLayout(rowRef.current, (x) =>
+      scrollRef.current?.scrollTo({ x: Math.max(0, x - spacing.xxl * 2) }),
+    );
   }
 
   function renderChip(option: SelectOption<Value>): ReactNode {
@@ -29,7 +33,6 @@ export function ChipGroup<Value extends string | number>({
         key={option.value}
         label={option.label}
         isSelected={isSelected}
-        onLayout={isSelected ? revealChip : undefined}
         onPress={() => onChange(option.value)}
         style={styles.target}
       >
@@ -38,6 +41,13 @@ export function ChipGroup<Value extends string | number>({
             {option.label}
           </Text>
         </View>
+        {isSelected && (
+          <View
+            ref={selectedChipRef}
+            onLayout={revealSelectedChip}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Radio>
     );
   }
@@ -50,7 +60,7 @@ export function ChipGroup<Value extends string | number>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
     >
-      <View role="radiogroup" aria-label={label} style={styles.row}>
+      <View ref={rowRef} role="radiogroup" aria-label={label} style={styles.row}>
         {options.map(renderChip)}
       </View>
     </ScrollView>

@@ -1,9 +1,9 @@
 export { Badge } from "./Badge";
-export { Button } from "./Button";
+export { Button, type ButtonProps } from "./Button";
 export { ChipGroup } from "./ChipGroup";
 export { Divider } from "./Divider";
 export { ErrorText } from "./ErrorText";
-export { FormScrollView } from "./FormScrollView";
+export { FormScrollView, RevealViewContext } from "./FormScrollView";
 export { playHaptic } from "./haptics";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";

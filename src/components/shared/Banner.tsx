@@ -5,6 +5,8 @@ import { radii, spacing, type Tone, useTheme } from "@/theme";
 
 import { Icon, type IconName, Text, Touchable, useAnnouncement } from "../primitives";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface BannerProps {
   readonly icon: IconName;
   readonly message: string;
@@ -14,17 +16,18 @@ interface BannerProps {
 
 /** A lasting notice. With an `action`, the whole banner is the button. */
 export function Banner({ icon, message, tone = "date", action }: BannerProps): ReactNode {
-  const { fill, text } = useTheme().tones[tone];
+  const { tones, isLargeText } = useTheme();
+  const { fill, text } = tones[tone];
   const style = [styles.banner, { backgroundColor: fill }];
   const content = (
     <>
       <Icon name={icon} color={text} />
       <Text variant="secondary" style={[styles.message, { color: text }]}>
         {message}
-        {action && " "}
+        {action && (isLargeText ? "\n" : " ")}
         {action && (
           <Text variant="smallLabel" style={[styles.action, { color: text }]}>
-            {action.label}
+            {isLargeText ? action.label : action.label.replaceAll(" ", NO_BREAK_SPACE)}
           </Text>
         )}
       </Text>

@@ -3,16 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
 
-import { Button } from "../primitives";
+import { Button, type ButtonProps } from "../primitives";
 import { useIsShortWindow } from "./useIsShortWindow";
 
-interface Action {
-  readonly label: string;
-  readonly onPress: () => void;
-}
+type Action = Pick<ButtonProps, "label" | "onPress" | "isBusy">;
 
 interface ButtonPairProps {
-  readonly main: Action;
+  readonly main: Action & Pick<ButtonProps, "variant">;
   readonly alternative?: Action;
 }
 

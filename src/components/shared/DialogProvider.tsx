@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, IconCircle, type IconName, Sheet } from "../primitives";
+import { IconCircle, type IconName, Sheet } from "../primitives";
+import { ButtonPair } from "./ButtonPair";
 import { Message } from "./Message";
 
 interface DialogOptions {
@@ -60,18 +61,21 @@ export function DialogProvider({ children }: { readonly children: ReactNode }): 
             title={dialog.title}
             message={dialog.message}
           >
-            <Button
-              label={dialog.confirmLabel}
-              variant={dialog.isDestructive ? "destructive" : "primary"}
-              onPress={() => closeDialog(true)}
+            <ButtonPair
+              main={{
+                label: dialog.confirmLabel,
+                variant: dialog.isDestructive ? "destructive" : "primary",
+                onPress: () => closeDialog(true),
+              }}
+              alternative={
+                dialog.cancelLabel === null
+                  ? undefined
+                  : {
+                      label: dialog.cancelLabel ?? t("common.cancel"),
+                      onPress: () => closeDialog(false),
+                    }
+              }
             />
-            {dialog.cancelLabel !== null && (
-              <Button
-                label={dialog.cancelLabel ?? t("common.cancel")}
-                variant="plain"
-                onPress={() => closeDialog(false)}
-              />
-            )}
           </Message>
         )}
       </Sheet>

@@ -58,7 +58,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { top: insets.top + sizes.header + spacing.xs }]}>
+        <View style={[styles.container, { top: insets.top + sizes.header + spacing.md }]}>
           <Animated.View
             entering={FadeIn.duration(MOTION_DURATION_MS)}
             role="status"
@@ -96,11 +96,11 @@ export function useShowToast(): (toast: Toast) => void {
   return showToast;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, fontScale }) => ({
   container: {
     position: "absolute",
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.screen,
+    right: spacing.screen,
     alignItems: "center",
     pointerEvents: "box-none",
   },
@@ -110,12 +110,18 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: "center",
     justifyContent: "flex-end",
     width: "100%",
-    maxWidth: 480,
+    maxWidth: sizes.maxColumnWidth - 2 * spacing.screen,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.button,
     backgroundColor: colors.text,
     boxShadow: shadows.overlay,
   },
-  message: { flexGrow: 1, flexBasis: 156, paddingVertical: 14, paddingHorizontal: spacing.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140 * fontScale,
+    paddingVertical: 14,
+    paddingHorizontal: spacing.sm,
+  },
   action: { alignItems: "center", justifyContent: "center", paddingHorizontal: spacing.sm },
 }));

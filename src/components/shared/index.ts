@@ -7,6 +7,7 @@ export { Illustration } from "./Illustration";
 export { ListGroup } from "./ListGroup";
 export { ListRow } from "./ListRow";
 export { ListSheet, useListDrawDistance } from "./ListSheet";
+export { ListSheetFooter } from "./ListSheetFooter";
 export { MenuSheet } from "./MenuSheet";
 export { Message } from "./Message";
 export { OpenBookIllustration } from "./OpenBookIllustration";

@@ -12,12 +12,14 @@ export interface DailyPlanInput {
   readonly wordCount: number;
   readonly progress: Progress;
   readonly today: CalendarDate;
+  /** Without an exam, the front matter before this word is left out. */
+  readonly bodyStartWordIndex?: number;
 }
 
 /** Every word count refers to the words inside `range`. */
 export interface DailyPlan {
   readonly status: PlanStatus;
-  /** The words that the exam covers; the whole document when there is no exam. */
+  /** The words that the exam covers; the document's body when there is no exam. */
   readonly range: WordRange;
   /** Constant throughout the day; 0 unless today is a reading day. */
   readonly quotaWordCount: number;
@@ -34,8 +36,9 @@ export interface DailyPlan {
   readonly reviewDayCount: number;
 }
 
-export function getDailyPlan({ exam, wordCount, progress, today }: DailyPlanInput): DailyPlan {
-  const range = exam?.range ?? { start: 0, end: wordCount };
+export function getDailyPlan(input: DailyPlanInput): DailyPlan {
+  const { exam, wordCount, progress, today, bodyStartWordIndex = 0 } = input;
+  const range = exam?.range ?? { start: exam ? 0 : bodyStartWordIndex, end: wordCount };
   const countUnreadWords = (readRanges: readonly WordRange[]): number =>
     range.end - range.start - countWordsInRanges(readRanges, range);
   const unreadWordCount = countUnreadWords(progress.readRanges);

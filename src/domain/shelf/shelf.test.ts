@@ -14,6 +14,14 @@ describe("getReadingStatus", () => {
     expect(getReadingStatus(1000, progress, 250)).toMatchObject({ percent: 99, isFinished: false });
   });
 
+  it.each([
+    ["from the body's start", 100, { percent: 100, isFinished: true }],
+    ["from one word after the body's start", 101, { percent: 89, isFinished: false }],
+  ])("with unread front matter, and the text read %s", (_, start, expected) => {
+    const progress = { ...EMPTY_PROGRESS, readRanges: [{ start, end: 1000 }] };
+    expect(getReadingStatus(1000, progress, 250, 100)).toMatchObject(expected);
+  });
+
   it("estimates the time left from the unread words and the wpm", () => {
     const progress = { ...EMPTY_PROGRESS, readRanges: [{ start: 0, end: 500 }] };
     expect(getReadingStatus(1000, progress, 100).minutesLeft).toBe(5);
@@ -47,6 +55,14 @@ describe("getResumeWordIndex", () => {
     expect(getResumeWordIndex(1000, { progressWord, readRanges: [{ start: 0, end }] })).toBe(
       expected,
     );
+  });
+
+  it.each([
+    ["the body's first unread word", 400, 400],
+    ["the start of a finished body", 1000, 100],
+  ])("passes over unread front matter to %s", (_, end, expected) => {
+    const progress = { progressWord: 999, readRanges: [{ start: 100, end }] };
+    expect(getResumeWordIndex(1000, progress, 100)).toBe(expected);
   });
 });
 

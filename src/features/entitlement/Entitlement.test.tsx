@@ -113,6 +113,40 @@ describe("buying", () => {
     expect(screen.getByText("Full version")).toBeOnTheScreen();
     expect(screen.queryByText("Store unavailable, try later")).toBeNull();
   });
+
+  async function timeOutPurchase(answer) {
+    const { services } = await renderApp(FREE_SETTINGS);
+    Object.assign(services.billingStore, { answer, delayMs: 40_000 });
+    await pressControl("Buy once");
+    await advanceTime(15_000);
+    return services;
+  }
+
+  it("starts no second purchase while one that timed out is still open", async () => {
+    const services = await timeOutPurchase("ok");
+    await pressControl("Buy once");
+    expect(services.billingStore.calls).toEqual(["buy"]);
+  });
+
+  it("stores a purchase that succeeds after its retry has timed out too", async () => {
+    const services = await timeOutPurchase("ok");
+    await pressControl("Buy once");
+    await advanceTime(25_000);
+    expect((await loadStoredState(services)).getEntitlement().purchased).toBe(true);
+  });
+
+  it("starts a new purchase once the one that timed out is cancelled", async () => {
+    const services = await timeOutPurchase("cancelled");
+    await advanceTime(25_000);
+    await pressControl("Buy once");
+    expect(services.billingStore.calls).toEqual(["buy", "buy"]);
+  });
+
+  it("can restore while a purchase that timed out is still open", async () => {
+    const services = await timeOutPurchase("ok");
+    await pressControl("Restore");
+    expect(services.billingStore.calls).toEqual(["buy", "restore"]);
+  });
 });
 
 describe("the end of the trial", () => {
@@ -160,6 +194,20 @@ describe("the end of the trial", () => {
     await pressControl(/^Lecture 6/);
     expect(screen.getByText("Keep reading this text")).toBeOnTheScreen();
     expect(screen.queryByText("Make this my free text")).toBeNull();
+  });
+
+  it("releases the choice once the chosen document is read from its body's start", async () => {
+    await renderApp({
+      tier: "trialEnded",
+      async seed(context) {
+        await SCENARIOS["shelf-body-finished"].seed(context);
+        const freeDocumentId = context.stores.getLibrary().documents[0].id;
+        context.stores.updateEntitlement((entitlement) => ({ ...entitlement, freeDocumentId }));
+        return SCENARIOS["shelf-locked"].seed(context);
+      },
+    });
+    await pressControl(/^Lecture 6/);
+    expect(screen.getByText("Make this my free text")).toBeOnTheScreen();
   });
 
   it("releases the choice once the chosen document's exam has passed", async () => {

@@ -17,7 +17,7 @@ export function EntitlementCard(): ReactNode {
   const styles = useStyles();
   const entitlement = useEntitlement();
   const now = useNow();
-  const { pendingAction, isStoreUnavailable, sendStoreRequest, beginTrial } = useUnlock();
+  const { pendingAction, sendStoreRequest, beginTrial } = useUnlock();
   const tier = getTier(entitlement, now);
   const daysLeft = countTrialDaysLeft(entitlement, now);
 
@@ -61,12 +61,12 @@ export function EntitlementCard(): ReactNode {
           ))}
         </View>
       )}
-      {isStoreUnavailable && <StoreUnavailableBanner />}
+      <StoreUnavailableBanner />
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   card: {
     gap: spacing.md,
     padding: spacing.lg,
@@ -83,5 +83,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   trialBar: { marginVertical: spacing.xs, backgroundColor: colors.surface },
   storeActions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  storeButton: { flexGrow: 1 },
+  storeButton: { flexGrow: 1, flexBasis: isLargeText ? "100%" : "45%" },
 }));

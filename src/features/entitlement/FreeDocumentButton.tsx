@@ -1,19 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/primitives";
+import { Button, type ButtonProps } from "@/components/primitives";
 import { useShowDialog } from "@/components/shared";
 import { canChooseFreeDocument } from "@/domain/entitlement";
 import type { DocumentMetadata } from "@/domain/library/types";
-import { countWordsInRanges } from "@/domain/progress";
+import { isDocumentFinished } from "@/domain/shelf/getReadingStatus";
+import { useBodyStartWordIndex } from "@/features/progress";
 import { useEntitlement, useLibrary, useProgress, useStores, useStudy, useToday } from "@/stores";
 
-interface FreeDocumentButtonProps {
+interface FreeDocumentButtonProps extends Pick<ButtonProps, "style"> {
   readonly documentId: string;
 }
 
 /** Offers to make `documentId` the readable one, unless an earlier choice still holds. */
-export function FreeDocumentButton({ documentId }: FreeDocumentButtonProps): ReactNode {
+export function FreeDocumentButton({ documentId, style }: FreeDocumentButtonProps): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
   const showDialog = useShowDialog();
@@ -37,6 +38,7 @@ export function FreeDocumentButton({ documentId }: FreeDocumentButtonProps): Rea
       label={t("entitlement.chooseThisDocument")}
       variant="secondary"
       onPress={chooseDocument}
+      style={style}
     />
   );
   return currentChoice ? (
@@ -55,8 +57,9 @@ function ReleasedChoiceGate({ currentChoice, children }: ReleasedChoiceGateProps
   const today = useToday();
   const study = useStudy(currentChoice.id);
   const progress = useProgress(currentChoice.id);
+  const bodyStartWordIndex = useBodyStartWordIndex(currentChoice);
   if (!study || !progress) return null;
-  const isFinished = countWordsInRanges(progress.readRanges) >= currentChoice.wordCount;
+  const isFinished = isDocumentFinished(currentChoice.wordCount, progress, bodyStartWordIndex);
   return canChooseFreeDocument({ isFinished, examDate: study.exam?.examDate ?? null }, today)
     ? children
     : null;

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Icon, IconButton, Text } from "@/components/primitives";
+import { useIsShortWindow } from "@/components/shared";
 import { type FeatureRequest, TRIAL_DAY_COUNT } from "@/domain/entitlement";
 import { spacing, useTheme } from "@/theme";
 
-import { BuyButton } from "./BuyButton";
 import { FreeDocumentButton } from "./FreeDocumentButton";
+import { StoreUnavailableBanner } from "./StoreUnavailableBanner";
 import { useUnlock } from "./UnlockProvider";
 
 const BENEFITS = ["documents", "line", "speech"] as const;
@@ -21,12 +22,14 @@ interface UpgradePromptProps {
 export function UpgradePrompt({ request, canStartTrial, onClose }: UpgradePromptProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { beginTrial } = useUnlock();
+  const { pendingAction, sendStoreRequest, beginTrial } = useUnlock();
+  const isRow = useIsShortWindow();
+  const actionStyle = isRow && styles.fill;
   return (
     <>
       <View style={styles.heading}>
         <View style={styles.row}>
-          <Text variant="heading" style={styles.rowText}>
+          <Text variant="heading" style={styles.fill}>
             {t(`entitlement.prompt.${request.feature}.title`)}
           </Text>
           <IconButton
@@ -45,15 +48,30 @@ export function UpgradePrompt({ request, canStartTrial, onClose }: UpgradePrompt
         {BENEFITS.map((benefit) => (
           <View key={benefit} style={styles.row}>
             <Icon name="checkmark-circle" color={colors.primary} />
-            <Text style={styles.rowText}>{t(`entitlement.benefits.${benefit}`)}</Text>
+            <Text style={styles.fill}>{t(`entitlement.benefits.${benefit}`)}</Text>
           </View>
         ))}
       </View>
-      {request.feature === "readDocument" && <FreeDocumentButton documentId={request.documentId} />}
-      {canStartTrial && (
-        <Button label={t("entitlement.tryFree", { count: TRIAL_DAY_COUNT })} onPress={beginTrial} />
-      )}
-      <BuyButton variant={canStartTrial ? "secondary" : "primary"} />
+      <StoreUnavailableBanner />
+      <View style={[styles.actions, isRow && styles.row]}>
+        {request.feature === "readDocument" && (
+          <FreeDocumentButton documentId={request.documentId} style={actionStyle} />
+        )}
+        {canStartTrial && (
+          <Button
+            label={t("entitlement.tryFree", { count: TRIAL_DAY_COUNT })}
+            onPress={beginTrial}
+            style={actionStyle}
+          />
+        )}
+        <Button
+          label={t("entitlement.buy")}
+          variant={canStartTrial ? "secondary" : "primary"}
+          isBusy={pendingAction !== null}
+          onPress={() => sendStoreRequest("buy")}
+          style={actionStyle}
+        />
+      </View>
       <Text variant="caption" color="textSecondary" isCentered>
         {t(canStartTrial ? "entitlement.trialTerms" : "entitlement.purchaseTerms")}
       </Text>
@@ -64,7 +82,8 @@ export function UpgradePrompt({ request, canStartTrial, onClose }: UpgradePrompt
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  rowText: { flex: 1 },
+  fill: { flex: 1 },
   closeButton: { marginRight: -spacing.md },
+  actions: { gap: spacing.md },
   benefits: { gap: spacing.md, paddingVertical: spacing.sm },
 });

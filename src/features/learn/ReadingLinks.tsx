@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Button, Sheet, Text } from "@/components/primitives";
 import { ListGroup, ListRow } from "@/components/shared";
 import { TEST_QUESTIONS } from "@/domain/readingTest/questions";
 import { PromiseList } from "@/features/onboarding";
 import { useLibrary } from "@/stores";
+import { spacing } from "@/theme";
 
 /** The way back to the two parts of the first launch: the reading test and the statement. */
 export function ReadingLinks(): ReactNode {
@@ -42,9 +44,13 @@ export function ReadingLinks(): ReactNode {
         <Text role="heading" variant="heading">
           {t("learn.more.promises")}
         </Text>
-        <PromiseList />
+        <View style={styles.promises}>
+          <PromiseList />
+        </View>
         <Button label={t("common.done")} variant="secondary" onPress={closeStatement} />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ promises: { paddingVertical: spacing.sm } });

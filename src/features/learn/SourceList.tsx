@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useContext, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, Touchable } from "@/components/primitives";
+import { Icon, RevealViewContext, Text, Touchable } from "@/components/primitives";
 import { spacing, useTheme } from "@/theme";
 
 /** Citations, collapsed until the user asks for them. */
@@ -10,8 +10,14 @@ export function SourceList({ sources }: { readonly sources: readonly string[] })
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
+  const listRef = useRef<View>(null);
+  const revealView = useContext(RevealViewContext);
   return (
-    <View style={styles.list}>
+    <View
+      ref={listRef}
+      onLayout={() => isExpanded && revealView(listRef.current)}
+      style={styles.list}
+    >
       <Touchable
         aria-label={t("learn.sources")}
         aria-expanded={isExpanded}

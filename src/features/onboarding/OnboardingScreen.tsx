@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/primitives";
 import { ButtonPair, OpenBookIllustration, Screen } from "@/components/shared";
 import { useStores } from "@/stores";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 import { PromiseList } from "./PromiseList";
 
@@ -14,6 +14,7 @@ const MIN_HEIGHT_FOR_PICTURE = 660;
 export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const { fontScale } = useTheme();
   const stores = useStores();
 
   function completeOnboarding(routeNames: readonly ("Tabs" | "ReadingTest")[]): void {
@@ -28,7 +29,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<"Onboarding">): Rea
   return (
     <Screen contentStyle={styles.content}>
       <View style={styles.statement}>
-        {height >= MIN_HEIGHT_FOR_PICTURE && (
+        {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
           <View style={styles.picture}>
             <OpenBookIllustration />
           </View>

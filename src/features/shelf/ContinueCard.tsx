@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, ProgressBar, Surface, Text } from "@/components/primitives";
-import { Cover } from "@/components/shared";
+import { Cover, useIsShortWindow } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { getDailyPlan } from "@/domain/plan";
 import { countDueCards } from "@/domain/scheduling";
 import { getContinueWordIndex } from "@/domain/shelf/startWordIndex";
+import { useBodyStartWordIndex } from "@/features/progress";
 import { useStartSession } from "@/features/session";
 import { formatMinutes, joinDetails } from "@/i18n/format";
 import { usePreference, useProgress, useStudy, useToday } from "@/stores";
@@ -30,28 +31,32 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
   const today = useToday();
   const study = useStudy(id);
   const progress = useProgress(id);
+  const bodyStartWordIndex = useBodyStartWordIndex(metadata);
   const { status, details, timeLeft } = useDocumentSummary(metadata);
   const { continueReading, openSessionSetup } = useStartSession();
   const plan = study && progress && getDailyPlan({ exam: study.exam, wordCount, progress, today });
-  // While today's amount is open, reading stays the card's only action.
+  // Reading is the card's only action while today's amount is open, and then gives way to reviews.
   const hasReviewAction = plan && plan.status !== "noExam" && plan.status !== "reading";
   const dueCardCount = study && hasReviewAction ? countDueCards(study, today) : 0;
-  const icon = status?.isFinished ? "refresh" : "play";
+  // An exam on the whole document can still ask for the front matter of a finished one.
+  const isFinished = status?.isFinished && plan?.status !== "reading";
+  const icon = isFinished ? "refresh" : "play";
+  const isRow = useIsShortWindow();
 
   function getOverline(): string {
-    if (status?.isFinished) return t("shelf.continue.finishedOverline");
+    if (isFinished) return t("shelf.continue.finishedOverline");
     if (plan?.status === "todayDone") return t("shelf.continue.todayDoneOverline");
     return t(lastReadAt === null ? "shelf.continue.newOverline" : "shelf.continue.resumeOverline");
   }
 
   function getDeadline(): string | null {
     const count = plan?.daysUntilExam ?? null;
-    if (count === null || count < 0) return status?.isFinished ? null : timeLeft;
+    if (count === null || count < 0) return isFinished ? null : timeLeft;
     return count === 0 ? t("shelf.examToday") : t("shelf.examIn", { count });
   }
 
   function getButtonLabel(): string {
-    if (status?.isFinished) return t("shelf.continue.readAgain");
+    if (isFinished) return t("shelf.continue.readAgain");
     if (plan?.status === "reading") {
       return t("shelf.continue.resumeToday", {
         duration: formatMinutes(plan.remainingTodayWordCount / wpm),
@@ -61,9 +66,10 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
   }
 
   function openDocument(): void {
-    const wordIndex = plan && progress && getContinueWordIndex(wordCount, progress, plan);
+    const wordIndex =
+      plan && progress && getContinueWordIndex(wordCount, progress, plan, bodyStartWordIndex);
     // The first session goes through setup, where the user meets the three modes.
-    if (lastReadAt === null || status?.isFinished) openSessionSetup(id, wordIndex);
+    if (lastReadAt === null || isFinished) openSessionSetup(id, wordIndex);
     else continueReading(id, wordIndex);
   }
 
@@ -84,18 +90,22 @@ export function ContinueCard({ metadata }: { readonly metadata: DocumentMetadata
         </View>
       </View>
       <ProgressBar fraction={status?.fraction ?? 0} />
-      <Button
-        label={getButtonLabel()}
-        icon={hasPictures ? icon : undefined}
-        onPress={openDocument}
-      />
-      {dueCardCount > 0 && (
+      <View style={[styles.actions, isRow && styles.row]}>
+        {dueCardCount > 0 && (
+          <Button
+            label={t("shelf.continue.review", { count: dueCardCount })}
+            onPress={() => navigation.navigate("Review", { documentId: id })}
+            style={isRow && styles.rowAction}
+          />
+        )}
         <Button
-          label={t("shelf.continue.review", { count: dueCardCount })}
-          variant="secondary"
-          onPress={() => navigation.navigate("Review", { documentId: id })}
+          label={getButtonLabel()}
+          icon={hasPictures ? icon : undefined}
+          variant={dueCardCount > 0 ? "secondary" : "primary"}
+          onPress={openDocument}
+          style={isRow && styles.rowAction}
         />
-      )}
+      </View>
     </Surface>
   );
 }
@@ -104,4 +114,7 @@ const styles = StyleSheet.create({
   card: { gap: 14 },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   text: { flex: 1, gap: 2 },
+  actions: { gap: spacing.sm },
+  row: { flexDirection: "row" },
+  rowAction: { flex: 1 },
 });

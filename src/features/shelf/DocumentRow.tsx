@@ -74,7 +74,7 @@ export const DocumentRow = memo(function DocumentRow({
 function DocumentButton({ metadata }: Pick<DocumentRowProps, "metadata">): ReactNode {
   const { id, title } = metadata;
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const { openSessionSetup } = useStartSession();
   const { canUse } = useFeatureAccess();
@@ -88,13 +88,15 @@ function DocumentButton({ metadata }: Pick<DocumentRowProps, "metadata">): React
       onPress={() => openSessionSetup(id)}
       style={styles.opener}
     >
-      <Cover documentId={id} title={title} />
+      {!isLargeText && <Cover documentId={id} title={title} />}
       <View style={styles.text}>
         <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
         <View style={styles.summary}>
-          {isLocked && <Icon name="lock-closed" size={13} color={colors.textSecondary} />}
+          {isLocked && !isLargeText && (
+            <Icon name="lock-closed" size={13} color={colors.textSecondary} />
+          )}
           <Text variant="secondary" color="textSecondary" style={styles.summaryText}>
             {summary}
           </Text>

@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Sheet, Text, TextField } from "@/components/primitives";
-import { useConfirmDiscard } from "@/components/shared";
+import { Sheet, Text, TextField } from "@/components/primitives";
+import { ButtonPair, useConfirmDiscard } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { MAX_TITLE_LENGTH } from "@/domain/shelf/title";
 import { useStores } from "@/stores";
@@ -82,8 +82,10 @@ function RenameForm({ metadata, onEdit, onDone }: RenameFormProps): ReactNode {
         }}
         onSubmitEditing={saveTitle}
       />
-      <Button label={t("common.save")} onPress={saveTitle} />
-      <Button label={t("common.cancel")} variant="plain" size="compact" onPress={onDone} />
+      <ButtonPair
+        main={{ label: t("common.save"), onPress: saveTitle }}
+        alternative={{ label: t("common.cancel"), onPress: onDone }}
+      />
     </>
   );
 }

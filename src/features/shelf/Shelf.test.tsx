@@ -19,6 +19,19 @@ describe("the Shelf", () => {
     expect(screen.getByText("EPUB · 12% · 3 h 10 min left")).toBeOnTheScreen();
   });
 
+  it("shows a book as finished when only its front matter is unread", async () => {
+    await renderApp(SCENARIOS["shelf-body-finished"]);
+    await advanceTime();
+    expect(screen.getByText("PDF · 100% · Finished")).toBeOnTheScreen();
+  });
+
+  it("starts a finished book again after its front matter", async () => {
+    await renderApp(SCENARIOS["shelf-body-finished"]);
+    await advanceTime();
+    await pressControl("Read it again");
+    expect(screen.getByText("From Cell structure")).toBeOnTheScreen();
+  });
+
   it("renames a document", async () => {
     const { services } = await renderApp(SCENARIOS["shelf-one-text"]);
     await chooseMenuItem("Biology of the Cell", "Rename");

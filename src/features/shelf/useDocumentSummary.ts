@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { DocumentMetadata } from "@/domain/library/types";
 import { getReadingStatus, type ReadingStatus } from "@/domain/shelf/getReadingStatus";
+import { useBodyStartWordIndex } from "@/features/progress";
 import { formatMinutes } from "@/i18n/format";
 import { useDocumentLoadError, usePreference, useProgress } from "@/stores";
 
@@ -13,14 +14,11 @@ interface DocumentSummary {
   readonly timeLeft: string | null;
 }
 
-export function useDocumentSummary({
-  id,
-  format,
-  wordCount,
-  isStarter,
-}: DocumentMetadata): DocumentSummary {
+export function useDocumentSummary(metadata: DocumentMetadata): DocumentSummary {
+  const { id, format, wordCount, isStarter } = metadata;
   const { t } = useTranslation();
   const progress = useProgress(id);
+  const bodyStartWordIndex = useBodyStartWordIndex(metadata);
   const loadError = useDocumentLoadError(id);
   const wpm = usePreference("wpm");
   const formatLabel = isStarter ? t("shelf.starter") : t(`common.formats.${format}`);
@@ -31,7 +29,7 @@ export function useDocumentSummary({
       timeLeft: null,
     };
   }
-  const status = getReadingStatus(wordCount, progress, wpm);
+  const status = getReadingStatus(wordCount, progress, wpm, bodyStartWordIndex);
   return {
     status,
     details: [formatLabel, t("shelf.percent", { percent: status.percent })],

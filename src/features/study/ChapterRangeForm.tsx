@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, SegmentedControl, Switch, Text, useAnnouncement } from "@/components/primitives";
-import { ListRow, useListDrawDistance } from "@/components/shared";
+import {
+  ListRow,
+  ListSheetFooter,
+  useIsShortWindow,
+  useListDrawDistance,
+} from "@/components/shared";
 import type { DocumentIndex, WordRange } from "@/domain/document";
 import {
   type ChapterSpan,
@@ -30,6 +35,7 @@ interface ChapterRangeFormProps {
 export function ChapterRangeForm({ index, initialSpan, onSave }: ChapterRangeFormProps): ReactNode {
   const { t } = useTranslation();
   const drawDistance = useListDrawDistance();
+  const isRow = useIsShortWindow();
   const [span, setSpan] = useState(initialSpan);
   const [boundary, setBoundary] = useState<keyof ChapterSpan>("first");
   const range = getSpanRange(index, span);
@@ -65,14 +71,17 @@ export function ChapterRangeForm({ index, initialSpan, onSave }: ChapterRangeFor
 
   return (
     <>
-      <View style={styles.controls}>
-        <SegmentedControl
-          label={t("study.chapters.boundary")}
-          options={BOUNDARIES.map((value) => ({ value, label: t(`study.chapters.${value}`) }))}
-          value={boundary}
-          onChange={setBoundary}
-        />
-        <Text variant="secondary" color="textSecondary">
+      <View style={[styles.controls, isRow && styles.row]}>
+        <View style={isRow && styles.column}>
+          {" "}
+          <SegmentedControl
+            label={t("study.chapters.boundary")}
+            options={BOUNDARIES.map((value) => ({ value, label: t(`study.chapters.${value}`) }))}
+            value={boundary}
+            onChange={setBoundary}
+          />
+        </View>
+        <Text variant="secondary" color="textSecondary" style={isRow && styles.column}>
           {hint}
         </Text>
       </View>
@@ -98,26 +107,30 @@ export function ChapterRangeForm({ index, initialSpan, onSave }: ChapterRangeFor
           />
         )}
       />
-      <View style={[styles.controls, styles.actions]}>
-        <Button
-          label={t("study.chapters.whole")}
-          variant="neutral"
-          onPress={() => onSave(null)}
-          style={styles.action}
-        />
-        <Button
-          label={t("study.chapters.save", { count: wordCount })}
-          onPress={() => onSave(range)}
-          style={styles.action}
-        />
-      </View>
+      <ListSheetFooter>
+        <View style={styles.actions}>
+          <Button
+            label={t("study.chapters.whole")}
+            variant="neutral"
+            onPress={() => onSave(null)}
+            style={styles.action}
+          />
+          <Button
+            label={t("study.chapters.save", { count: wordCount })}
+            onPress={() => onSave(range)}
+            style={styles.action}
+          />
+        </View>
+      </ListSheetFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingTop: 0 },
+  column: { flex: 1 },
   sectionsRow: { paddingHorizontal: spacing.screen },
-  actions: { flexDirection: "row", flexWrap: "wrap" },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1 },
 });

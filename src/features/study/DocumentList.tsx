@@ -8,14 +8,16 @@ import { ListRow, useListDrawDistance } from "@/components/shared";
 import type { DocumentMetadata } from "@/domain/library/types";
 import { spacing } from "@/theme";
 
+import { useGetDueCount } from "./useGetDueCount";
+
 interface DocumentListProps {
   readonly documents: readonly DocumentMetadata[];
-  readonly getDueCount: (documentId: string) => number;
   readonly onSelect: (documentId: string) => void;
 }
 
-export function DocumentList({ documents, getDueCount, onSelect }: DocumentListProps): ReactNode {
+export function DocumentList({ documents, onSelect }: DocumentListProps): ReactNode {
   const { t } = useTranslation();
+  const getDueCount = useGetDueCount();
   const drawDistance = useListDrawDistance();
   return (
     <FlashList

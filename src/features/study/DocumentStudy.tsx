@@ -10,6 +10,7 @@ import { getDailyPlan } from "@/domain/plan";
 import { areReviewsSuspended } from "@/domain/scheduling";
 import { clearExam, restoreExam, setExamDate } from "@/domain/study";
 import { StudyLoadState } from "@/features/highlights";
+import { useBodyStartWordIndex } from "@/features/progress";
 import { useProgress, useStores, useStudy, useToday } from "@/stores";
 import { spacing } from "@/theme";
 
@@ -32,13 +33,14 @@ export function DocumentStudy({ metadata, onExamChange }: DocumentStudyProps): R
   const showToast = useShowToast();
   const study = useStudy(documentId);
   const progress = useProgress(documentId);
+  const bodyStartWordIndex = useBodyStartWordIndex(metadata);
   const today = useToday();
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
 
   if (!study || !progress) return <StudyLoadState documentId={documentId} />;
 
   const { exam } = study;
-  const plan = getDailyPlan({ exam, wordCount, progress, today });
+  const plan = getDailyPlan({ exam, wordCount, progress, today, bodyStartWordIndex });
   const comingExam = areReviewsSuspended(exam, today) ? null : exam;
 
   function saveExamDate(examDate: CalendarDate | null): void {

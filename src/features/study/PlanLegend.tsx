@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives";
-import type { DailyPlan } from "@/domain/plan";
+import type { DailyPlan, PlanDayKind } from "@/domain/plan";
 import { spacing, useTheme } from "@/theme";
 
 import { getPlanDayColors } from "./planDayColors";
@@ -11,7 +11,6 @@ import { getPlanDayColors } from "./planDayColors";
 /** The daily amount, and the key to the calendar's colours with the number of days of each. */
 export function PlanLegend({ plan }: { readonly plan: DailyPlan }): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
   const { quotaWordCount, readingDayCount, reviewDayCount } = plan;
   const entries = [
     { kind: "reading", label: t("study.plan.readingDays", { count: readingDayCount }) },
@@ -25,9 +24,7 @@ export function PlanLegend({ plan }: { readonly plan: DailyPlan }): ReactNode {
           .filter(({ kind }) => kind !== "reading" || readingDayCount > 0)
           .map(({ kind, label }) => (
             <View key={kind} style={styles.entry}>
-              <View
-                style={[styles.swatch, { backgroundColor: getPlanDayColors(theme, kind).fill }]}
-              />
+              <Swatch kind={kind} />
               <Text variant="caption" color="textSecondary" style={styles.label}>
                 {label}
               </Text>
@@ -41,10 +38,16 @@ export function PlanLegend({ plan }: { readonly plan: DailyPlan }): ReactNode {
   );
 }
 
+function Swatch({ kind }: { readonly kind: PlanDayKind }): ReactNode {
+  const { fill, text } = getPlanDayColors(useTheme(), kind);
+  const borderColor = kind === "exam" ? fill : text;
+  return <View style={[styles.swatch, { backgroundColor: fill, borderColor }]} />;
+}
+
 const styles = StyleSheet.create({
   legend: { gap: spacing.sm },
   entries: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.xs },
   entry: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
-  swatch: { width: 12, height: 12, borderRadius: 4 },
+  swatch: { width: 12, height: 12, borderWidth: 1, borderRadius: 4 },
   label: { flexShrink: 1 },
 });

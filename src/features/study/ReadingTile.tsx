@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ProgressBar, Text } from "@/components/primitives";
+import { ProgressBar, Text } from "@/components/primitives";
 import { WORDS_PER_PAGE } from "@/domain/document";
 import type { DailyPlan } from "@/domain/plan";
 import { useFeatureAccess } from "@/features/entitlement";
@@ -11,7 +11,7 @@ import { usePreference } from "@/stores";
 
 import { Tile } from "./Tile";
 
-type TileText = Omit<ComponentProps<typeof Tile>, "children"> & { readonly action: string };
+type TileText = Omit<ComponentProps<typeof Tile>, "action"> & { readonly action: string };
 
 interface ReadingTileProps {
   readonly documentId: string;
@@ -63,7 +63,16 @@ export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
 
   const { action, ...tileText } = getTileText();
   return (
-    <Tile {...tileText}>
+    <Tile
+      {...tileText}
+      action={{
+        label: action,
+        accessibilityLabel: isLocked ? t("common.lockedLabel", { label: action }) : action,
+        icon: isLocked ? "lock-closed" : undefined,
+        variant: status === "reading" ? "primary" : "secondary",
+        onPress: startReading,
+      }}
+    >
       {status === "reading" && readTodayWordCount > 0 && (
         <>
           <ProgressBar fraction={readTodayWordCount / quotaWordCount} />
@@ -72,14 +81,6 @@ export function ReadingTile({ documentId, plan }: ReadingTileProps): ReactNode {
           </Text>
         </>
       )}
-      <Button
-        label={action}
-        accessibilityLabel={isLocked ? t("common.lockedLabel", { label: action }) : action}
-        icon={isLocked ? "lock-closed" : undefined}
-        variant={status === "reading" ? "primary" : "secondary"}
-        size="compact"
-        onPress={startReading}
-      />
     </Tile>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/primitives";
 import { countDaysBetween } from "@/domain/calendar/calendarDate";
 import type { DailyPlan } from "@/domain/plan";
 import { countDueCards, findNextReview } from "@/domain/scheduling";
@@ -44,13 +43,11 @@ export function ReviewTile({ documentId, study, plan }: ReviewTileProps): ReactN
       amount={dueCount}
       label={t("study.cards.due", { count: dueCount })}
       details={[getDetail()]}
-    >
-      <Button
-        label={t("study.cards.review")}
-        variant={isMainAction ? "primary" : "secondary"}
-        size="compact"
-        onPress={() => navigation.navigate("Review", { documentId })}
-      />
-    </Tile>
+      action={{
+        label: t("study.cards.review"),
+        variant: isMainAction ? "primary" : "secondary",
+        onPress: () => navigation.navigate("Review", { documentId }),
+      }}
+    />
   );
 }

@@ -28,7 +28,7 @@ export function StudyLinks({ documentId, study }: StudyLinksProps): ReactNode {
         <ChapterRangeRow documentId={documentId} index={index} range={study.exam.range} />
       )}
       <ListRow
-        icon="color-wand-outline"
+        icon="bookmarks-outline"
         title={t("common.highlights")}
         value={formatNumber(study.highlights.length)}
         onPress={() => navigation.navigate("Highlights", { documentId })}

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { advanceTime, loadStoredState, pressControl, renderApp } from "@/app/testing/renderApp";
 
+import { SHELF_SCENARIOS } from "../../../dev/scenarios/shelf";
 import { createStudyScenario, STUDY_SCENARIOS } from "../../../dev/scenarios/study";
 
 async function loadExam(services) {
@@ -25,6 +26,18 @@ it.each([
 ])("in %s, shows %j", async (scenario, text) => {
   await renderApp(STUDY_SCENARIOS[scenario]);
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it("does not count the front matter of a finished book as unread", async () => {
+  await renderApp({
+    tier: "free",
+    async seed(context) {
+      await SHELF_SCENARIOS["shelf-body-finished"].seed(context);
+      return [{ name: "Tabs", params: { screen: "Study" } }];
+    },
+  });
+  await advanceTime();
+  expect(screen.getByText("All read")).toBeOnTheScreen();
 });
 
 it("shows how much is unread when only review days remain", async () => {

@@ -13,7 +13,8 @@ import { EmptyState, Screen, TabHeader } from "@/components/shared";
 import { spacing } from "@/theme";
 
 import { CalendarIllustration } from "./CalendarIllustration";
-import { DocumentPicker } from "./DocumentPicker";
+import { DocumentListButton } from "./DocumentListButton";
+import { DocumentPicker, MAX_CHIP_COUNT } from "./DocumentPicker";
 import { DocumentStudy } from "./DocumentStudy";
 import { useDocumentsByUrgency } from "./useDocumentsByUrgency";
 
@@ -41,8 +42,15 @@ export function StudyScreen(): ReactNode {
     );
   }
 
+  const listButton = documents.length > MAX_CHIP_COUNT && (
+    <DocumentListButton documents={documents} onSelect={selectDocument} />
+  );
+
   return (
-    <Screen header={<TabHeader title={t("study.title")} />} contentStyle={styles.content}>
+    <Screen
+      header={<TabHeader title={t("study.title")} actions={listButton} />}
+      contentStyle={styles.content}
+    >
       <View style={styles.picker}>
         <DocumentPicker documents={documents} selectedId={selected.id} onSelect={selectDocument} />
       </View>

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { Icon, Text } from "@/components/primitives";
+import { Button, type ButtonProps, Icon, Text } from "@/components/primitives";
+import { useIsShortWindow } from "@/components/shared";
 import { formatNumber } from "@/i18n/format";
 import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
@@ -13,18 +14,21 @@ interface TileProps {
   readonly amount: number | null;
   readonly label: string;
   readonly details: readonly string[];
-  /** Sits at the foot of the tile. */
-  readonly children: ReactNode;
+  readonly action: Omit<ButtonProps, "size" | "style">;
+  /** Shown above the button. */
+  readonly children?: ReactNode;
 }
 
-export function Tile({ amount, label, details, children }: TileProps): ReactNode {
+export function Tile({ amount, label, details, action, children }: TileProps): ReactNode {
   const { colors, typography, isLargeText } = useTheme();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  // In landscape, a button below the text would be under the tab bar.
+  const isRow = useIsShortWindow();
   const fitsTitleSize = String(amount).length * SCREEN_WIDTH_PER_DIGIT <= width;
   return (
-    <View style={[styles.tile, isLargeText && styles.fullWidth]}>
-      <View accessible>
+    <View style={[styles.tile, isRow && styles.row, isLargeText && styles.fullWidth]}>
+      <View accessible style={isRow && styles.column}>
         <View style={[styles.amount, { minHeight: typography.title.lineHeight }]}>
           {amount === null ? (
             <Icon name="checkmark-circle" size={30} color={colors.primary} />
@@ -41,7 +45,10 @@ export function Tile({ amount, label, details, children }: TileProps): ReactNode
           </Text>
         ))}
       </View>
-      <View style={styles.footer}>{children}</View>
+      <View style={[styles.footer, isRow && styles.column]}>
+        {children}
+        <Button {...action} size="compact" style={styles.button} />
+      </View>
     </View>
   );
 }
@@ -56,7 +63,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.background,
   },
+  row: { flexDirection: "row" },
+  column: { flex: 1 },
   fullWidth: { flexBasis: "100%" },
   amount: { justifyContent: "center" },
-  footer: { gap: spacing.sm },
+  footer: { justifyContent: "center", gap: spacing.sm },
+  button: { paddingHorizontal: 0 },
 }));

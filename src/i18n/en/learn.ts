@@ -216,6 +216,7 @@ export default {
     recall: {
       help: "Capitals and punctuation don’t matter.",
       label: "Your answer",
+      earlierAnswers: "So far",
       blankAnswer: "Skipped",
       previous: "Previous",
       next: "Next",

@@ -9,8 +9,8 @@ export default {
   },
   empty: {
     title: "Nothing to study yet",
-    message: "Add a text on the Shelf. Your daily reading and your cards will show here.",
-    action: "Go to the Shelf",
+    message: "Add a text to your shelf. Its daily reading and cards will show here.",
+    action: "Go to my shelf",
   },
   exam: {
     dateFormat: "EEEE d\u00A0MMMM",

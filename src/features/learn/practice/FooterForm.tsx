@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, TextField } from "@/components/primitives";
+import { Button, ErrorText, TextField } from "@/components/primitives";
 import { useIsShortWindow } from "@/components/shared";
 import { spacing } from "@/theme";
 
@@ -9,24 +9,33 @@ interface FooterFormProps {
   readonly label: string;
   readonly value: string;
   readonly onChangeText: (text: string) => void;
+  /** Shown above the field, because it may concern the content of the screen instead. */
   readonly errorMessage?: string | null;
   readonly submitLabel: string;
   readonly onSubmit: () => void;
 }
 
 /** A field and its button for the footer, where both stay above the keyboard. */
-export function FooterForm({ submitLabel, onSubmit, ...fieldProps }: FooterFormProps): ReactNode {
+export function FooterForm({
+  errorMessage,
+  submitLabel,
+  onSubmit,
+  ...fieldProps
+}: FooterFormProps): ReactNode {
   const isRow = useIsShortWindow();
   return (
-    <View style={[styles.form, isRow && styles.row]}>
-      <TextField
-        {...fieldProps}
-        onSubmitEditing={onSubmit}
-        enterKeyHint="done"
-        containerStyle={isRow && styles.field}
-      />
-      <Button label={submitLabel} onPress={onSubmit} />
-    </View>
+    <>
+      {errorMessage ? <ErrorText>{errorMessage}</ErrorText> : null}
+      <View style={[styles.form, isRow && styles.row]}>
+        <TextField
+          {...fieldProps}
+          onSubmitEditing={onSubmit}
+          enterKeyHint="done"
+          containerStyle={isRow && styles.field}
+        />
+        <Button label={submitLabel} onPress={onSubmit} />
+      </View>
+    </>
   );
 }
 

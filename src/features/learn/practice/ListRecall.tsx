@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton, TextField } from "@/components/primitives";
+import { SectionLabel } from "@/components/shared";
 import { radii, sizes, spacing } from "@/theme";
 
 import { Instruction } from "./Instruction";
@@ -80,6 +81,7 @@ export function ListRecall({ prompts, onSubmit }: ListRecallProps): ReactNode {
         autoCorrect={false}
         autoFocus
       />
+      {promptIndex > 0 && <SectionLabel>{t("learn.practice.recall.earlierAnswers")}</SectionLabel>}
       <ChipRow>
         {answers.slice(0, promptIndex).map((text, index) => (
           <ItemChip

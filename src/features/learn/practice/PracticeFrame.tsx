@@ -9,6 +9,7 @@ import {
   useConfirmDiscard,
   useDiscardGuard,
   useIsKeyboardOpen,
+  useIsShortWindow,
 } from "@/components/shared";
 import { MATERIAL_RULES } from "@/domain/practice/material";
 import { spacing, useTheme } from "@/theme";
@@ -42,7 +43,9 @@ export function PracticeFrame({
   const { technique, isSample, onEditMaterial } = usePractice();
   const confirmDiscard = useConfirmDiscard();
   const isKeyboardOpen = useIsKeyboardOpen();
+  const isShortWindow = useIsShortWindow();
   const { isLargeText } = useTheme();
+  const hasStageNames = !isKeyboardOpen && !isShortWindow && !isLargeText;
   const scrollRef = useRef<ScrollView>(null);
   const stageIndex = STAGES.indexOf(stage);
   useDiscardGuard(hasTypedText || !isSample);
@@ -78,7 +81,7 @@ export function PracticeFrame({
         {STAGES.map((name, index) => (
           <View key={name} style={styles.stage}>
             <ProgressBar fraction={stageIndex + fraction - index} />
-            {!isKeyboardOpen && !isLargeText && (
+            {hasStageNames && (
               <Text
                 variant="caption"
                 color={name === stage ? "primary" : "textSecondary"}

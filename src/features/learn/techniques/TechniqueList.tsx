@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives";
 import { TECHNIQUES } from "@/domain/practice/techniques";
+import { spacing, useTheme } from "@/theme";
 
 import { Drawing } from "../Drawing";
 import { EvidenceRow } from "../EvidenceRow";
@@ -13,15 +14,16 @@ import { TECHNIQUE_DRAWINGS } from "./drawings";
 export function TechniqueList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   return (
     <View>
-      <Text variant="secondary" color="textSecondary">
+      <Text variant="secondary" color="textSecondary" style={styles.reminder}>
         {t("learn.techniques.reminder")}
       </Text>
       {TECHNIQUES.map((technique) => (
         <EvidenceRow
           key={technique.id}
-          leading={<Drawing paths={TECHNIQUE_DRAWINGS[technique.id]} size={64} />}
+          leading={!isLargeText && <Drawing paths={TECHNIQUE_DRAWINGS[technique.id]} size={64} />}
           title={technique.title}
           summary={technique.summary}
           rating={technique.evidence}
@@ -31,3 +33,5 @@ export function TechniqueList(): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ reminder: { marginBottom: spacing.sm } });

@@ -10,7 +10,7 @@ import {
   Text,
   useAnnouncement,
 } from "@/components/primitives";
-import { Screen, ScreenHeader } from "@/components/shared";
+import { Screen, ScreenHeader, useIsShortWindow } from "@/components/shared";
 import { TEST_QUESTIONS, type TestAnswer, type TestQuestion } from "@/domain/readingTest/questions";
 import { sizes, spacing, useTheme } from "@/theme";
 
@@ -25,6 +25,8 @@ export function QuestionStage({ question, number, onAnswer }: QuestionStageProps
   const { t } = useTranslation("translation", { keyPrefix: "onboarding.test" });
   const { colors } = useTheme();
   const [answer, setAnswer] = useState<TestAnswer>();
+  // In landscape, one column would hide the last options below the footer.
+  const isGrid = useIsShortWindow();
   const total = TEST_QUESTIONS.length;
 
   useAnnouncement(question.question);
@@ -38,7 +40,7 @@ export function QuestionStage({ question, number, onAnswer }: QuestionStageProps
         label={label}
         isSelected={isSelected}
         onPress={() => setAnswer(option)}
-        style={styles.option}
+        style={[styles.option, isGrid && styles.gridOption]}
       >
         <Icon
           name={isSelected ? "radio-button-on" : "radio-button-off"}
@@ -72,7 +74,11 @@ export function QuestionStage({ question, number, onAnswer }: QuestionStageProps
       <Text role="heading" variant="heading" style={styles.question}>
         {question.question}
       </Text>
-      <View role="radiogroup" aria-label={question.question} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={question.question}
+        style={[styles.options, isGrid && styles.grid]}
+      >
         {[...question.options, null].map(renderOption)}
       </View>
     </Screen>
@@ -89,5 +95,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
   },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  gridOption: { flexGrow: 1, flexBasis: "40%" },
   optionLabel: { flex: 1 },
 });

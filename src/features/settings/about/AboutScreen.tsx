@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives";
 import {
   ListGroup,
   ListRow,
+  ListSheet,
   OpenBookIllustration,
   Screen,
   ScreenHeader,
@@ -16,7 +17,6 @@ import { spacing } from "@/theme";
 import licenses from "@assets/fonts/licenses.json";
 
 import { version } from "../../../../package.json";
-import { SettingSheet } from "../SettingSheet";
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -55,17 +55,19 @@ export function AboutScreen(): ReactNode {
           onPress={() => setIsLicenseOpen(true)}
         />
       </ListGroup>
-      <SettingSheet
+      <ListSheet
         title={t("settings.about.license")}
         isOpen={isLicenseOpen}
         onClose={() => setIsLicenseOpen(false)}
       >
-        {licenses.licenseParagraphs.map((paragraph) => (
-          <Text key={paragraph} variant="secondary">
-            {paragraph}
-          </Text>
-        ))}
-      </SettingSheet>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.license}>
+          {licenses.licenseParagraphs.map((paragraph) => (
+            <Text key={paragraph} variant="secondary">
+              {paragraph}
+            </Text>
+          ))}
+        </ScrollView>
+      </ListSheet>
     </Screen>
   );
 }
@@ -73,5 +75,6 @@ export function AboutScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },
   identity: { alignItems: "center", gap: spacing.xs },
+  license: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.xs },
   section: { gap: spacing.md },
 });

@@ -27,7 +27,10 @@ export function FadedPassage({ words, state, onReveal }: FadedPassageProps): Rea
       const isRevealed = state.revealedIndexes.includes(wordIndex);
       return (
         <View style={styles.word}>
-          <Text variant="reading" isCentered style={[styles.text, isRevealed && styles.revealed]}>
+          <Text
+            variant="reading"
+            style={[styles.text, isRevealed ? styles.revealed : styles.shown]}
+          >
             {word}
           </Text>
         </View>
@@ -77,6 +80,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     paddingVertical: 2,
   },
   text: { paddingVertical: 2, paddingHorizontal: spacing.sm, borderRadius: radii.badge },
+  shown: { backgroundColor: colors.background },
   revealed: { backgroundColor: tones.date.fill },
   gap: { borderRadius: radii.badge, backgroundColor: colors.primaryTint },
   hidden: { opacity: 0 },

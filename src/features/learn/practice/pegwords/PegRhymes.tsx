@@ -11,6 +11,7 @@ import { createStylesHook, radii, spacing } from "@/theme";
 import { Drawing } from "../../Drawing";
 import { Instruction } from "../Instruction";
 import { PracticeFrame } from "../PracticeFrame";
+import { useColumnCount } from "../useColumnCount";
 import { PEG_DRAWINGS } from "./pegDrawings";
 
 interface PegRhymesProps {
@@ -25,6 +26,7 @@ interface PegRhymesProps {
 export function PegRhymes({ pegIds, currentId, fraction, onMatch }: PegRhymesProps): ReactNode {
   const { t } = useTranslation("translation", { keyPrefix: "learn.practice.pegwords" });
   const styles = useStyles();
+  const columnCount = useColumnCount();
   const [wrongId, setWrongId] = useState<PegId | null>(null);
   const numberWord = t(`numberWords.${currentId}`);
 
@@ -41,21 +43,23 @@ export function PegRhymes({ pegIds, currentId, fraction, onMatch }: PegRhymesPro
     const peg = t(`names.${pegId}`);
     const label = isMatched ? t("peg", { number: pegIndex + 1, peg }) : peg;
     return (
-      <Touchable
-        key={pegId}
-        aria-label={label}
-        onPress={() => choosePeg(pegId)}
-        style={[
-          styles.tile,
-          isMatched && styles.matchedTile,
-          pegId === wrongId && styles.wrongTile,
-        ]}
-      >
-        <Drawing paths={PEG_DRAWINGS[pegId]} size={72} />
-        <Text variant="smallLabel" color={isMatched ? "primary" : "text"} isCentered>
-          {label}
-        </Text>
-      </Touchable>
+      <View key={pegId} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        {" "}
+        <Touchable
+          aria-label={label}
+          onPress={() => choosePeg(pegId)}
+          style={[
+            styles.tile,
+            isMatched && styles.matchedTile,
+            pegId === wrongId && styles.wrongTile,
+          ]}
+        >
+          <Drawing paths={PEG_DRAWINGS[pegId]} size={72} />
+          <Text variant="smallLabel" color={isMatched ? "primary" : "text"} isCentered>
+            {label}
+          </Text>
+        </Touchable>
+      </View>
     );
   }
 
@@ -79,10 +83,11 @@ export function PegRhymes({ pegIds, currentId, fraction, onMatch }: PegRhymesPro
   );
 }
 
-const useStyles = createStylesHook(({ colors, isLargeText }) => ({
-  tiles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
+const useStyles = createStylesHook(({ colors }) => ({
+  tiles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", margin: -spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
-    width: isLargeText ? "48%" : "31%",
+    flexGrow: 1,
     alignItems: "center",
     gap: spacing.xs,
     paddingVertical: spacing.md,

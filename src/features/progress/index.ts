@@ -1,0 +1,1 @@
+export { useBodyStartWordIndex } from "./useBodyStartWordIndex";
