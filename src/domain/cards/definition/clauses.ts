@@ -8,7 +8,7 @@ import {
   SUBORDINATORS,
 } from "../englishWords";
 import { splitWords } from "./nounPhrase";
-import { agreesWithSubject, isAdverb, isFiniteVerb, isParticiple } from "./verbs";
+import { isAdverb, isFiniteVerb, isParticiple } from "./verbs";
 
 export interface Clause {
   readonly subject: string;
@@ -20,6 +20,7 @@ export interface Clause {
 const OPENING_WORDS = createWordSet(
   "first second third fourth next last overall here put recall remember note definition",
 );
+/** "Recall that", "Keynes argued that". */
 const REPORTING_CLAUSE =
   /^(?:\S+ ){0,4}?(?:recall|remember|note|say|said|know|learned|saw|believed|argued|proposed|noted) that /i;
 /** "In economics" in "In economics a good is…". */
@@ -27,12 +28,19 @@ const UNPUNCTUATED_INTRODUCTION =
   /^in (?!an? |the )(?:[\w-]+ ){1,2}(?<! (?:of|to|with) )(?=an? |the )/i;
 /** A clause that opens like this may hold the definition when the main clause has none. */
 const CONCESSION = /^(?:While|Whereas|Although) (?=.* (?:is|are|refers?) )/;
+/** A colon after one or two words ends a label such as "Note:", not a clause. */
+const CLAUSE_END = /; |—that is|(?<=\S \S+ \S+): /;
+const ASIDE_DELIMITER = /, | ?— ?| – /g;
+/** Captures the text before the first delimiter that is outside parentheses. */
+const SUBJECT_BEFORE_ASIDE = new RegExp(
+  `^((?:[^,—–(]|\\([^()]*\\)|–(?! ))+?)(?:${ASIDE_DELIMITER.source})`,
+);
 const MAX_CLAUSE_START_COUNT = 6;
 const MAX_SUBJECT_WORD_COUNT = 14;
 
 /** Returns `text`, or its suffixes after each comma when it opens with an introductory phrase. */
 export function listMainClauseCandidates(text: string): string[] {
-  const [firstClause = ""] = text.split(/; |—that is|(?<=\S \S+ \S+): /, 1);
+  const [firstClause = ""] = text.split(CLAUSE_END, 1);
   const starts = [...firstClause.matchAll(/[,:] /g)].map((match) => match.index + match[0].length);
   const laterStarts = hasIntroduction(text) ? starts.slice(0, MAX_CLAUSE_START_COUNT) : [];
   const concessionStart = CONCESSION.exec(text)?.[0].length ?? 0;
@@ -44,7 +52,6 @@ export function listMainClauseCandidates(text: string): string[] {
 function hasIntroduction(text: string): boolean {
   const words = splitWords(text.slice(0, text.search(/[,:]|$/)).toLowerCase());
   const [firstWord = "", secondWord = ""] = words;
-  if (firstWord === "that") return words.length === 2;
   if ([PREPOSITIONS, SUBORDINATORS, CONJUNCTIONS].some((set) => set.has(firstWord))) return true;
   if (isAdverb(firstWord) || isAdverb(words.at(-1) ?? "")) return true;
   if (OPENING_WORDS.has(firstWord)) return true;
@@ -55,10 +62,10 @@ function hasIntroduction(text: string): boolean {
 }
 
 function stripConnective(text: string): string {
-  const [firstWord = ""] = text.split(" ", 1);
-  const isConnective = [CONJUNCTIONS, FUNCTION_ADVERBS].some((set) =>
-    set.has(firstWord.toLowerCase()),
-  );
+  const [firstWord = "", secondWord = ""] = text.toLowerCase().split(" ", 2);
+  // In "Formally trained staff" the adverb is part of the subject.
+  const isConnective =
+    CONJUNCTIONS.has(firstWord) || (FUNCTION_ADVERBS.has(firstWord) && !isParticiple(secondWord));
   return (isConnective ? text.slice(firstWord.length + 1) : text).replace(REPORTING_CLAUSE, "");
 }
 
@@ -87,10 +94,10 @@ function stripVerbPunctuation(word: string): string {
 }
 
 function listClausesWithAside(text: string): Clause[] {
-  const [opening, subject] = /^((?:[^,—–(]|\([^()]*\)|–(?! ))+?)(?:, | ?— ?| – )/.exec(text) ?? [];
+  const [opening, subject] = SUBJECT_BEFORE_ASIDE.exec(text) ?? [];
   if (opening === undefined || subject === undefined) return [];
   const rest = text.slice(opening.length);
-  return [...rest.matchAll(/, | ?— ?| – /g)]
+  return [...rest.matchAll(ASIDE_DELIMITER)]
     .slice(0, MAX_CLAUSE_START_COUNT)
     .map((match) => ({
       subject,
@@ -104,5 +111,5 @@ function startsWithVerb(subject: string, predicate: string): boolean {
   const subjectWords = splitWords(subject);
   const predicateWords = splitWords(predicate).filter((word) => !isAdverb(word));
   const words = [...subjectWords, ...predicateWords.slice(0, 2)];
-  return isFiniteVerb(words, subjectWords.length) || agreesWithSubject(words, subjectWords.length);
+  return isFiniteVerb(words, subjectWords.length);
 }

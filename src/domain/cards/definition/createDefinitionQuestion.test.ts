@@ -39,6 +39,11 @@ it.each([
     "What is dusk?",
     "It is the last light and ends the day.",
   ],
+  [
+    "Judging by looks is called the “halo” effect.",
+    "What is the halo effect?",
+    "Judging by looks.",
+  ],
   ["Tools and machines are known as capital.", "What is capital?", "Tools and machines."],
   ["A rock called tuff—a bed of ash—covers the plain.", "What is tuff?", "A bed of ash."],
   [
@@ -134,14 +139,29 @@ it.each([
   "The king relied on [sheriffs], officials who collected his taxes.",
   "Critics warned of the rise of “[robber barons],” the owners of the railways.",
   "Some lakes form by losing [river meanders], the loops of an old channel.",
-  "[Continental drift] was proposed by Alfred Wegener, a German explorer.",
+  "To cross the gorge, climbers may rig [a zip line], or a sloping cable that carries a pulley.",
+  "[The spine] of your notebook holds the pages together.",
+  "[The thermostat] sets low limits for the boiler.",
+  "Sailors refer to this as [tacking].",
+  "More precisely, [a ridge] is a long crest.",
+  "[The Salt Act] taxed every barrel of fish.",
+  "[The cerebellum] is responsible for balance.",
+  "[The Five Pillars] are the duties of a believer.",
+  "[Free Soil] was a movement whose leader opposed slavery.",
+  "[goal]: a result that one aims for",
+  "[Episodic memory] stores events that he or she has lived through.",
+  "[Polymers] are very long molecules.",
+  "[Humus] is material that plants leave behind.",
+  "So [a league] was formed—a union of trading towns.",
+  "- [A fjord] is a flooded valley.",
+  "Definition: [A fjord] is a flooded valley.",
   "She then shows [dyspnea] (a shortness of breath).",
   "While [a strait] is a narrow channel, most seas are wide.",
   "[Peace, Land, and Bread]: a slogan of 1917",
   "There are two kinds; [explicit memory] is the kind that we recall consciously.",
 ])("finds the term of %j", (markedText) => {
   const { question } = createDefinitionQuestion(markedText.replace(/[[\]]/g, ""));
-  const term = question.replace(/^What \w+ |\?$/g, "");
+  const term = question.replace(/^What \w+ |(?: \(of [^)]*\))?\?$/g, "");
   expect(term.toLowerCase()).toBe(/\[(.*)\]/.exec(markedText)[1].toLowerCase());
 });
 
@@ -170,6 +190,31 @@ it.each([
   "It has two parts: a head and a tail.",
   "It may arrive as heat, light, or sound.",
 ])("finds no term in %j", (text) => {
+  expect(createDefinitionQuestion(text)).toBeNull();
+});
+
+it.each([
+  ["a past event", "The rebels captured the harbour."],
+  ["a past state", "The harbour was empty."],
+  ["a dated statement", "In 1950, farms employ a third of all workers."],
+  ["a conjecture", "The bridge might collapse."],
+  ["a denial", "The bridge does not carry trains."],
+  ["a particular case", "If the door opens, the alarm sends a signal."],
+  ["the author's own story", "The garden takes all my time."],
+  ["an evaluation", "Ticket prices are very high."],
+  ["an adjective", "The weather on the far side of the island is dreadful."],
+  ["a person described by occupation", "Mary Lane is a poet from Leeds."],
+  ["a person with life dates", "Mary Lane (1801–1870) was the founder of a school."],
+  ["a person with a title", "The botanist Lane describes the island."],
+  ["an agent", "Continental drift was proposed by Alfred Wegener, a German explorer."],
+  ["a quantity", "300 ships are the core of the fleet."],
+  ["a noun that points at the context", "The result is a thinner crust."],
+  ["an ordinal without its noun", "The second is a matter of cost."],
+  ["a caption", "Table 5: Rainfall by month."],
+  ["a hint", "Hint: start with the smaller angle."],
+  ["a noun that looks like a verb", "Coastal states signed first."],
+  ["the last item of a subject", "Changes in heat, light, and wind can start a storm."],
+])("finds no term in %s", (_, text) => {
   expect(createDefinitionQuestion(text)).toBeNull();
 });
 

@@ -3,7 +3,7 @@ import type { CardContent } from "../types";
 import { findDefinition } from "./findDefinition";
 import { splitWords, stripQuotes } from "./nounPhrase";
 import type { Definition } from "./types";
-import { isPastForm } from "./verbs";
+import { isPastTense } from "./verbs";
 
 /** About 250 words. Longer text is a passage, and the patterns take quadratic time on it. */
 const MAX_DEFINITION_LENGTH = 1_500;
@@ -46,7 +46,7 @@ function containsWords(text: string, phrase: string): boolean {
 }
 
 function chooseCopula(term: string, { verb = "", isPredicate }: Definition): string {
-  const isPast = verb === "was" || verb === "were" || verb === "had" || isPastForm(verb);
+  const isPast = isPastTense(verb);
   const singular = isPast ? "was" : "is";
   const plural = isPast ? "were" : "are";
   const words = splitWords(term);

@@ -5,57 +5,66 @@ import {
   findOpeningTerm,
 } from "./embeddedDefinition";
 import { findGlossaryEntry } from "./glossaryEntry";
-import { findAlternativeName, findNamingPhrase, findPassiveNaming } from "./namedDefinition";
+import { findNamingPhrase, findPassiveNaming } from "./namedDefinition";
+import { isGeneralStatement, isPlausibleDefinition } from "./plausibility";
 import { findSubjectDefinition, guessSubjectDefinition } from "./subjectDefinition";
 import type { Definition } from "./types";
-import { isPastForm } from "./verbs";
+import { isPastTense } from "./verbs";
 
-const SENTENCE_BREAK = /(?<=[a-z)”]{2}[.!?]) (?=[A-Z“])|; /;
-const CLAUSE_BREAK = new RegExp(
-  `${SENTENCE_BREAK.source}|, (?:and|but|while|whereas) | (?=the term )`,
-  "g",
-);
+const SENTENCE_BREAK = /(?<=[a-z)”]{2}[.!?]) (?=[A-Z“])|; /g;
 const MODAL = /^(?:can|could|may|might|must|should|will|would) /;
 
-/** Tries the sentence patterns from the most reliable to the least. */
+/** Returns the term that `text` defines, or null when no pattern finds a plausible one. */
 export function findDefinition(text: string): Definition | null {
+  const glossaryEntry = findGlossaryEntry(text);
+  if (glossaryEntry) return glossaryEntry;
+  const definition = findExplicitDefinition(text) ?? findImplicitDefinition(text);
+  return definition && isPlausibleDefinition(text, definition) ? definition : null;
+}
+
+/** Finds a term that a word such as "is", "called" or "measures" announces. */
+function findExplicitDefinition(text: string): Definition | null {
   const subject = findSubjectDefinition(text);
   const [firstSentence = text] = text.split(SENTENCE_BREAK, 1);
-  const isPlainEquation = subject?.verbKind === "equating" && !findPassiveNaming(firstSentence);
-  const fallback = findOpeningTerm(text) ?? subject;
+  if (subject?.verbKind === "equating" && !findPassiveNaming(firstSentence)) return subject;
   return (
-    findGlossaryEntry(text) ??
-    (isPlainEquation ? subject : null) ??
     findPassiveNaming(text) ??
     findNamingPhrase(text) ??
-    (subject?.verbKind === "describing" ? subject : null) ??
-    (fallback && preferExplainedTerm(text, fallback)) ??
+    (subject?.verbKind === "describing" ? subject : null)
+  );
+}
+
+/** Finds a term by its position alone, trying the most reliable position first. */
+function findImplicitDefinition(text: string): Definition | null {
+  const topic = findOpeningTerm(text) ?? findSubjectDefinition(text);
+  if (topic) return findTermInPredicate(text, topic) ?? keepIfGeneral(text, topic);
+  return (
     findComplementTerm(text) ??
     findLaterDefinition(text) ??
     findApposition(text) ??
-    findAlternativeName(text) ??
-    guessSubjectDefinition(text) ??
+    keepIfGeneral(text, guessSubjectDefinition(text)) ??
     findLooselyExplainedTerm(text)
   );
 }
 
-/**
- * Returns the term that the predicate explains, as in "Loudness is measured in decibels, a unit…",
- * or else `fallback`.
- */
-function preferExplainedTerm(text: string, fallback: Definition): Definition {
-  const predicateIndex = Math.max(0, text.indexOf(fallback.meaning));
+function keepIfGeneral(text: string, definition: Definition | null): Definition | null {
+  return definition && isGeneralStatement(text, definition) ? definition : null;
+}
+
+/** Finds "decibels" in "Loudness is measured in decibels, a unit of…", whose `topic` is loudness. */
+function findTermInPredicate(text: string, topic: Definition): Definition | null {
+  const predicateIndex = Math.max(0, text.indexOf(topic.meaning));
   // A sentence about what its subject can do, or once did, seldom defines that subject.
-  const isNarrative = MODAL.test(fallback.meaning) || isPastForm(fallback.verb ?? "");
+  const isNarrative = MODAL.test(topic.meaning) || isPastTense(topic.verb ?? "");
   return (
     findApposition(text, predicateIndex) ??
-    (isNarrative ? findLooselyExplainedTerm(text, predicateIndex) : null) ??
-    fallback
+    (isNarrative ? findLooselyExplainedTerm(text, predicateIndex) : null)
   );
 }
 
+/** Finds a definition after the first sentence of a longer highlight. */
 function findLaterDefinition(text: string): Definition | null {
-  for (const match of text.matchAll(CLAUSE_BREAK)) {
+  for (const match of text.matchAll(SENTENCE_BREAK)) {
     const definition = findSubjectDefinition(text.slice(match.index + match[0].length));
     if (definition && definition.verbKind !== "other") return definition;
   }

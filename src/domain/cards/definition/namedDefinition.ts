@@ -10,6 +10,7 @@ const NAMING_PARTICIPLE =
 const PASSIVE_AUXILIARY =
   "is|are|was|were|became|becomes?|" +
   `(?:has|have|had|can|may|came to|come to) ${ADVERBS}be(?:en|come)?`;
+/** "is called", "came to be known as", "is what we call"; captures the auxiliary. */
 const PASSIVE_NAMING = new RegExp(
   `\\b(${PASSIVE_AUXILIARY}) (?:what (?:is|are) )?${ADVERBS}` +
     `(?:${NAMING_PARTICIPLE}|what (?:\\w+ ){1,2}calls?) `,
@@ -27,22 +28,29 @@ const TERM_START = '(?=(?:an?|the) |[“"])';
 
 /** Each pattern ends where the term begins; its group, if any, is the meaning. */
 const NAMING_PHRASES: readonly RegExp[] = [
+  // "…coined the term X"
   "\\b(?:use[sd]?|coin(?:s|ed)?|introduce[sd]?|by) the (?:term|word|phrase|name|expression) ",
+  // "…refer to this habit as X"
   `\\brefer(?:s|red)? to ${DEMONSTRATIVE}\\b[^,.;]{0,60}? as `,
+  // "Geologists refer to melted rock as X"
   `${EXPERTS}refer to ([^,.;]{1,120}?) as `,
+  // "…call this process X"
   `\\b${CALL} ${DEMONSTRATIVE} (?:(?:[\\w-]+ ){1,4}?${TERM_START}|${GENERIC_NOUN} (?=\\w))?`,
+  // "…what Weber called X"
   `\\b(?:what|which|that) (?:[\\w.]+ ){1,3}(?:${CALL}|refer(?:s|red)? to as) `,
+  // "We call the longest side the X"
   `${EXPERTS}call ([^.;]{1,150}) (?:its |their |${TERM_START})`,
+  // "Freud called the hidden mind the X"
   `^[A-Z][a-z]*[a-rt-z] (?:called|termed) (the [^.;]{1,150}) ${TERM_START}`,
+  // "…a process called X"
   `\\b(?<!also |sometimes |\\(\\w+ )${NAMING_PARTICIPLE} `,
+  // "Known as X, this custom…"
   "^(?:Known as|Called|Termed) ",
+  // "…define X as…"
   "\\b(?:define[sd]?|think of) (?=[^,.;]{1,50} as )",
+  // "…use X to mean…"
   "\\b(?:takes?|took|use[sd]?) (?=[^,.;]{1,40} to (?:mean|describe|refer to) )",
 ].map((source) => new RegExp(source, "g"));
-const ALTERNATIVE_NAMING = new RegExp(
-  `\\b(?:also|sometimes|(?<=\\()\\w+) ${NAMING_PARTICIPLE} `,
-  "g",
-);
 
 /** Follows the term in "use the term X to describe…" and "define X as…". */
 const STATED_MEANING = new RegExp(
@@ -77,11 +85,6 @@ export function findNamingPhrase(text: string): Definition | null {
     if (definition) return definition;
   }
   return null;
-}
-
-/** Finds a second name, as in "…has two faces, and is also known as a biface." */
-export function findAlternativeName(text: string): Definition | null {
-  return findTermAfter(ALTERNATIVE_NAMING, text);
 }
 
 function findTermAfter(pattern: RegExp, text: string): Definition | null {

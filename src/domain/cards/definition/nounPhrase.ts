@@ -2,7 +2,6 @@ import {
   ARTICLES,
   CONJUNCTIONS,
   CONTEXT_DETERMINERS,
-  COPULAS,
   createWordSet,
   isFunctionWord,
   PREPOSITIONS,
@@ -24,14 +23,24 @@ const MIN_DESCRIPTION_WORD_COUNT = 4;
 /** Function words that are also parts of terms, as in "free will" and "the generalized other". */
 const NOUN_HOMOGRAPHS = createWordSet("will other being might can down up");
 
-/** Nouns that classify a term instead of being one, as in "a second type of delusion". */
-const CLASSIFYING_PHRASE =
-  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b|^(?:[Cc]ertain|[Dd]ifferent|[Vv]arious) |^(?:[Tt]he|[Aa]n?) (?:first|second|third|fourth|last|final|next|other|related|main|major|similar|important|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/;
+/** Phrases that classify a term instead of being one. */
+const CLASSIFYING_PHRASES: readonly RegExp[] = [
+  // "A second type of delusion".
+  /\b(?:types?|kinds?|forms?|examples?|sorts?|categor(?:y|ies)|terms?|names?|words?|hundreds|thousands|millions) (?:of|for)\b/,
+  // "Certain rights".
+  /^(?:[Cc]ertain|[Dd]ifferent|[Vv]arious) /,
+  // "The next stage of the cycle".
+  /^(?:[Tt]he|[Aa]n?) (?:first|second|third|fourth|last|final|next|other|related|main|major|similar|important|result|opposite|(?:most|least) \w+)(?: [a-z]+)?(?: (?:of|in) (?:the|this) .+)?$/,
+];
 
 /** Words that lead up to a term and are no part of it, as in "measured in terms of decibels". */
 const TERM_LEAD_IN =
   /^(?:.*\b(?:terms|means|form|use|process|concept|idea|notion|principle|doctrine|field|set|series|system|policy|practice|consists?|composed|made) )?of /;
 const POSSESSIVE_DETERMINER = /^(?:my|your|his|her|its|our|their)$/;
+
+/** Includes a noun that ends the clause, as in "the “halo” effect." */
+const LEADING_QUOTATION =
+  /^(?:an? |the )?[“"‘][^”"]{1,60}?[”"’](?![a-z])(?:(?<![.,].) [a-z]{6,}(?=[.,]| and ))?/;
 
 /** Passes over the punctuation inside "fight–flight", "U.S. law" and "eye movement (REM) sleep". */
 const TEXT_BEFORE_PUNCTUATION =
@@ -52,8 +61,7 @@ export function isTerm(phrase: string): boolean {
   if (words.length > MAX_TERM_WORD_COUNT || /[,;:!?—=]/.test(words.join(" "))) return false;
   if (!words.some((word) => /\p{L}/u.test(word) && !isFunctionWord(word))) return false;
   if (isFunctionWord(firstWord) && !ARTICLES.has(firstWord.toLowerCase())) return false;
-  if (isAdverb(firstWord) && isFunctionWord(words[1] ?? "")) return false;
-  if (words.at(-1) !== "A" && ARTICLES.has(words.at(-1) ?? "")) return false;
+  if (ARTICLES.has(words.at(-1) ?? "")) return false;
   return words.slice(1).every((word, index) => canContinueTerm(word, words[index] ?? ""));
 }
 
@@ -76,7 +84,10 @@ export function isDescription(subject: string): boolean {
 
 export function isClassifyingPhrase(phrase: string): boolean {
   const firstWord = splitWords(phrase)[0]?.toLowerCase() ?? "";
-  return CONTEXT_DETERMINERS.has(firstWord) || CLASSIFYING_PHRASE.test(phrase);
+  return (
+    CONTEXT_DETERMINERS.has(firstWord) ||
+    CLASSIFYING_PHRASES.some((pattern) => pattern.test(phrase))
+  );
 }
 
 function canContinueTerm(word: string, previousWord: string): boolean {
@@ -92,7 +103,7 @@ function isNounLike(word: string): boolean {
 
 /** Returns the noun phrase that `text` begins with, as a prefix of `text`, or null. */
 export function readLeadingTerm(text: string): string | null {
-  const quotation = /^(?:an? |the )?[“"‘][^”"]{1,60}?[”"’](?![a-z])/.exec(text)?.[0];
+  const quotation = LEADING_QUOTATION.exec(text)?.[0];
   // In "the “powerhouses” of the cell" the quotation marks a nickname.
   if (quotation !== undefined) return text.startsWith(" of ", quotation.length) ? null : quotation;
 
@@ -117,7 +128,6 @@ function isTermEnd(words: readonly string[], index: number): boolean {
   const word = words[index] ?? "";
   const previousWord = words[index - 1] ?? "";
   const laterWords = words.slice(index + 1);
-  if (ARTICLES.has(previousWord)) return false;
   if (word === "of") return /^(?:an?|this|that|these|its|their)$/.test(laterWords[0] ?? "");
   if (word === "the") return previousWord !== "of";
   if (word === "and") return !isShortConjunct(laterWords);
@@ -157,6 +167,5 @@ export function readTrailingTerm(text: string): string | null {
   const phrase = words.slice(boundaryIndex + Number(!ARTICLES.has(boundaryWord))).join(" ");
   const fullTerm = phrase.replace(TERM_LEAD_IN, "");
   const term = isShortTerm(fullTerm) ? fullTerm : fullTerm.replace(/^.*? of /, "");
-  const isComplement = COPULAS.has(boundaryWord) && isParticiple(words.at(-1) ?? "");
-  return isShortTerm(term) && !isComplement ? term : null;
+  return isShortTerm(term) ? term : null;
 }

@@ -1,4 +1,5 @@
 import { COPULAS, isFunctionWord, PREPOSITIONS } from "../englishWords";
+import { isEvaluation } from "./adjectives";
 import { type Clause, listClauses, listMainClauseCandidates } from "./clauses";
 import { isTermComplement } from "./embeddedDefinition";
 import { readExplanation } from "./explanation";
@@ -26,22 +27,26 @@ interface SubjectDefinition extends Definition {
   readonly verbKind: "equating" | "describing" | "other";
 }
 
+/** "is defined as", "can be thought of as", "refers to", "means". */
 const DEFINING_VERB = new RegExp(
   `^${ADVERBS}(?:(?:is|are|was|were|(?:can|may|might|could) ${ADVERBS}be|ha(?:s|ve) been) ${ADVERBS}` +
     "(?:(?:defined|described|understood|conceptualized|thought of)(?: \\w+ly)? as|used to (?:describe|refer to))" +
     "|(?:can |may )?refer(?:s|red)? (?:\\w+ly )?to|mean[st]?(?! that)|denotes?|stands? for)[:,]? ",
 );
-const COPULA = new RegExp(`^${ADVERBS}(?:is|are|was|were)(?:, [^,]{1,40},|:)? `);
+/** "is ", "is, in short, " and the "was formed—" of "A league was formed—a union of…". */
+const COPULA = new RegExp(`^${ADVERBS}(?:is|are|was|were)(?: \\w+ed—|(?:, [^,]{1,40},|:)? )`);
 const DESCRIBING_VERB =
-  /^(?:describe|measure|occur|happen|arise|exist|involve|entail|consist|state|represent|mean|indicate|result)s?$/;
-/** In "Economists refer to this as…" the subject does the naming. */
-const NAMING_CLAUSE =
-  /(?:ists|ians|[Ss]cholars|[Rr]esearchers|[Ee]xperts) (?:\w+ )?refer to .+ as |refer(?:s|red)? to (?:this|these|it|them)\b.* as /;
+  /^(?:describe|measure|occur|happen|arise|exist|involve|entail|consist|state|represent|mean|indicate|result)s?$|^(?:described|involved|consisted)$/;
+/** In "Sailors refer to this as…" the subject does the naming. */
+const NAMING_CLAUSE = /refer(?:s|red)? to (?:this|these|it|them)\b.* as /;
 const EXPERTS_NOUN =
-  /(?:ogists|omists|entists|icists|emists|orists|orians|icians|[Ss]cholars|[Rr]esearchers|[Ee]xperts)$/;
+  /(?:ogists|omists|omers|ophers|entists|icists|emists|orists|orians|icians|[Ss]cholars|[Rr]esearchers|[Ee]xperts)$/;
 /** With a capitalized subject these verbs tell what a person did. */
 const HUMAN_VERB =
-  /^(?:believed|argued|proposed|suggested|developed|introduced|discovered|studied)$/;
+  /^(?:believed|argued|proposed|suggested|described|developed|introduced|discovered|studied)$/;
+/** In "methods like these are…" the word that seemed a verb is the last noun of the subject. */
+const LATER_MAIN_VERB =
+  /^\w+ (?:(?!(?:that|which|who|what|how|when|where|and|if) )[\w-]+ ){0,6}(?:is|are|was|were|has|have) /;
 const PROPER_NAME = /^[A-Z]\S*(?: [A-Z]\S*)*$/;
 /** An aside that opens like this explains the term; any other is a synonym or a connective. */
 const EXPLANATORY_ASIDE = /^(?:an?|the|which|\w+ing) /;
@@ -63,6 +68,7 @@ export function guessSubjectDefinition(text: string): Definition | null {
     if (verbIndex === -1) continue;
     const subject = words.slice(0, verbIndex).join(" ");
     const predicate = words.slice(verbIndex).join(" ");
+    if (LATER_MAIN_VERB.test(predicate)) continue;
     const definition = toDefinition({ subject, aside: "", predicate });
     if (definition) return definition;
   }
@@ -96,6 +102,7 @@ function findTermInSubject({ subject, aside, predicate }: Clause): SubjectDefini
 
   const link = DEFINING_VERB.exec(predicate)?.[0] ?? COPULA.exec(predicate)?.[0];
   const complement = predicate.slice(link?.length ?? 0);
+  if (COPULAS.has(verb) && isEvaluation(complement)) return null;
   const verbKind = classifyVerb(verb, link === undefined ? null : complement);
   if (verbKind !== "equating" && isClassifyingPhrase(qualifiedTerm.term)) return null;
 
@@ -140,6 +147,8 @@ function classifyVerb(verb: string, complement: string | null): SubjectDefinitio
   const isPassive =
     isParticiple(firstWord) && (!firstWord.endsWith("ed") || !nextWord || isFunctionWord(nextWord));
   const isProgressive = verb !== "is" && /^\w+ing (?:the|an?|for|to|more) /.test(complement);
+  // "Was gone" and "was home to" narrate; "was a tax" defines.
+  if (verb === "was" && !/^(?:an?|the|one)$/.test(firstWord)) return "other";
   return isPassive || isProgressive || PREPOSITIONS.has(firstWord) ? "other" : "equating";
 }
 

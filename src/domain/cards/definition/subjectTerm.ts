@@ -9,7 +9,7 @@ const TERM_LABEL = /^the (?:term|word|phrase|expression|(?:concept|idea|notion) 
 const TRAILING_REMARK = / (?:by definition|such as .+)$/;
 /** "An element’s" in "an element’s mass number", and "our" in "our body clock". */
 const POSSESSOR = /^(?:(an? [a-z][a-z -]*)['’]s|our|your|one['’]s) (.+)$/i;
-const TRAILING_QUALIFIER = /^(.+?) ((?:of (?:an?|any)|(?:in|for) (?:an?|the)|or) .+)$/;
+const TRAILING_QUALIFIER = /^(.+?) ((?:of (?:an?|any|your)|(?:in|for) (?:an?|the)|or) .+)$/;
 /** "Skeletal or striated muscle" is one term. */
 const ALTERNATIVE_ADJECTIVES = /^\S+(?:al|ic|ive|ous|ary) or \S+ \S/;
 
@@ -39,7 +39,7 @@ function splitQualifier(phrase: string): QualifiedTerm {
 
   const [, term, qualifier] = TRAILING_QUALIFIER.exec(phrase) ?? [];
   const isDivisible =
-    isTerm(phrase.replace(" of any ", " of a ")) &&
+    isTerm(phrase.replace(/ of (?:any|your) /, " of a ")) &&
     !isClassifyingPhrase(phrase) &&
     !ALTERNATIVE_ADJECTIVES.test(phrase);
   return term !== undefined && isDivisible

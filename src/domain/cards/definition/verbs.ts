@@ -14,41 +14,39 @@ export const ADVERBS =
 
 /** Base forms of common verbs that are seldom nouns. */
 const UNAMBIGUOUS_VERBS = createWordSet(`
-  absorb accept achieve acquire add adopt affect allow alter appear apply argue arise assert assess
-  assume attach attract avoid become begin believe bind bring build calculate carry choose collect
-  combine come compare compose comprise connect consider consist constitute contain continue
-  contribute convert create define deliver denote depend derive describe detect determine develop
-  differ discover divide earn emerge emphasize employ enable encompass encourage engage enhance
-  ensure entail enter establish evaluate examine exhibit exist explain explore express extend follow
-  generate give grow happen identify imply impose improve include indicate inhibit introduce
-  investigate involve keep learn lose maintain make mean obtain occur operate perceive perform
-  possess predict prevent produce prohibit promote propose protect provide receive reduce refer
-  reflect relate rely remove replace represent require respond restrict retain reveal say secrete
-  seek sell send serve signify specify suggest surround take tell tend transform transmit treat
-  undergo understand`);
+  absorb accept achieve acquire add adopt affect allow alter appear apply argue arise arrange ask
+  assert assess assume attach attract avoid become begin believe bind borrow bring build buy
+  calculate carry choose collect combine come compare compose comprise connect consider consist
+  constitute contain continue contribute convert create decide define deliver denote depend derive
+  describe destroy detect determine develop differ discover divide earn eat emerge emphasize
+  employ enable encompass encourage engage enhance ensure entail enter establish evaluate examine
+  exhibit exist explain explore express extend follow generate get give grow happen identify imply
+  impose improve include indicate inhibit introduce investigate involve keep learn let lose
+  maintain make manage mean observe obtain occur operate perceive perform possess predict prevent produce
+  prohibit promote propose protect provide put raise receive reduce refer reflect relate rely
+  remove replace represent require respond restrict retain reveal say secrete seek sell send serve
+  signify specify spend suggest surround take teach tell tend transform transmit treat undergo
+  understand`);
 
 /** Base forms of common verbs that are also nouns, as in "price controls". */
 const AMBIGUOUS_VERBS = createWordSet(`
-  act aim attempt break cause concern control cover deal display experience find focus form function
-  help hold increase influence lack lead lie limit live look measure move offer permit process
-  release remain result separate show stand state store study support transport travel trigger try
-  use view work`);
+  act aim attempt break cause change concern control cover deal display draw experience find focus
+  form function help hold increase influence lack lead lie limit live look mark measure move offer
+  pay permit process record release remain result run separate set shape show split stand start
+  state store study support transport travel trigger try turn use view work`);
 
 const IRREGULAR_PAST_FORMS = createWordSet(
-  "arose became began brought came gave grew held led made meant sought stood took",
+  "arose became began brought came fell gave grew held led made meant ran rose sang sat sought stood took went",
 );
 
 const IRREGULAR_PARTICIPLES = createWordSet(
-  "broken built chosen drawn driven found given held kept known made seen sent shown taken thought worn written",
+  "broken built chosen drawn driven fought found given held kept known made seen sent shown taken thought worn written",
 );
 
 /** Words that begin an object or a clause, so that the inflected word before them is a verb. */
 const OBJECT_STARTS = createWordSet(
-  "all how its many most some their them these this those what whether",
+  "all each every how its many most some their them these this those what whether",
 );
-
-const NOUN_SUFFIX = /(?:[st]ion|ment|it(?:y|ie)|ness|ism|[ae]nce|ship|ist|olog(?:y|ie))s?$/;
-const ADJECTIVE_SUFFIX = /(?:ical|ional|[^t]ial|ous|ive|ful|less|['’]s)$/;
 
 export function isParticiple(word: string): boolean {
   return /^[a-z]{2,}[^e]ed$|^used$/.test(word) || IRREGULAR_PARTICIPLES.has(word);
@@ -56,6 +54,10 @@ export function isParticiple(word: string): boolean {
 
 export function isPastForm(word: string): boolean {
   return isParticiple(word) || IRREGULAR_PAST_FORMS.has(word);
+}
+
+export function isPastTense(verb: string): boolean {
+  return /^(?:was|were|had|did)$/.test(verb) || isPastForm(verb);
 }
 
 export function isAdverb(word: string): boolean {
@@ -78,6 +80,7 @@ export function isFiniteVerb(words: readonly string[], index: number): boolean {
   if (nextWord === "of") return /^consist(?:s|ed)?$/.test(word);
 
   const hasObject = isObjectStart(nextWord);
+  if (word === "states") return hasObject || /^(?:that$|[“"])/.test(nextWord);
   if (isPastForm(word) && nextWord === "by") return false;
   if (isPastForm(word)) return hasObject || IRREGULAR_PAST_FORMS.has(word) || isCommonVerb(word);
   if (isVerbBase(word)) return words.slice(0, index).some(isPluralNoun);
@@ -110,9 +113,8 @@ export function agreesWithSubject(words: readonly string[], index: number): bool
   const previousWord = findPreviousNonAdverb(words, index);
   if (previousWord === undefined || index === words.length - 1) return false;
   if (!/^[a-z]+$/.test(word) || isFunctionWord(word) || isAdverb(word)) return false;
-  if (isFunctionWord(previousWord) || ADJECTIVE_SUFFIX.test(previousWord)) return false;
-  if (NOUN_SUFFIX.test(word) || /^(?:of|that|which|who)$/.test(words[index + 1] ?? ""))
-    return false;
+  if (isFunctionWord(previousWord) || isParticiple(previousWord)) return false;
+  if (/^(?:of|that|which|who)$/.test(words[index + 1] ?? "")) return false;
   if (isPluralNoun(previousWord)) return !isPluralNoun(word) && !word.endsWith("ing");
   // After a singular, a word in -s is the subject's own plural noun when a verb can follow it.
   const hasObject = isObjectStart(words[index + 1] ?? "");
@@ -123,8 +125,7 @@ export function agreesWithSubject(words: readonly string[], index: number): bool
 function isBeforeMainVerb(words: readonly string[], index: number): boolean {
   const word = words[index] ?? "";
   const nextWord = words.slice(index + 1).find((candidate) => !isAdverb(candidate)) ?? "";
-  if (isAuxiliary(nextWord) || nextWord === "means") return true;
-  if (/^help(?:s|ed)?$/.test(word) || nextWord.endsWith("ing")) return false;
+  if (isAuxiliary(nextWord)) return true;
   const isOnlyVerb = (candidate: string): boolean =>
     listBaseForms(candidate).some((base) => UNAMBIGUOUS_VERBS.has(base));
   return isOnlyVerb(nextWord) && !isParticiple(nextWord) && !isOnlyVerb(word);
