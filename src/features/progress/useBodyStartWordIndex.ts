@@ -8,7 +8,10 @@ import { useProgress, useStores } from "@/stores";
  * Returns where the front matter ends, or 0 unless the last word is read and an earlier one is
  * not. The value is in the index file, which is too large to read for every document.
  */
-export function useBodyStartWordIndex({ id, wordCount }: DocumentMetadata): number {
+export function useBodyStartWordIndex({
+  id,
+  wordCount,
+}: Pick<DocumentMetadata, "id" | "wordCount">): number {
   const stores = useStores();
   const readRanges = useProgress(id)?.readRanges ?? [];
   const isRequired =
