@@ -103,3 +103,18 @@ test.describe("after tagging a sentence", () => {
     await expect(page.getByRole("button", { name: "Definition, current tag" })).toBeVisible();
   });
 });
+
+test("Read and Review are in view in landscape", async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openScenario(page, "study");
+  for (const name of ["Read", "Review"]) {
+    await expect(page.getByRole("button", { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("a text that is chosen from the list scrolls its chip into view", async ({ page }) => {
+  await openScenario(page, "study-long");
+  await tapButton(page, "All texts");
+  await tapButton(page, /^Lecture 8/);
+  await expect(page.getByRole("radio", { name: "Lecture 8" })).toBeInViewport({ ratio: 1 });
+});

@@ -123,5 +123,9 @@ const useStyles = createStylesHook(({ colors, fontScale }) => ({
     paddingVertical: 14,
     paddingHorizontal: spacing.sm,
   },
-  action: { alignItems: "center", justifyContent: "center", paddingHorizontal: spacing.sm },
+  action: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm * fontScale,
+  },
 }));

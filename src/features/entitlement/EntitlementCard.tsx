@@ -83,5 +83,9 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   },
   trialBar: { marginVertical: spacing.xs, backgroundColor: colors.surface },
   storeActions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  storeButton: { flexGrow: 1, flexBasis: isLargeText ? "100%" : "45%" },
+  storeButton: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? "100%" : "45%",
+    paddingHorizontal: spacing.xs,
+  },
 }));

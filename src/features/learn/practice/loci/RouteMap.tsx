@@ -7,7 +7,6 @@ import { Icon, Surface, Text, Touchable } from "@/components/primitives";
 import { LOCUS_IDS, type LocusId, type Placement } from "@/domain/practice/loci";
 import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
-import { useColumnCount } from "../useColumnCount";
 import { LOCUS_ICONS } from "./locusIcons";
 
 const MARKER_SIZE = 44;
@@ -24,9 +23,9 @@ interface RouteMapProps {
 /** A grid of loci in a home, with the route drawn through those that hold an item. */
 export function RouteMap({ placements, selectedId, onSelect }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, typography } = useTheme();
+  const { colors, typography, isLargeText } = useTheme();
   const styles = useStyles();
-  const columnCount = useColumnCount();
+  const columnCount = isLargeText ? 2 : 3;
   const cellHeight = MARKER_SIZE + typography.caption.lineHeight + 2 * CELL_PADDING + spacing.xs;
 
   const routePoints = placements.map(({ locusId }) => {

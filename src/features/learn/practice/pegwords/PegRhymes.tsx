@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { playHaptic, Text, Touchable } from "@/components/primitives";
-import { Banner } from "@/components/shared";
+import { Banner, useIsShortWindow } from "@/components/shared";
 import type { PegId } from "@/domain/practice/pegwords";
 import { permuteItems } from "@/domain/practice/permuteItems";
-import { createStylesHook, radii, spacing } from "@/theme";
+import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
 import { Drawing } from "../../Drawing";
 import { Instruction } from "../Instruction";
 import { PracticeFrame } from "../PracticeFrame";
-import { useColumnCount } from "../useColumnCount";
 import { PEG_DRAWINGS } from "./pegDrawings";
 
 interface PegRhymesProps {
@@ -26,7 +25,8 @@ interface PegRhymesProps {
 export function PegRhymes({ pegIds, currentId, fraction, onMatch }: PegRhymesProps): ReactNode {
   const { t } = useTranslation("translation", { keyPrefix: "learn.practice.pegwords" });
   const styles = useStyles();
-  const columnCount = useColumnCount();
+  const portraitColumnCount = useTheme().isLargeText ? 2 : 3;
+  const columnCount = useIsShortWindow() ? 2 * portraitColumnCount : portraitColumnCount;
   const [wrongId, setWrongId] = useState<PegId | null>(null);
   const numberWord = t(`numberWords.${currentId}`);
 
