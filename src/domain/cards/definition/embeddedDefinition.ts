@@ -11,7 +11,7 @@ import {
 } from "./nounPhrase";
 import { isBareModifier } from "./plausibility";
 import type { Definition } from "./types";
-import { ADVERBS } from "./verbs";
+import { ADVERBS, isOnlyVerb } from "./verbs";
 
 /** Captures the copula, if any, and a lead-in such as "its" that announces a term. */
 const EQUATING_VERB = new RegExp(
@@ -25,8 +25,9 @@ const TERM_END = /^(?: \([^()]*\))?(?:\.?$|,? because |, [a-z]+ed |, (?:\w+ )?wh
 
 const APPOSITION = new RegExp(APPOSITION_LINK, "g");
 const LOOSE_EXPLANATION = new RegExp(LOOSE_LINK, "g");
-/** A parenthesis of three or more plain words, as in "dyspnea (shortness of breath)". */
-const GLOSS = / \(((?:[a-z][\w’-]*,? ){2,}[\w-]+)\)/;
+/** A parenthesis that restates a term in three or more words, as in "dyspnea (shortness of breath)". */
+const GLOSS =
+  / \((?!(?:unless|because|if|when|with|in|as|or|and|\w+ly) )((?:[a-z][\w’-]*,? ){2,}[\w-]+)\)/;
 /** In "the skull, the spine, and the ribs" the second item explains nothing. */
 const LIST_REMAINDER =
   /^(?:an?|the) [\w-]+(?: [\w-]+)?(?:, (?:[\w-]+ ?){1,3})*(?:, (?:and|or)| (?:and|or) (?:an?|the)) /;
@@ -121,7 +122,9 @@ function findTermBefore(link: RegExp, text: string, startIndex: number): Definit
     const clause = textBefore.split(/, |—/).at(-1) ?? "";
     const term =
       INTRODUCTION_START.test(clause) || AGENT_NAME.test(clause) ? null : readTrailingTerm(clause);
-    if (term === null || isBareModifier(term) || match.index < startIndex) continue;
+    if (term === null || match.index < startIndex) continue;
+    // A gerund such as "learning" is a noun.
+    if (isBareModifier(term) || (isOnlyVerb(term) && !term.endsWith("ing"))) continue;
     const explanation = readExplanation(text.slice(match.index)) ?? { meaning: text };
     const isListItem =
       LIST_REMAINDER.test(explanation.meaning) ||

@@ -6,7 +6,7 @@ import {
 } from "./embeddedDefinition";
 import { findGlossaryEntry } from "./glossaryEntry";
 import { findNamingPhrase, findPassiveNaming } from "./namedDefinition";
-import { isGeneralStatement, isPlausibleDefinition } from "./plausibility";
+import { isGeneralStatement, isPlausibleDefinition, isPlausibleImplicitTerm } from "./plausibility";
 import { findSubjectDefinition, guessSubjectDefinition } from "./subjectDefinition";
 import type { Definition } from "./types";
 import { isPastTense } from "./verbs";
@@ -34,8 +34,14 @@ function findExplicitDefinition(text: string): Definition | null {
   );
 }
 
-/** Finds a term by its position alone, trying the most reliable position first. */
+/** Finds a term that only its position in the sentence marks. */
 function findImplicitDefinition(text: string): Definition | null {
+  const definition = findByPosition(text);
+  return definition && isPlausibleImplicitTerm(text, definition) ? definition : null;
+}
+
+/** Tries the most reliable position first. */
+function findByPosition(text: string): Definition | null {
   const topic = findOpeningTerm(text) ?? findSubjectDefinition(text);
   if (topic) return findTermInPredicate(text, topic) ?? keepIfGeneral(text, topic);
   return (

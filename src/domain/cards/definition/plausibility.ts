@@ -1,9 +1,9 @@
 /** Checks that reject a match whose question would make no sense, so that a cloze is used. */
-import { createWordSet } from "../englishWords";
+import { createWordSet, isFunctionWord } from "../englishWords";
 import { isAdjective } from "./adjectives";
 import { splitWords } from "./nounPhrase";
 import type { Definition } from "./types";
-import { isAdverb, isParticiple, isPastTense } from "./verbs";
+import { isAdverb, isParticiple, isPastForm, isPastTense } from "./verbs";
 
 /** Nouns that refer to the surrounding text when they stand alone or after "the". */
 const DISCOURSE_NOUNS = createWordSet(`
@@ -17,12 +17,19 @@ const QUANTITY = new RegExp(
 /** "The second" and "the earliest" leave out their noun. */
 const ELLIPTICAL_PHRASE =
   /^(?:first|second|third|last|former|latter|same|best|\w{3,}iest|various)$/;
-/** A phrase that ends in a conjunction or "of", or holds part of a clause. */
-const FRAGMENT = / (?:and|or|of)$|n['’]t$|\b(?:we|you)\b/;
+const FRAGMENTS: readonly RegExp[] = [
+  // Ends in a word that no term ends in.
+  / (?:and|or|of|to|alone)$|n['’]t$/,
+  // Holds part of a clause, or the number of an exercise.
+  /\b(?:we|you)\b|\d\. /,
+  // Leaves a parenthesis open.
+  /\([^)]*$/,
+];
 
 /** "Jane Doe" and "Jan van Doe"; not "the Stamp Act". */
 const FULL_NAME = /^(?![Tt]he ).*\p{Lu}\S+ (?:van |von |de )?\p{Lu}\p{Ll}+$/u;
-const OCCUPATION = "(?:[a-z]+(?:ist|ician|pher)|writer|poet|leader|member)";
+const OCCUPATION =
+  "(?:[a-z]+(?:ist|ician|pher)|writer|poet|leader|member|king|queen|governor|president)";
 /** "The physician Galen". */
 const TITLED_NAME = new RegExp(`\\b${OCCUPATION} [A-Z]`);
 const PERSON_DESCRIPTION = new RegExp(
@@ -32,7 +39,9 @@ const LIFE_DATES = /^ \((?:c\. )?\d{4}[–-]\d{4}/;
 
 const YEAR_OR_PRICE = /\b(?:1\d|20)\d\ds?\b|[$£€]\d/;
 /** "I" is a pronoun after a comma or a function word, and a numeral in "meiosis I". */
-const STORY_PRONOUN = /(?:^|, |\b(?:and|but|that|as) )I\b|\b(?:my|he(?! or )|(?<! or )she) /;
+const FIRST_PERSON = /(?:^|, |\b(?:[Aa]nd|[Bb]ut|that|[Aa]s|[Ii]f|[Ww]hen) )I\b|\b[Mm]y /;
+/** "He or she" stands for anybody. */
+const CHARACTER_PRONOUN = /\b(?:he(?! or )|(?<! or )she) /;
 /** A guess, a duty, a denial or a change: "would rise", "has to end", "is not", "has grown". */
 const CONTINGENT_PREDICATE =
   /^(?:\w+ly )?(?:(?:could|may|might|must|shall|should|will|would|cannot)\b|\w+ (?:not|never) |ha(?:s|ve) (?:\w+ly |also )*(?:to|been|\w+ed) )/;
@@ -48,7 +57,7 @@ export function isPlausibleDefinition(text: string, definition: Definition): boo
     DISCOURSE_NOUNS.has(bareTerm) ||
     ELLIPTICAL_PHRASE.test(bareTerm) ||
     QUANTITY.test(term) ||
-    FRAGMENT.test(term) ||
+    FRAGMENTS.some((pattern) => pattern.test(term)) ||
     isPerson(text, definition) ||
     /^(?:and|but|or) |^not\.?$/.test(meaning)
   );
@@ -60,11 +69,26 @@ function isPerson(text: string, { term, meaning }: Definition): boolean {
   return FULL_NAME.test(term) && (PERSON_DESCRIPTION.test(meaning) || LIFE_DATES.test(textAfter));
 }
 
-/** True for a single word that describes, as "false" does in "…if the condition is false". */
+/** True for a single word that describes, as "false" in "…if the condition is false". */
 export function isBareModifier(term: string): boolean {
   const words = splitWords(term).filter((word) => !isAdverb(word));
   const [word = ""] = words;
   return words.length === 1 && (isAdjective(word) || isParticiple(word));
+}
+
+/**
+ * Stricter checks for a term that no word announces: false for a name, for a phrase that holds a
+ * past verb ("the room rang"), and for any term of a first-person story.
+ */
+export function isPlausibleImplicitTerm(text: string, { term }: Definition): boolean {
+  const words = splitWords(term.replace(/\([^()]*\)/g, ""));
+  const isBeforeNoun = (index: number): boolean =>
+    words.slice(index + 1, index + 2).some((word) => !isFunctionWord(word));
+  const hasPastVerb = words.some(
+    (word, index) => index > 0 && isPastForm(word) && !isBeforeNoun(index),
+  );
+  const isName = FULL_NAME.test(term) && !/^an? /i.test(term) && !LAW_OR_DOCTRINE.test(term);
+  return !hasPastVerb && !isName && !FIRST_PERSON.test(text);
 }
 
 /** True when `text` says what always holds of the term, and does not report an event. */
@@ -78,6 +102,6 @@ export function isGeneralStatement(text: string, { term, verb, meaning }: Defini
     isPastTense(verb ?? "") ||
     CONTINGENT_PREDICATE.test(meaning) ||
     YEAR_OR_PRICE.test(textWithoutCitations) ||
-    STORY_PRONOUN.test(text)
+    CHARACTER_PRONOUN.test(text)
   );
 }

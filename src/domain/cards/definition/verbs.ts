@@ -36,11 +36,13 @@ const AMBIGUOUS_VERBS = createWordSet(`
   state store study support transport travel trigger try turn use view work`);
 
 const IRREGULAR_PAST_FORMS = createWordSet(
-  "arose became began brought came fell gave grew held led made meant ran rose sang sat sought stood took went",
+  `
+  arose ate became began brought came fell flew gave grew held led made meant ran rang sang sat sought
+  stood took went`,
 );
 
 const IRREGULAR_PARTICIPLES = createWordSet(
-  "broken built chosen drawn driven fought found given held kept known made seen sent shown taken thought worn written",
+  "broken built chosen drawn driven fought found given gone held kept known made seen sent shown taken thought worn written",
 );
 
 /** Words that begin an object or a clause, so that the inflected word before them is a verb. */
@@ -126,8 +128,6 @@ function isBeforeMainVerb(words: readonly string[], index: number): boolean {
   const word = words[index] ?? "";
   const nextWord = words.slice(index + 1).find((candidate) => !isAdverb(candidate)) ?? "";
   if (isAuxiliary(nextWord)) return true;
-  const isOnlyVerb = (candidate: string): boolean =>
-    listBaseForms(candidate).some((base) => UNAMBIGUOUS_VERBS.has(base));
   return isOnlyVerb(nextWord) && !isParticiple(nextWord) && !isOnlyVerb(word);
 }
 
@@ -141,6 +141,11 @@ function isObjectStart(word: string): boolean {
 
 export function isAuxiliary(word: string): boolean {
   return COPULAS.has(word) || (AUXILIARIES.has(word) && !/^(?:be|been|being|having)$/.test(word));
+}
+
+/** True for any form of a verb that is seldom a noun. */
+export function isOnlyVerb(inflectedWord: string): boolean {
+  return listBaseForms(inflectedWord).some((base) => UNAMBIGUOUS_VERBS.has(base));
 }
 
 export function isCommonVerb(inflectedWord: string): boolean {
