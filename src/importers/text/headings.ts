@@ -113,7 +113,7 @@ function isUnmarkedHeading(line: Line, lines: readonly Line[], index: number): b
 
   const isAlone = nextLine.precedingBlankCount > 0 && (precedingBlankCount > 0 || !previousLine);
   if (isAlone && STANDARD_TITLE.test(text) && !isChapterLabel(nextLine.text)) return true;
-  if (isAlone && startsNumberedSection(lines, index)) return true;
+  if (startsNumberedSection(lines, index)) return true;
 
   const isAfterProse =
     !previousLine ||

@@ -155,10 +155,15 @@ describe("headings", () => {
     expect(await readChapterTitles(`${WRAPPED}\n\n${line}\n\n${WRAPPED}`)).toEqual([]);
   });
 
-  it("makes chapters of numbered sections after a short line and before a subsection", async () => {
-    const text = `${WRAPPED}\n\nIt rained.\n\n4.1. Sand\n\n4.1.1. Fine sand\n\n${WRAPPED}`;
-    expect(await readChapterTitles(text)).toEqual(["4.1. Sand", "4.1.1. Fine sand"]);
-  });
+  it.each(["\n\n", "\n"])(
+    "makes chapters of numbered sections between lines that end in %j",
+    async (lineEnd) => {
+      const text = [PARAGRAPH, "It rained.", "4.1. Sand", "4.1.1. Fine sand", PARAGRAPH].join(
+        lineEnd,
+      );
+      expect(await readChapterTitles(text)).toEqual(["4.1. Sand", "4.1.1. Fine sand"]);
+    },
+  );
 
   it("makes no chapter of the name under a poem", async () => {
     const text = `The rain falls on the hill,\nThe river takes it down.\n\nAnn Lee\n\n\n${WRAPPED}`;
