@@ -128,6 +128,8 @@ it.each([
   "In geology [a fault] is a break in rock.",
   "In contrast to a republic, [a monarchy] keeps power in one family.",
   "[The Second Amendment] protects a right to arms.",
+  "[An abstract] briefly describes the method and results of a study.",
+  "[A firefly] is a beetle that makes its own light.",
   "[Sleet] (also known as ice pellets) coats the roads.",
   "[Alkali metals] such as sodium are elements with one outer electron.",
   "[Price controls] prevent sudden rises.",

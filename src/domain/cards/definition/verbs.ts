@@ -62,9 +62,12 @@ export function isPastTense(verb: string): boolean {
   return /^(?:was|were|had|did)$/.test(verb) || isPastForm(verb);
 }
 
+/** "Butterfly" is a noun, but "briefly", "chiefly" and "stiffly" are adverbs. */
+const NOUN_IN_LY = /(?:pply|family|assembly|poly|anomaly|(?<!ie|f)fly)$/;
+
 export function isAdverb(word: string): boolean {
   if (FUNCTION_ADVERBS.has(word)) return true;
-  return /^[a-z]{3,}ly$/.test(word) && !/(?:pply|family|assembly|poly|anomaly|fly)$/.test(word);
+  return /^[a-z]{3,}ly$/.test(word) && !NOUN_IN_LY.test(word);
 }
 
 /**
