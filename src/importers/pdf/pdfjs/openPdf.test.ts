@@ -5,8 +5,8 @@ import { buildPdf } from "../testing/buildPdf";
 import { createAes256Encryption } from "../testing/encryption";
 import { openPdf } from "./openPdf";
 
-async function readItems(bytes, mergeGlyphs) {
-  const loadingTask = openPdf(bytes, loadCMap, { mergeGlyphs, yieldPoint: async () => {} });
+async function readItems(bytes, mergeGlyphs, yieldPoint = async () => {}) {
+  const loadingTask = openPdf(bytes, loadCMap, { mergeGlyphs, yieldPoint });
   const page = await (await loadingTask.promise).getPage(1);
   const { items } = await page.getTextContent();
   await loadingTask.destroy();
@@ -33,6 +33,21 @@ it("reports the same items with and without mergeGlyphs", async () => {
     );
   });
   await fc.assert(property, { seed: 3, numRuns: 100 });
+});
+
+it("awaits yieldPoint before it loads each font", async () => {
+  const yieldPoint = jest.fn(async () => {});
+  await readItems(buildPdf({ pages: ["BT /Regular 10 Tf /Bold 10 Tf ET"] }), true, yieldPoint);
+  expect(yieldPoint).toHaveBeenCalledTimes(2);
+});
+
+it("awaits yieldPoint during a drawing without text that outlasts a time slot", async () => {
+  let nowMs = 0;
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 100));
+  const yieldPoint = jest.fn(async () => {});
+  await readItems(buildPdf({ pages: ["0 0 m 9 9 l S\n".repeat(100)] }), true, yieldPoint);
+  clock.mockRestore();
+  expect(yieldPoint).toHaveBeenCalled();
 });
 
 it("awaits yieldPoint in each of the 64 or more rounds of the two hashes of an AES-256 key", async () => {

@@ -16,7 +16,7 @@ import { restoreBuiltins } from "./restoreBuiltins";
 interface PatchOptions {
   /** Computes a position for each run of letters instead of each glyph. The text is the same. */
   readonly mergeGlyphs: boolean;
-  /** Awaited between the rounds that derive the key of an AES-256 file. */
+  /** Awaited before each font, during a long drawing, and between the rounds of an AES-256 key. */
   readonly yieldPoint: () => Promise<void>;
 }
 
