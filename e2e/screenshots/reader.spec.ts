@@ -20,6 +20,10 @@ captureState("spot-right-to-left", "reader-right-to-left", (page) =>
 captureState("spot-dyslexia-font", "reader-spot", (page) => selectLookOptions(page, "Dyslexia"));
 captureState("spot-after-jump", "reader-spot", (page) => page.getByTestId("word-19").tap());
 captureState("spot-tagging", "reader-spot", (page) => tapButton(page, "Highlight this sentence"));
+captureState("spot-highlighted", "reader-spot", async (page) => {
+  await tapButton(page, "Highlight this sentence");
+  await tapButton(page, "I don’t get it");
+});
 
 captureState("line-paused", "reader-line");
 captureState("line-after-jump", "reader-line", (page) => page.getByTestId("word-22").tap());

@@ -57,6 +57,15 @@ describe.each(["spot", "line"] as const)("%s mode", (mode) => {
     expect(study.highlights).toMatchObject([{ text: OSMOSIS_SENTENCE, tag: "definition" }]);
   });
 
+  it("names the tag of a sentence that is already highlighted", async () => {
+    await renderApp(scenario);
+
+    await pressControl("Highlight this sentence");
+    await pressControl(/^Definition/);
+
+    expect(screen.getByRole("button", { name: "Highlighted: Definition" })).toBeOnTheScreen();
+  });
+
   it("follows the voice when reading aloud", async () => {
     const { services } = await renderApp(scenario);
 

@@ -56,6 +56,7 @@ export function ReaderStage(props: ReaderStageProps): ReactNode {
   if (stop?.kind === "gap") return <GapPanel session={session} gap={stop.gap} />;
 
   const viewProps = {
+    documentId,
     player,
     wpm: settings.isSpeechOn ? null : wpm,
     onWordPress: session.jumpTo,

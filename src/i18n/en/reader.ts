@@ -37,6 +37,7 @@ export default {
     speechSpeed: "{{speed}}×",
     speechUnit: "voice",
     highlight: "Highlight",
+    highlighted: "Highlighted: {{tagName}}",
     highlightSentence: "Highlight this sentence",
   },
   gap: {

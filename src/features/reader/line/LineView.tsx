@@ -33,6 +33,7 @@ interface LineViewProps extends PlayedViewProps {
 }
 
 export function LineView({
+  documentId,
   player,
   wpm,
   hasReturnOffer,
@@ -92,7 +93,7 @@ export function LineView({
         />
       </View>
       <FadingView isVisible={!isPlaying}>
-        <HighlightSentenceButton onPress={onHighlight} />
+        <HighlightSentenceButton documentId={documentId} player={player} onPress={onHighlight} />
       </FadingView>
     </View>
   );

@@ -2,7 +2,8 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { SegmentedControl, Sheet, Stepper, Text } from "@/components/primitives";
+import { SegmentedControl, Sheet } from "@/components/primitives";
+import { StepperRow } from "@/components/shared";
 import { FONT_SIZE_RANGE, LINE_SPACING_RANGE } from "@/domain/library/preferences";
 import { READING_MODES, type ReadingMode } from "@/domain/library/types";
 import { usePreference, useStores } from "@/stores";
@@ -89,25 +90,21 @@ const SizeSteppers = memo(function SizeSteppers(): ReactNode {
   const lineSpacing = usePreference("lineSpacing");
   return (
     <>
-      <View style={styles.row}>
-        <Text variant="rowTitle">{t("reader.look.fontSize")}</Text>
-        <Stepper
-          label={t("reader.look.fontSizeName")}
-          value={fontSize}
-          range={FONT_SIZE_RANGE}
-          onChange={(value) => stores.updatePreferences({ fontSize: value })}
-        />
-      </View>
-      <View style={styles.row}>
-        <Text variant="rowTitle">{t("reader.look.lineSpacing")}</Text>
-        <Stepper
-          label={t("reader.look.lineSpacingName")}
-          value={lineSpacing}
-          range={LINE_SPACING_RANGE}
-          formatValue={(value) => value.toFixed(1)}
-          onChange={(value) => stores.updatePreferences({ lineSpacing: value })}
-        />
-      </View>
+      <StepperRow
+        title={t("reader.look.fontSize")}
+        label={t("reader.look.fontSizeName")}
+        value={fontSize}
+        range={FONT_SIZE_RANGE}
+        onChange={(value) => stores.updatePreferences({ fontSize: value })}
+      />
+      <StepperRow
+        title={t("reader.look.lineSpacing")}
+        label={t("reader.look.lineSpacingName")}
+        value={lineSpacing}
+        range={LINE_SPACING_RANGE}
+        formatValue={(value) => value.toFixed(1)}
+        onChange={(value) => stores.updatePreferences({ lineSpacing: value })}
+      />
     </>
   );
 });
@@ -117,11 +114,4 @@ const styles = StyleSheet.create({
   compactStack: { gap: spacing.sm },
   columns: { flexDirection: "row", gap: spacing.xl },
   column: { flex: 1, justifyContent: "space-between" },
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
 });

@@ -10,7 +10,13 @@ import type { PlayedViewProps } from "../playback/PlayedViewProps";
 import { SpotDisplay } from "./SpotDisplay";
 import { SpotSentence } from "./SpotSentence";
 
-export function SpotView({ player, wpm, onWordPress, onHighlight }: PlayedViewProps): ReactNode {
+export function SpotView({
+  documentId,
+  player,
+  wpm,
+  onWordPress,
+  onHighlight,
+}: PlayedViewProps): ReactNode {
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const [belowSize, handleBelowLayout] = useMeasuredSize();
   const [buttonHeight, setButtonHeight] = useState<number>(sizes.touchTarget);
@@ -28,7 +34,11 @@ export function SpotView({ player, wpm, onWordPress, onHighlight }: PlayedViewPr
               onWordPress={onWordPress}
             />
             <View onLayout={({ nativeEvent }) => setButtonHeight(nativeEvent.layout.height)}>
-              <HighlightSentenceButton onPress={onHighlight} />
+              <HighlightSentenceButton
+                documentId={documentId}
+                player={player}
+                onPress={onHighlight}
+              />
             </View>
           </View>
         )}
