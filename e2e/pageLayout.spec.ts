@@ -35,6 +35,12 @@ test.describe("a table that is too wide for a grid", () => {
     expect((await getBox(getCell(page, "1955"))).x).toBe(x);
   });
 
+  test("offers the original file", async ({ page }) => {
+    await expect(
+      getCurrentPage(page).getByRole("button", { name: "Open the original" }),
+    ).toBeAttached();
+  });
+
   test("selects its values without the repeated headers", async ({ page }) => {
     await selectWords(page, 10, 13);
     await tapButton(page, "Key point");

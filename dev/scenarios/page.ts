@@ -75,6 +75,7 @@ export const PAGE_SCENARIOS: Scenarios = {
   "page-wide-table": createReaderScenario({
     mode: "page",
     createSource: () => createTestSource(WIDE_TABLE_BLOCKS, { title: "Lab handbook" }),
+    hasOriginal: true,
   }),
   "page-highlights": {
     tier: "free",

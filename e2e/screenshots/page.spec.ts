@@ -18,6 +18,11 @@ captureState("page-tables", "page-layouts", (page) =>
   openChapter(page, "Tables, code and figures"),
 );
 captureState("page-wide-table", "page-wide-table");
+captureState("page-wide-table-end", "page-wide-table", async (page) => {
+  await getCurrentPage(page)
+    .getByRole("button", { name: "Open the original" })
+    .scrollIntoViewIfNeeded();
+});
 captureState("page-scripts", "page-layouts", (page) => openChapter(page, "Other scripts"));
 
 captureState("page-sentence-list", "page-highlights", (page) =>

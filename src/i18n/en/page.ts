@@ -1,9 +1,12 @@
 export default {
-  block: { note: "Note: {{text}}", highlightAction: "Highlight" },
+  block: {
+    note: "Note: {{text}}",
+    highlightAction: "Highlight",
+    openOriginal: "Open the original",
+  },
   figure: {
     title: "Figure",
     titleWithPage: "Figure on page {{label}} of the original",
-    openOriginal: "Open the original",
   },
   navigation: {
     previous: "Previous page",

@@ -78,11 +78,7 @@ export class PageScroller {
       return;
     }
     const { y, height } = this.surface.measureWord(wordIndex);
-    // The space between two blocks is not a whole line, so the context starts at a measured line.
-    const top =
-      contextLineCount === 0
-        ? y
-        : this.surface.measureWord(this.findTopWordIndex(y - contextLineCount * height)).y;
+    const top = contextLineCount === 0 ? y : this.snapToLine(y - contextLineCount * height);
     this.scrollTo(this.clampOffset(top), isAnimated);
   }
 
@@ -116,6 +112,12 @@ export class PageScroller {
   private scrollTo(offset: number, isAnimated: boolean): void {
     this.command = { offset, distance: Math.abs(this.offset - offset) };
     this.scrollView?.scrollTo({ y: offset, animated: isAnimated });
+  }
+
+  /** Moves `offset` to the top of a line that is within one line of it, so that none is cut. */
+  private snapToLine(offset: number): number {
+    const { y, height } = this.surface.measureWord(this.findTopWordIndex(offset));
+    return y - offset < height ? y : offset;
   }
 
   private clampOffset(offset: number): number {

@@ -11,7 +11,7 @@ import { TextBlock } from "./TextBlock";
 interface BlockListProps {
   readonly text: DocumentText;
   readonly blocks: readonly PageBlock[];
-  /** Figure markers offer the source file when this is given. */
+  /** Figure markers and wrapped tables offer the source file when this is given. */
   readonly onOpenOriginal?: () => void;
   /** Called when a screen reader's "Highlight" action is used on a block. */
   readonly onHighlightAction?: (block: PageBlock) => void;
@@ -32,7 +32,11 @@ export const BlockList = memo(function BlockList({
   function renderGroup(group: BlockGroup): ReactNode {
     const [block] = group;
     const sharedProps = { typography, onHighlightAction };
-    if (block.kind === "tableRow") return <TableBlock text={text} rows={group} {...sharedProps} />;
+    if (block.kind === "tableRow") {
+      return (
+        <TableBlock text={text} rows={group} onOpenOriginal={onOpenOriginal} {...sharedProps} />
+      );
+    }
     if (block.kind !== "figure") return <TextBlock block={block} {...sharedProps} />;
     return <FigureMarker block={block} typography={typography} onOpenOriginal={onOpenOriginal} />;
   }

@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text as NativeText, View } from "react-native";
 
-import { Button, Icon, Text } from "@/components/primitives";
+import { Icon, Text } from "@/components/primitives";
 import type { PageBlock } from "@/domain/document";
 import { createStylesHook, radii, spacing, useTheme } from "@/theme";
 
+import { OpenOriginalLink } from "./OpenOriginalLink";
 import type { ReadingTypography } from "./readingTypography";
 import { getDirectionStyle } from "./wordStyles";
 
@@ -39,16 +40,7 @@ export function FigureMarker({ block, typography, onOpenOriginal }: FigureMarker
           {figureText}
         </NativeText>
       ) : null}
-      {onOpenOriginal && (
-        <Button
-          label={t("page.figure.openOriginal")}
-          variant="plain"
-          size="link"
-          icon="open-outline"
-          onPress={onOpenOriginal}
-          style={styles.action}
-        />
-      )}
+      {onOpenOriginal && <OpenOriginalLink onPress={onOpenOriginal} />}
     </View>
   );
 }
@@ -64,5 +56,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   title: { flex: 1 },
-  action: { alignSelf: "flex-start", marginBottom: -spacing.sm },
 }));

@@ -6,6 +6,7 @@ import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
 import { useFontWidthScale } from "../layoutHooks";
 import { getCellLabels, getTableLayout } from "./getTableLayout";
+import { OpenOriginalLink } from "./OpenOriginalLink";
 import { ReadableBlock } from "./ReadableBlock";
 import type { ReadingTypography } from "./readingTypography";
 import { splitSpans } from "./splitSpans";
@@ -17,6 +18,7 @@ interface TableBlockProps {
   readonly text: DocumentText;
   readonly rows: readonly [PageBlock, ...PageBlock[]];
   readonly typography: ReadingTypography;
+  readonly onOpenOriginal: (() => void) | undefined;
   readonly onHighlightAction: ((block: PageBlock) => void) | undefined;
 }
 
@@ -28,6 +30,7 @@ export const TableBlock = memo(function TableBlock({
   text,
   rows,
   typography,
+  onOpenOriginal,
   onHighlightAction,
 }: TableBlockProps): ReactNode {
   const styles = useStyles();
@@ -82,6 +85,11 @@ export const TableBlock = memo(function TableBlock({
           </ReadableBlock>
         );
       })}
+      {isWrapped && onOpenOriginal && (
+        <View style={[styles.laterRow, styles.footer]}>
+          <OpenOriginalLink onPress={onOpenOriginal} />
+        </View>
+      )}
     </View>
   );
 });
@@ -100,5 +108,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   wrappedHeader: { backgroundColor: colors.fill },
   laterRow: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
   cell: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   reversedLabel: { textAlign: "right" },
 }));
