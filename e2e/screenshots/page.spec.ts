@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { captureState } from "../support/captureState";
-import { getCurrentPage, openChapter } from "../support/page";
+import { getCurrentPage, getWord, openChapter } from "../support/page";
 import { tapButton } from "../support/test";
 
 async function searchFor(page: Page, query: string) {
@@ -19,9 +19,10 @@ captureState("page-tables", "page-layouts", (page) =>
 );
 captureState("page-wide-table", "page-wide-table");
 captureState("page-wide-table-end", "page-wide-table", async (page) => {
+  await getWord(page, 250).waitFor();
   await getCurrentPage(page)
-    .getByRole("button", { name: "Open the original" })
-    .scrollIntoViewIfNeeded();
+    .getByTestId("page-scroll-view")
+    .evaluate((view) => (view.scrollTop = view.scrollHeight));
 });
 captureState("page-scripts", "page-layouts", (page) => openChapter(page, "Other scripts"));
 
