@@ -6,6 +6,7 @@ import { Button, IconButton, Text } from "@/components/primitives";
 import { Cover, Screen, ScreenHeader, SectionLabel } from "@/components/shared";
 import { getResumeWordIndex } from "@/domain/shelf/startWordIndex";
 import { listRecallSentences } from "@/domain/study";
+import { useBodyStartWordIndex } from "@/features/progress";
 import { useDocument, useProgress, useStudy } from "@/stores";
 import { createStylesHook, spacing } from "@/theme";
 
@@ -25,7 +26,9 @@ export function SessionSetupScreen({ navigation, route }: ScreenProps<"SessionSe
   const mode = useDefaultMode();
   const { startFromSetup } = useStartSession();
   const [chosenWordIndex, setChosenWordIndex] = useState(route.params.startWordIndex);
-  const startWordIndex = chosenWordIndex ?? (progress && getResumeWordIndex(wordCount, progress));
+  const bodyStartWordIndex = useBodyStartWordIndex({ id: documentId, wordCount });
+  const startWordIndex =
+    chosenWordIndex ?? (progress && getResumeWordIndex(wordCount, progress, bodyStartWordIndex));
   const lastRecall = study && listRecallSentences(study)[0];
 
   const highlightsButton = (

@@ -100,6 +100,12 @@ describe("Continue", () => {
 });
 
 describe("Session setup", () => {
+  it("skips the front matter of a finished book that is opened from its row", async () => {
+    await renderApp(SCENARIOS["shelf-body-finished"]);
+    await pressControl(/^Cell Biology, /);
+    expect(screen.getByText("From Cell structure")).toBeOnTheScreen();
+  });
+
   it("shows the last recall sentence", async () => {
     await renderApp(SCENARIOS["session-setup-free"]);
     expect(screen.getByText(/big molecules need a protein gate/)).toBeOnTheScreen();
