@@ -22,7 +22,7 @@ interface Toast {
   readonly actions?: readonly { readonly label: string; readonly onPress: () => void }[];
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
 /** Shows one toast at a time, below the header, where no keyboard hides it. A tap dismisses it. */
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactNode {
@@ -90,7 +90,8 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
   );
 }
 
-export function useShowToast(): (toast: Toast) => void {
+/** Showing null dismisses the current toast. */
+export function useShowToast(): (toast: Toast | null) => void {
   const showToast = useContext(ToastContext);
   if (!showToast) throw new Error("useShowToast must be called inside ToastProvider.");
   return showToast;

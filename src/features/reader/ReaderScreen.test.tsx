@@ -66,6 +66,16 @@ describe.each(["spot", "line"] as const)("%s mode", (mode) => {
     expect(screen.getByRole("button", { name: "Highlighted: Definition" })).toBeOnTheScreen();
   });
 
+  it("dismisses a toast when playback starts", async () => {
+    await renderApp(scenario);
+    await pressControl("Highlight this sentence");
+    await pressControl(/^Definition/);
+
+    await pressControl("Play");
+
+    expect(screen.queryByText(/^New card/)).toBeNull();
+  });
+
   it("follows the voice when reading aloud", async () => {
     const { services } = await renderApp(scenario);
 

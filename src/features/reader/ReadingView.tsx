@@ -1,8 +1,8 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Screen } from "@/components/shared";
+import { Screen, useShowToast } from "@/components/shared";
 import { TagSheet, type TagTarget } from "@/features/highlights";
 import { useStores } from "@/stores";
 
@@ -29,6 +29,7 @@ interface ReadingViewProps {
 /** A running session. Mounting it starts the session and unmounting it ends it. */
 export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
   const stores = useStores();
+  const showToast = useShowToast();
   const [session] = useState(() => new ReadingSession(stores, params.documentId, position));
   const { player } = session;
   const settings = useReadingSettings(player, params.mode);
@@ -46,6 +47,11 @@ export function ReadingView({ params, position }: ReadingViewProps): ReactNode {
   const areControlsVisible = !(mode === "spot" && isPlaying);
 
   useAutoPlay(player, params.shouldAutoPlay === true && hasPlayback);
+
+  // In a short window a toast covers the words, which would be played unseen.
+  useEffect(() => {
+    if (isPlaying && !isPage) showToast(null);
+  }, [isPage, isPlaying, showToast]);
 
   const requestTag = useCallback(
     (target: TagTarget) => {

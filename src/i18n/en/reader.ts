@@ -71,7 +71,7 @@ export default {
   },
   textEnd: {
     title: "You’ve reached the end",
-    message: "Finish with one sentence about what stayed with you.",
+    message: "Finish with one sentence about what stayed.",
     finish: "Finish the session",
     restart: "Read from the start",
     back: "Back to the text",
