@@ -66,6 +66,7 @@ captureState("settings-restore-damaged", "settings-free", async (page) => {
 captureState("settings-delete-all", "settings-free", (page) => tapButton(page, "Delete all data"));
 captureState("about", "settings-about");
 captureState("about-fonts", "settings-about", (page) =>
-  page.getByRole("button", { name: /^SIL Open Font/ }).scrollIntoViewIfNeeded(),
+  page.getByRole("button", { name: /^SCOWL/ }).scrollIntoViewIfNeeded(),
 );
 captureState("about-license", "settings-about", (page) => tapButton(page, /^SIL Open Font/));
+captureState("about-word-lists", "settings-about", (page) => tapButton(page, /^SCOWL/));

@@ -160,3 +160,9 @@ it("shows the version, the promises and the font licence in About", async () => 
   await pressControl("SIL Open Font License 1.1");
   expect(screen.getByText("PERMISSION & CONDITIONS")).toBeOnTheScreen();
 });
+
+it("opens the permission notice of the word lists from About", async () => {
+  await renderApp(SETTINGS_SCENARIOS["settings-about"]);
+  await pressControl(/^SCOWL word lists/);
+  expect(screen.getByText(/^Permission to use, copy, modify/)).toBeOnTheScreen();
+});

@@ -113,5 +113,7 @@ export default {
       "Your texts, highlights, cards and progress are stored only on this phone. There is no account, no advertising and no analytics. Something leaves the phone only when you share it yourself, such as a backup or an export. Backup files are not encrypted, so keep them somewhere private. Buying goes through your app store.",
     fonts: "Fonts",
     license: "SIL Open Font License 1.1",
+    wordLists: "Word lists",
+    wordListLicense: "SCOWL word lists",
   },
 } as const;

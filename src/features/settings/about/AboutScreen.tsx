@@ -1,12 +1,11 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives";
 import {
   ListGroup,
   ListRow,
-  ListSheet,
   OpenBookIllustration,
   Screen,
   ScreenHeader,
@@ -14,13 +13,14 @@ import {
 } from "@/components/shared";
 import { PromiseList } from "@/features/onboarding";
 import { spacing } from "@/theme";
+import wordListLicense from "@assets/content/wordListLicense.json";
 import licenses from "@assets/fonts/licenses.json";
 
 import { version } from "../../../../package.json";
+import { LicenseRow } from "./LicenseRow";
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
-  const [isLicenseOpen, setIsLicenseOpen] = useState(false);
 
   return (
     <Screen
@@ -49,25 +49,15 @@ export function AboutScreen(): ReactNode {
         {licenses.fonts.map(({ name, copyright }) => (
           <ListRow key={name} title={name} subtitle={copyright} />
         ))}
-        <ListRow
-          icon="document-text-outline"
-          title={t("settings.about.license")}
-          onPress={() => setIsLicenseOpen(true)}
+        <LicenseRow title={t("settings.about.license")} paragraphs={licenses.licenseParagraphs} />
+      </ListGroup>
+      <ListGroup title={t("settings.about.wordLists")}>
+        <LicenseRow
+          title={t("settings.about.wordListLicense")}
+          subtitle={wordListLicense.copyright}
+          paragraphs={[wordListLicense.copyright, wordListLicense.permission]}
         />
       </ListGroup>
-      <ListSheet
-        title={t("settings.about.license")}
-        isOpen={isLicenseOpen}
-        onClose={() => setIsLicenseOpen(false)}
-      >
-        <ScrollView tabIndex={0} contentContainerStyle={styles.license}>
-          {licenses.licenseParagraphs.map((paragraph) => (
-            <Text key={paragraph} variant="secondary">
-              {paragraph}
-            </Text>
-          ))}
-        </ScrollView>
-      </ListSheet>
     </Screen>
   );
 }
@@ -75,6 +65,5 @@ export function AboutScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },
   identity: { alignItems: "center", gap: spacing.xs },
-  license: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.xs },
   section: { gap: spacing.md },
 });
