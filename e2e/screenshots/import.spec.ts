@@ -1,4 +1,6 @@
 import { buildPdf, drawImage } from "../../src/importers/pdf/testing/buildPdf";
+import { createRc4Encryption } from "../../src/importers/pdf/testing/encryption";
+import { buildMobi } from "../../src/importers/testing/buildMobi";
 import { captureState } from "../support/captureState";
 import { importFromShelf } from "../support/import";
 import { getVisibleText } from "../support/test";
@@ -19,6 +21,23 @@ captureState("import-disk-full", "shelf", async (page) => {
 captureState("import-no-text", "shelf", async (page) => {
   await importFromShelf(page, "Chapter 7.pdf", buildPdf({ pages: [drawImage(0, 0, 612, 792)] }));
   await getVisibleText(page, "No text found").waitFor();
+});
+
+captureState("import-drm", "shelf", async (page) => {
+  await importFromShelf(page, "Biology.mobi", buildMobi({ text: "<p>Cells.</p>", encryption: 2 }));
+  await getVisibleText(page, /locked with DRM/).waitFor();
+});
+
+captureState("import-password", "shelf", async (page) => {
+  const bytes = buildPdf({ pages: [""], encryption: createRc4Encryption("cells") });
+  await importFromShelf(page, "Chapter 7.pdf", bytes);
+  await getVisibleText(page, /needs a password/).waitFor();
+});
+
+captureState("import-too-large", "shelf", async (page) => {
+  await page.evaluate(() => Object.defineProperty(File.prototype, "size", { value: 60_000_000 }));
+  await importFromShelf(page, "Atlas of anatomy.pdf", "%PDF");
+  await getVisibleText(page, /is over 50 MB/).waitFor();
 });
 
 captureState("import-encoding", "shelf", async (page) => {

@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 
 import { Banner } from "@/components/shared";
 import { useHasFailedWrite, useStores } from "@/stores";
-import { createStylesHook, spacing } from "@/theme";
+import { createStylesHook, sizes, spacing } from "@/theme";
 
 import { NavigatorOffsetContext } from "./KeyboardLayout";
 
@@ -23,8 +23,8 @@ export function WriteFailureLayout({ children }: { readonly children: ReactNode 
   );
   const bannerInsets = {
     marginTop: insets.top,
-    marginLeft: insets.left,
-    marginRight: insets.right,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
 
   return (
@@ -32,14 +32,16 @@ export function WriteFailureLayout({ children }: { readonly children: ReactNode 
       {hasFailedWrite && (
         <View
           onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
-          style={[styles.banner, bannerInsets]}
+          style={bannerInsets}
         >
-          <Banner
-            icon="warning-outline"
-            tone="unclear"
-            message={t("app.writeFailure")}
-            action={{ label: t("common.tryAgain"), onPress: stores.flush }}
-          />
+          <View style={styles.column}>
+            <Banner
+              icon="warning-outline"
+              tone="unclear"
+              message={t("app.writeFailure")}
+              action={{ label: t("common.tryAgain"), onPress: stores.flush }}
+            />
+          </View>
         </View>
       )}
       <NavigatorOffsetContext value={hasFailedWrite ? insets.top + bannerHeight : 0}>
@@ -51,5 +53,11 @@ export function WriteFailureLayout({ children }: { readonly children: ReactNode 
 
 const useStyles = createStylesHook(({ colors }) => ({
   layout: { flex: 1, backgroundColor: colors.background },
-  banner: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
+  column: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: sizes.maxColumnWidth,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
 }));
