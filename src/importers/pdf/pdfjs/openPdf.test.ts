@@ -5,6 +5,9 @@ import { buildPdf } from "../testing/buildPdf";
 import { createAes256Encryption } from "../testing/encryption";
 import { openPdf } from "./openPdf";
 
+// A Hebrew letter, an Arabic ligature, a combining accent, a soft hyphen and a Latin ligature.
+const UNICODE_MAP = { 65: "05d0", 66: "06440627", 67: "0301", 68: "00ad", 69: "00660069" };
+
 async function readItems(bytes, mergeGlyphs, yieldPoint = async () => {}) {
   const loadingTask = openPdf(bytes, loadCMap, { mergeGlyphs, yieldPoint });
   const page = await (await loadingTask.promise).getPage(1);
@@ -14,16 +17,19 @@ async function readItems(bytes, mergeGlyphs, yieldPoint = async () => {}) {
 }
 
 it("reports the same items with and without mergeGlyphs", async () => {
-  const string = fc.stringMatching(/^[a-d ,]{1,8}$/).map((text) => `(${text})`);
+  const string = fc.stringMatching(/^[a-i ,]{1,8}$/).map((text) => `(${text})`);
   const gap = fc.constantFrom(30, -20, -280, -900);
   const operator = fc.oneof(
     fc.constantFrom("0 Tc", "0.2 Tc", "-0.2 Tc", "2 Tc", "3 Tw", "80 Tz", "0 -12 Td"),
+    fc.constantFrom("0 1 -1 0 300 400 Tm", "-1 0 0 -1 400 400 Tm", ".8 .6 -.6 .8 200 300 Tm"),
+    fc.constantFrom("/Regular 10 Tf", "/Bold 10 Tf", "/Vertical 10 Tf", "4 Ts"),
     fc
       .array(fc.oneof(string, gap), { maxLength: 5 })
       .map((operands) => `[${operands.join(" ")}] TJ`),
   );
   const property = fc.asyncProperty(fc.array(operator, { maxLength: 6 }), async (operators) => {
-    const bytes = buildPdf({ pages: [`BT /Regular 10 Tf 20 700 Td ${operators.join(" ")} ET`] });
+    const page = `BT /Regular 10 Tf 20 700 Td ${operators.join(" ")} ET`;
+    const bytes = buildPdf({ pages: [page], unicodeMap: UNICODE_MAP });
     expect(await readItems(bytes, true)).toEqual(
       (await readItems(bytes, false)).map(({ str, width, x }) => ({
         str,
@@ -32,7 +38,20 @@ it("reports the same items with and without mergeGlyphs", async () => {
       })),
     );
   });
-  await fc.assert(property, { seed: 3, numRuns: 100 });
+  await fc.assert(property, { seed: 3, numRuns: 300 });
+});
+
+it.each([
+  ["left", "10 0 0 10 -9 700"],
+  ["bottom", "0 10 -10 0 300 -9"],
+])("keeps the visible letters of a word that starts beyond the %s edge", async (_, matrix) => {
+  const bytes = buildPdf({ pages: [`BT /Regular 1 Tf ${matrix} Tm (sandbank) Tj ET`] });
+  expect(await readItems(bytes, true)).toMatchObject([{ str: "ndbank" }]);
+});
+
+it("keeps a word whole that runs off the page", async () => {
+  const bytes = buildPdf({ pages: ["BT /Regular 10 Tf 600 700 Td (sandbank) Tj ET"] });
+  expect(await readItems(bytes, true)).toMatchObject([{ str: "sandbank" }]);
 });
 
 it("awaits yieldPoint before it loads each font", async () => {

@@ -14,7 +14,10 @@ import { restoreBuiltins } from "./restoreBuiltins";
 
 /** Options that the project's patch adds. Without them pdf.js does the work that it does as published. */
 interface PatchOptions {
-  /** Computes a position for each run of letters instead of each glyph. The text is the same. */
+  /**
+   * Computes a position for each run of letters instead of each glyph. The text is the same, except
+   * that a word which runs off the page stays whole.
+   */
   readonly mergeGlyphs: boolean;
   /** Awaited before each font, during a long drawing, and between the rounds of an AES-256 key. */
   readonly yieldPoint: () => Promise<void>;
