@@ -26,5 +26,5 @@ export function endsSentence(text: string): boolean {
 
 /** True after a word in lower case, as opposed to a full stop, a name, a number or an address. */
 export function endsMidSentence(text: string): boolean {
-  return / \p{Ll}[\p{Ll}'’]*[-,;]?$|\p{L}-$/u.test(text.slice(-MAX_WORD_LENGTH));
+  return /[ —-]\p{Ll}[\p{Ll}'’]*[-,;]?$|\p{L}-$/u.test(text.slice(-MAX_WORD_LENGTH));
 }

@@ -77,6 +77,8 @@ function formatGroup(
   joiner: LineJoiner,
 ): string[] {
   if (kind === "preformatted") return formatCode(lines);
+  if (kind === "verse")
+    return lines.map(({ text }, index) => normalizeText(text) + (lines[index + 1] ? "\n" : ""));
   if (kind === "tableRow") return [formatTableRow(lines, joiner)];
   const [firstLine, ...otherLines] = lines;
   return joinLines([{ text: firstLine.text.slice(markerLength) }, ...otherLines], joiner);

@@ -1,4 +1,4 @@
-import type { Extent } from "./types";
+import type { BodyStyle, Extent, Line } from "./types";
 
 /** A smaller shift of a line's start, in multiples of the font size, is not an indent. */
 export const MIN_INDENT = 0.6;
@@ -30,4 +30,13 @@ export function getSizeRatio(firstSize: number, secondSize: number): number {
 
 export function isSameSize(firstSize: number, secondSize: number): boolean {
   return getSizeRatio(firstSize, secondSize) <= SAME_SIZE_RATIO;
+}
+
+/** True when `line` is no further below `previous` than the lines of a paragraph are. */
+export function isWithinPitch(previous: Line, line: Line, body: BodyStyle): boolean {
+  return line.baseline - previous.baseline <= body.getLinePitch(previous.fontSize) * 1.1;
+}
+
+export function isNextLine(previous: Line, line: Line, body: BodyStyle): boolean {
+  return line.baseline > previous.baseline && isWithinPitch(previous, line, body);
 }

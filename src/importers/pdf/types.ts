@@ -54,7 +54,7 @@ export interface BodyStyle {
 }
 
 export type GroupKind =
-  "heading" | "paragraph" | "listItem" | "tableRow" | "preformatted" | "note" | "figure";
+  "heading" | "paragraph" | "listItem" | "verse" | "tableRow" | "preformatted" | "note" | "figure";
 
 /** The lines of one future block. */
 export interface LineGroup {

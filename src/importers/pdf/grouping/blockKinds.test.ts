@@ -23,6 +23,18 @@ describe("lists", () => {
     ]);
   });
 
+  it("may have a term in a column between the bullet and its definition", async () => {
+    const createItem = (y, term) => [
+      { text: "•", x: 72, y },
+      { text: term, x: 90, y },
+      { text: "Read the gauge at the old weir.", x: 150, y },
+    ];
+    expect(await describePage(createItem(200, "May"), createItem(220, "June"))).toEqual([
+      "listItem1: May Read the gauge at the old weir.",
+      "listItem1: June Read the gauge at the old weir.",
+    ]);
+  });
+
   it("do not start at a number that ends a wrapped sentence", async () => {
     const blocks = await describePage(
       stackLines(["The bank is shown on the map as number", "12. It is still growing."]),
@@ -33,6 +45,16 @@ describe("lists", () => {
   });
 });
 
+it.each([
+  ["in the bold font of a journal", { text: "Method", font: "JournalBold" }],
+  [
+    "that is a long numbered sentence",
+    { text: "A.2.4. I read the gauge and it still shows no depth.", size: 14 },
+  ],
+])("finds a heading %s", async (_, run) => {
+  expect(await describePage({ ...run, x: 72, y: 200 })).toEqual([`heading1: ${run.text}`]);
+});
+
 describe("code", () => {
   it("keeps its indentation and blank lines", async () => {
     const blocks = await describePage(
@@ -41,6 +63,25 @@ describe("code", () => {
       { text: "rest()", x: 72, y: 236, font: "Code" },
     );
     expect(blocks).toEqual(["preformatted: for day in year:\n    read(day)\n\nrest()"]);
+  });
+
+  it.each([
+    [
+      "the rest of an address",
+      "The depths of the sand at all of the gauges are published at http:",
+      "//example.org.",
+      72,
+      "",
+    ],
+    ["a word on a hanging line", "gauge: reads the depth by calling", "sound", 87, " "],
+  ])("does not start at %s", async (_, first, second, x, separator) => {
+    const blocks = await describePage(stackLines([first]), {
+      text: second,
+      x,
+      y: 212,
+      font: "Code",
+    });
+    expect(blocks).toEqual([`paragraph: ${first}${separator}${second}`]);
   });
 
   it("is not assumed in a document that is typed throughout", async () => {

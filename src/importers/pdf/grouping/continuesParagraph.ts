@@ -2,6 +2,12 @@ import { startsLowercase } from "../../lines/characters";
 import { endsMidSentence, endsSentence } from "../characters";
 import { getCenter, getSizeRatio, getWidth, MAX_LABEL_WIDTH, MIN_INDENT } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
+import {
+  continuesRightAlignedText,
+  isDisplacedLine,
+  isFlushRight,
+  isWrappedByHand,
+} from "./irregularWraps";
 import { getLastLine } from "./lineGroups";
 import { findListMarker, isCaption } from "./linePatterns";
 
@@ -12,7 +18,7 @@ const MIN_LINE_STEP = 0.8;
 
 // Widths are in multiples of the font size too.
 const MAX_FORMULA_GAP = 2;
-const MAX_FLUSH_OFFSET = 0.2;
+const MAX_OUTDENT = 5;
 
 // The limits are looser where a sentence evidently goes on.
 const MAX_PITCH_RATIO = 1.2;
@@ -75,7 +81,7 @@ function crossesBoldTitle(group: LineGroup, line: Line): boolean {
   const isNextTerm = line.startsBold && !previous.isBold && group.lines[0].startsBold;
   if (isNextTerm && endsSentence(previous.text)) return true;
   if (previous.isBold === line.isBold) return false;
-  if (line.isBold) return endsSentence(previous.text);
+  if (line.isBold) return endsSentence(previous.text) || getIndent(previous, line) < -MAX_OUTDENT;
   return !group.isLastLineFull && group.lines[0].isBold;
 }
 
@@ -83,8 +89,8 @@ function matchesIndentation(group: LineGroup, line: Line): boolean {
   const previous = getLastLine(group);
   // A first line may be indented or, in a list or a bibliography, outdented.
   if (group.lines.length === 1 || Math.abs(getIndent(previous, line)) < MIN_INDENT) return true;
-  const isFlushRight = Math.abs(line.right - previous.right) < line.fontSize * MAX_FLUSH_OFFSET;
-  if (isFlushRight && endsMidSentence(previous.text)) return true;
+  if (isFlushRight(previous, line) && endsMidSentence(previous.text)) return true;
+  if (continuesRightAlignedText(group, line)) return true;
   return isCentered(previous, line) && !endsSentence(previous.text);
 }
 
@@ -112,6 +118,7 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
   const pitchRatio = step / body.getLinePitch(fontSize);
   const sizeRatio = getSizeRatio(line.fontSize, previous.fontSize);
   const isMidSentence = continuesSentence(previous, line);
+  if (pitchRatio > MAX_PITCH_RATIO && isDisplacedLine(group, line, pitchRatio)) return true;
   if (isMidSentence && group.isLastLineFull && sizeRatio < MAX_MID_SENTENCE_SIZE_RATIO) {
     // A formula can push lines apart, but a gap under a caption is where the interrupted text resumes.
     const isStrict = getIndent(previous, line) >= MIN_INDENT || isCaption(group.lines[0].text);
@@ -120,5 +127,6 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
   if (pitchRatio > MAX_PITCH_RATIO || sizeRatio > MAX_SIZE_RATIO) return false;
   if (crossesBoldTitle(group, line) || !matchesIndentation(group, line)) return false;
   if (endsSentence(previous.text)) return group.isLastLineFull && !isCaption(line.text);
-  return group.isLastLineFull || isMidSentence || continuesTitle(previous, line, body);
+  if (group.isLastLineFull || isMidSentence || continuesTitle(previous, line, body)) return true;
+  return isWrappedByHand(group);
 }

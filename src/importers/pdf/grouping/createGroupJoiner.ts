@@ -55,7 +55,7 @@ function startsNewColumn(previous: Line, line: Line): boolean {
 
 /** True for what may float between two parts of a paragraph that is set in `fontSize`. */
 function isFloat(group: LineGroup, fontSize: number): boolean {
-  if (group.kind === "heading" || group.kind === "preformatted") return false;
+  if (["heading", "preformatted", "verse"].includes(group.kind)) return false;
   return !isProse(group) || !isSameSize(group.lines[0].fontSize, fontSize);
 }
 
@@ -103,6 +103,8 @@ function resumesParagraph(open: OpenParagraph, next: LineGroup): boolean {
   if (continuesSentence(previous, line)) {
     return getSizeRatio(line.fontSize, previous.fontSize) <= MAX_MID_SENTENCE_SIZE_RATIO;
   }
+  // A single line before a table row is another row of that table.
+  if (group.lines.length === 1 && skippedGroups[0]?.kind === "tableRow") return false;
   const isWrapped =
     group.isLastLineFull && (group.lines.length > 1 || isWide(previous, MIN_SINGLE_LINE_WIDTH));
   const isSameStyle =

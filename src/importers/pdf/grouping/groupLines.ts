@@ -1,7 +1,8 @@
 import { endsSentence } from "../characters";
-import { getWidth } from "../geometry";
+import { getWidth, isNextLine, isWithinPitch } from "../geometry";
 import type { BodyStyle, GroupKind, Line, LineGroup } from "../types";
 import { continuesParagraph } from "./continuesParagraph";
+import { findVerseLines } from "./findVerseLines";
 import { isHeading } from "./isHeading";
 import { isLineFull } from "./isLineFull";
 import { isTableRow } from "./isTableRow";
@@ -25,10 +26,6 @@ function classifyLine(
   if (isTableRow(lines, index, previousRow)) return "tableRow";
   if (isFigureCaption(line.text)) return "figure";
   return findListMarker(line.text) ? "listItem" : "paragraph";
-}
-
-function isWithinPitch(previous: Line, line: Line, body: BodyStyle): boolean {
-  return line.baseline - previous.baseline <= body.getLinePitch(previous.fontSize) * 1.1;
 }
 
 /** True when `line` is a further line of a cell in the row, or the next cell after such a line. */
@@ -61,10 +58,13 @@ function endsContentsEntry(group: LineGroup, line: Line, body: BodyStyle): boole
 /** True when the fixed-pitch `line` is a long identifier or address inside the prose of `group`. */
 function isInlineCode(group: LineGroup, line: Line, body: BodyStyle): boolean {
   const previous = getLastLine(group);
-  const isNextLine = line.baseline > previous.baseline && isWithinPitch(previous, line, body);
   const isInSentence =
-    !endsSentence(previous.text) || (endsSentence(line.text) && !previous.text.endsWith(":"));
-  return group.isLastLineFull && isNextLine && isInSentence && line.left <= previous.left + 1;
+    !endsSentence(previous.text) ||
+    /https?:$/.test(previous.text) ||
+    (endsSentence(line.text) && !previous.text.endsWith(":"));
+  const isHangingWord = group.lines.length === 1 && /^\p{L}+[.,;]?$/u.test(line.text);
+  const isAligned = line.left <= previous.left + 1 || isHangingWord;
+  return group.isLastLineFull && isNextLine(previous, line, body) && isInSentence && isAligned;
 }
 
 function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: BodyStyle): boolean {
@@ -74,6 +74,8 @@ function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: Bod
     const step = (line.baseline - getLastLine(group).baseline) / line.fontSize;
     return kind === "preformatted" && step > 0 && step < MAX_CODE_STEP;
   }
+  if (group.kind === "verse" || kind === "verse")
+    return group.kind === kind && isNextLine(getLastLine(group), line, body);
   if (kind === "tableRow") return endsContentsEntry(group, line, body);
   if (kind === "preformatted") return isInlineCode(group, line, body);
   return continuesParagraph(group, line, body);
@@ -82,9 +84,10 @@ function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: Bod
 /** Groups the body lines of one page, which are in reading order, into classified blocks. */
 export function groupLines(lines: readonly Line[], body: BodyStyle): LineGroup[] {
   const groups: LineGroup[] = [];
+  const verseLines = findVerseLines(lines, body);
   let group: LineGroup | undefined;
   lines.forEach((line, index) => {
-    const kind = classifyLine(lines, index, line, group, body);
+    const kind = verseLines.has(line) ? "verse" : classifyLine(lines, index, line, group, body);
     if (group && continuesGroup(group, line, kind, body)) {
       group.lines.push(line);
       if (kind === "tableRow") group.kind = kind;

@@ -16,6 +16,7 @@ const MAX_SENTENCE_WORD_COUNT = 8;
 const MIN_SMALL_SIZE_RATIO = 0.85;
 
 const SECTION_NUMBER = /^(?:[\d.]+|[IVX]+\.|[A-Z]\.) /;
+const SUBSECTION_NUMBER = /^(?:\d+|[A-Z])(?:\.\d+)+\.? /;
 const SUBSECTION_TITLE = /^\d+(?:\.\d+)+\.? \p{Lu}[^.:?]*$/u;
 const WORD = /\p{L}{3}|[\u3040-\u9fff\uac00-\ud7a3]/u;
 const CHAPTER_NUMBER = /^(?:\d+|[IVX]+)\.?$/;
@@ -52,5 +53,6 @@ export function isHeading(group: LineGroup, body: BodyStyle): boolean {
   if (isCaption(text) || findListMarker(text)?.ordinal === null || endsInPageNumber(group))
     return false;
   if (!text.endsWith(".")) return isLarge || !startsLowercase(text);
+  if (isLarge && SUBSECTION_NUMBER.test(text)) return true;
   return countWords(text) <= MAX_SENTENCE_WORD_COUNT && (isLarge || NUMBERED_TITLE.test(text));
 }

@@ -18,10 +18,17 @@ function getGaps({ cells, fontSize }: Line): number[] {
 }
 
 function hasTabularCells(line: Line): boolean {
-  const [first, second] = line.cells;
+  const [first, second, third] = line.cells;
   if (!first || !second) return false;
-  if (line.cells.length > 2) return true;
-  const isListMarker = findListMarker(line.text)?.length === first.text.length + 1;
+  const marker = findListMarker(line.text);
+  if (third) {
+    const isBulletedDefinition =
+      marker?.isUnambiguous &&
+      line.cells.length === 3 &&
+      countWords(third.text) >= MIN_PROSE_WORD_COUNT;
+    return !isBulletedDefinition;
+  }
+  const isListMarker = marker?.length === first.text.length + 1;
   const isSectionNumber =
     /^(?:\d+|[A-Z])(?:\.\d+)*\.?$/.test(first.text) &&
     second.left - first.right < line.fontSize * MIN_OBVIOUS_GAP;

@@ -100,6 +100,15 @@ describe("on one page", () => {
     ]);
   });
 
+  it("starts a bold title under a centred formula", async () => {
+    const blocks = await describePages([
+      ...createFiller(0, { y: 100 }),
+      { text: "depth = volume / area of the bank", x: 220, y: 200 },
+      { text: "Definition 4", x: 72, y: 213, font: "Bold" },
+    ]);
+    expect(blocks.at(-1)).toBe("heading1: Definition 4");
+  });
+
   it("keeps a centred heading apart from the one under it in double-spaced text", async () => {
     const blocks = await describePages([
       ...createFiller(0, { y: 100, pitch: 24 }),
@@ -223,6 +232,20 @@ describe("across pages", () => {
       ],
     );
     expect(blocks[0]).toBe(`paragraph: ${address.text}`);
+  });
+
+  it("does not go on from the row of a table past its next row", async () => {
+    const createRow = (y, ...texts) =>
+      texts.map((text, index) => ({ text, x: 72 + index * 90, y }));
+    const blocks = await describePages(
+      createRow(700, "gauge 1", "the depth of the sand under the old weir"),
+      [
+        ...createRow(100, "gauge 2", "silt"),
+        ...createRow(112, "gauge 3", "clay"),
+        { text: "Floods move it.", x: 72, y: 140 },
+      ],
+    );
+    expect(blocks.at(-1)).toBe("paragraph: Floods move it.");
   });
 
   it("does not go on past a heading", async () => {

@@ -24,6 +24,7 @@ export interface MarginRow {
   readonly insetShare: number;
   readonly fontSize: number;
   readonly text: string;
+  readonly cellTexts: readonly string[];
   /** `text` without its numbers and spaces. */
   readonly pattern: string;
   /** The numbers at either end of the row or in a cell of their own. */
@@ -94,6 +95,7 @@ export function findMarginRows(page: PageLayout, edge: Edge, body: BodyStyle): M
       insetShare: inset / page.height,
       fontSize,
       text,
+      cellTexts,
       pattern: text.replace(/[\d ]+/g, ""),
       pageNumbers: findPageNumbers(text, cellTexts),
       isBarePageNumber: BARE_PAGE_NUMBER.test(text),

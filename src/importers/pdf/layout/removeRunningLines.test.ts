@@ -29,6 +29,13 @@ describe("removes", () => {
         { text: String(index + 7), x: 530, y: 50 },
       ],
     ],
+    [
+      "a header with the titles of the chapter and of a changing section",
+      (index) => [
+        { text: "Chapter 2. The River", x: 72, y: 50 },
+        { text: ["Sand", "Silt", "Clay", "Peat"][index], x: 500, y: 50 },
+      ],
+    ],
   ])("%s", async (_, getRuns) => {
     expect(await describePages(...createPages(4, getRuns))).toEqual([]);
   });

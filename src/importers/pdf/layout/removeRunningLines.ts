@@ -17,6 +17,7 @@ const MARGIN_SHARE = 0.125;
 const MAX_INSET_SHARE = 0.3;
 
 const MAX_RUNNING_SIZE_RATIO = 1.25;
+const MIN_TITLE_LENGTH = 8;
 
 /** The margin rows of every page at one edge, by page index. */
 type RowsByPage = readonly (readonly MarginRow[])[];
@@ -34,12 +35,25 @@ function continuesNumbering(row: MarginRow, neighbor: MarginRow): boolean {
   return row.pageNumbers.some((number) => neighbor.pageNumbers.includes(number + pageDistance));
 }
 
+/** True for a header of two titles, of which the chapter's stays while the section's changes. */
+function sharesTitle(row: MarginRow, neighbor: MarginRow): boolean {
+  return (
+    row.isSetApart &&
+    row.insetShare < MARGIN_SHARE &&
+    row.cellTexts.length === 2 &&
+    row.cellTexts.some(
+      (text, index) => text.length >= MIN_TITLE_LENGTH && text === neighbor.cellTexts[index],
+    )
+  );
+}
+
 function isRepeated(row: MarginRow, rowsByPage: RowsByPage): boolean {
   return findNeighbors(row, rowsByPage).some((neighbor) => {
     if (row.text === neighbor.text) return true;
     if (row.resemblesContent) return false;
     return (
       (row.pattern.length >= 8 && row.pattern === neighbor.pattern) ||
+      sharesTitle(row, neighbor) ||
       continuesNumbering(row, neighbor)
     );
   });

@@ -1,4 +1,5 @@
 import { normalizeText } from "../../normalizeText";
+import { isSameSize } from "../geometry";
 import { addToTally, findMode } from "../tally";
 import type { Line, Span } from "../types";
 import { createLine } from "./createLine";
@@ -8,6 +9,7 @@ import { deferMarginNotes } from "./deferMarginNotes";
 const MAX_BASELINE_SHIFT = 0.55;
 const MAX_FRAGMENT_GAP = 0.5;
 const MAX_MARKER_GAP = 3;
+const MIN_COLUMN_GAP = 2;
 const MIN_DROP_CAP_SIZE = 1.8;
 const MAX_RUBY_SIZE = 0.62;
 
@@ -53,6 +55,15 @@ function addSpan(fragment: Fragment, span: Span): void {
   fragment.baseline = span.baseline;
 }
 
+/** True when `span` goes back to an earlier column in another size, as a caption does. */
+function startsEarlierColumn(fragment: Fragment, span: Span): boolean {
+  return (
+    fragment.left - span.right > fragment.fontSize * MIN_COLUMN_GAP &&
+    !isSameSize(span.fontSize, fragment.fontSize) &&
+    /\p{L}{3}/u.test(span.text)
+  );
+}
+
 function collectFragments(spans: readonly Span[]): Fragment[] {
   const fragments: Fragment[] = [];
   let fragment: Fragment | undefined;
@@ -64,7 +75,11 @@ function collectFragments(spans: readonly Span[]): Fragment[] {
         : original;
     const { left, right, baseline, fontSize } = span;
     const maxShift = Math.max(fontSize, fragment?.fontSize ?? 0) * MAX_BASELINE_SHIFT;
-    if (fragment && Math.abs(baseline - fragment.baseline) <= maxShift) {
+    if (
+      fragment &&
+      Math.abs(baseline - fragment.baseline) <= maxShift &&
+      !startsEarlierColumn(fragment, span)
+    ) {
       addSpan(fragment, span);
     } else {
       fragment = { spans: [span], left, right, baseline, fontSize };

@@ -43,6 +43,17 @@ describe("characters", () => {
 });
 
 describe("lines", () => {
+  it("keeps a caption out of the line that is level with it in the next column", async () => {
+    const blocks = await describePages([
+      ...stackLines(["The river drops its sand at", "the weir."], { x: 320 }),
+      { text: "Fig. 1. The bank.", x: 72, y: 212, size: 8 },
+    ]);
+    expect(blocks).toEqual([
+      "paragraph: The river drops its sand at the weir.",
+      "caption: Fig. 1. The bank.",
+    ]);
+  });
+
   it("separates spans at a word gap and joins those that touch", async () => {
     const line = await describeLine(
       { text: "sand", x: 72 },

@@ -17,7 +17,7 @@ import {
 import { removeLineNumbers } from "./removeLineNumbers";
 
 const BOLD_FONT_NAME =
-  /bold|black|heavy|demi|-medi(?!um)|-bd|(?:CM|SF|EC)(?:SS)?BX|CMB\d|SFSX|T[BZ]I?$/i;
+  /bold|black|heavy|demi|-medi(?!um)|-bd|(?:CM|SF|EC)(?:SS)?BX|CMB\d|SFSX|T[BZ]I?$|^Adv.*\.BI?\b/i;
 const MONOSPACE_FONT_NAME =
   /mono(?!type)|courier|consol|menlo|typewriter|MonL|(?:CM|SF|EC|tx|t1x)(?:SL|I)?TT/i;
 

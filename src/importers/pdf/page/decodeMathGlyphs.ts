@@ -28,6 +28,8 @@ const SYMBOL_TABLES = [
   { fontName: /CMMIB?\d|LMMathItalic|[tp]xb?mi(?!a)/, symbols: createTable("\x0f%?@`", "ϵϱ⋆∂ℓ") },
   { fontName: /MSAM\d/, symbols: createTable("\x03\x04&.6>]", "□∎≳≲⩽⩾∡") },
   { fontName: /MSBM\d/, symbols: createTable("(?@", "⊊∅∄") },
+  // The operator fonts of many journals, which are not set in TeX.
+  { fontName: /AdvMacMthSy|AdvP4C4E74/, symbols: createTable("¼þðÞ", "=+()") },
 ];
 
 /** TeX draws "≠" as a slash and then "=", and "↦" as a bar and then "→". */

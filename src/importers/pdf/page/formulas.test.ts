@@ -31,6 +31,11 @@ it.each([
   ["a symbol at a control code", ["for k ", createSymbol("\x1c"), " n"], "for k ≪ n"],
   ["a large operator", ["take ", { text: "X", font: "MathExtension" }, " x"], "take ∑ x"],
   ["a symbol of two overlapping glyphs", ["if x /", { text: "∈ A", gap: -4 }], "if x ∉ A"],
+  [
+    "an operator of a journal's font",
+    ["at T ", { text: "¼", font: "JournalSymbols" }, " 6"],
+    "at T = 6",
+  ],
   ["no symbol at the same code in a text font", ["page 6 = X"], "page 6 = X"],
   ["no pieces of a tall bracket", ["the matrix ⎛ a"], "the matrix a"],
 ])("reads %s", async (_, pieces, expected) => {

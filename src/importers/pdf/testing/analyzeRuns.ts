@@ -13,6 +13,8 @@ const STYLES = {
   Bitmap: { name: "Type3", fontFamily: "sans-serif" },
   MathSymbols: { name: "ABCDEF+CMSY10", fontFamily: "sans-serif" },
   MathExtension: { name: "ABCDEF+CMEX10", fontFamily: "sans-serif" },
+  JournalBold: { name: "ABCDEF+AdvOT1ef757c0.B", fontFamily: "serif" },
+  JournalSymbols: { name: "ABCDEF+AdvMacMthSyN", fontFamily: "sans-serif" },
   Vertical: { name: "Mincho", fontFamily: "monospace", vertical: true },
 };
 
