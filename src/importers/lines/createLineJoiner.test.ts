@@ -113,3 +113,18 @@ it("drops the hyphen between two German words", () => {
   const otherLines = [...HYPHENATED_TEXT, "nicht überein, sie stimmen nicht überein-ander"];
   expect(joinLines("die überein-", "stimmen", otherLines)).toBe("die übereinstimmen");
 });
+
+describe("after the slash of a web address", () => {
+  const getSeparator = (after) =>
+    createLineJoiner().getJoint("see https://example.org/", after).separator;
+
+  it.each(["map=east) for", "TideTables and", "maps#east and", "2017/ and", "tidetables. Then"])(
+    "joins the segment in %s",
+    (after) => expect(getSeparator(after)).toBe(""),
+  );
+
+  it.each(["today.", "und weiter", "The map", "(see below)"])(
+    "keeps the space before %s",
+    (after) => expect(getSeparator(after)).toBe(" "),
+  );
+});

@@ -1,4 +1,5 @@
 import { startsLowercase, UNSPACED_CHARACTER } from "./characters";
+import { isCommonEnglishWord } from "./isCommonEnglishWord";
 import { resemblesCompound } from "./resemblesCompound";
 import { findWordBreak, Vocabulary } from "./Vocabulary";
 
@@ -9,6 +10,12 @@ const SOFT_HYPHENS = "\u00ad¬⸗";
 const MISREAD_HYPHEN = /(?<=\p{Ll}{2})=-?$/u;
 
 const ADDRESS = /https?:|www\.|\w\/\w.*\/|\.\w+\/\w/;
+
+const WEB_ADDRESS_ENDING = /(?:https?:|www\.)[^ ]*\/$/;
+
+/** A token with the punctuation of an address, a digit after a letter or an inner capital. */
+const ADDRESS_SEGMENT = /^[\w~#?%-]*(?:[=#?%]\w|[a-z][A-Z\d])|^~\w|^[\w-]+\/(?: |$)/;
+const CLAUSE_FINAL_TOKEN = /^[\w-]+(?=[.,;)\]>]|$)/;
 
 const OPEN_PAIR = /[ (]\p{L}+\/$/u;
 const MAX_PAIR_LENGTH = 24;
@@ -36,12 +43,19 @@ function endsInAddress(text: string): boolean {
   return ADDRESS.test(text.slice(text.lastIndexOf(" ") + 1));
 }
 
+/** True when `after`, which follows the slash of a web address, starts with the rest of it. */
+function startsWithAddressSegment(after: string): boolean {
+  const token = CLAUSE_FINAL_TOKEN.exec(after)?.[0];
+  return ADDRESS_SEGMENT.test(after) || (!!token && !isCommonEnglishWord(token.toLowerCase()));
+}
+
 function isSplitAddress(before: string, after: string): boolean {
   if (before.endsWith("@")) return true;
   if (!endsInAddress(before) || /[,;]$/.test(before)) return false;
   // After the full stop of a sentence, the next word would be capitalised.
   if (before.endsWith(".")) return /^[a-z0-9]/.test(after);
   if (/[_=&]$/.test(before)) return /^\w/.test(after);
+  if (WEB_ADDRESS_ENDING.test(before) && startsWithAddressSegment(after)) return true;
   return /^[./][a-z/]/.test(after) || (before.endsWith("/") && /^[^ ]*[/._][^ ]/.test(after));
 }
 

@@ -2,6 +2,7 @@ export const RTL_LETTER = /[\u05d0-\u05f2\u0620-\u064a\u066e-\u06d3\ufb1d-\ufdff
 
 const PLAIN_CHARACTERS = "0123456789+−-ni";
 const SUPERSCRIPT_CHARACTERS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻ⁿⁱ";
+const SUBSCRIPT_DIGITS = "₀₁₂₃₄₅₆₇₈₉";
 const MAX_WORD_LENGTH = 30;
 const SENTENCE_END = /[.!?:…。！？：؟।∎□][)\]"'’”»」』）⁰¹²³⁴-⁹*†]*$/;
 
@@ -14,6 +15,10 @@ export function toSuperscript(text: string): string {
   return text.replace(/[\d+−ni-]/g, (character) =>
     SUPERSCRIPT_CHARACTERS.charAt(PLAIN_CHARACTERS.indexOf(character)),
   );
+}
+
+export function toSubscript(text: string): string {
+  return text.replace(/\d/g, (digit) => SUBSCRIPT_DIGITS.charAt(Number(digit)));
 }
 
 export function fromSuperscript(text: string): string {

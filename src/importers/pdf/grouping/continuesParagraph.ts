@@ -1,6 +1,13 @@
 import { startsLowercase } from "../../lines/characters";
 import { endsMidSentence, endsSentence } from "../characters";
-import { getCenter, getSizeRatio, getWidth, MAX_LABEL_WIDTH, MIN_INDENT } from "../geometry";
+import {
+  getCenter,
+  getSizeRatio,
+  getWidth,
+  isNextLine,
+  MAX_LABEL_WIDTH,
+  MIN_INDENT,
+} from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 import {
   continuesRightAlignedText,
@@ -15,9 +22,11 @@ import { findListMarker, isCaption } from "./linePatterns";
 // bracket lie between the two.
 const MIN_FORMULA_STEP = -1.5;
 const MIN_LINE_STEP = 0.8;
+const MIN_PARAGRAPH_SPACING = 0.16;
 
 // Widths are in multiples of the font size too.
 const MAX_FORMULA_GAP = 2;
+const MAX_ALIGNMENT_OFFSET = 0.03;
 const MAX_OUTDENT = 5;
 
 // The limits are looser where a sentence evidently goes on.
@@ -94,6 +103,32 @@ function matchesIndentation(group: LineGroup, line: Line): boolean {
   return isCentered(previous, line) && !endsSentence(previous.text);
 }
 
+/** True when the sentence that `line` starts wraps to `next`, which is further to the left. */
+function isIndentedFirstLine(
+  previous: Line,
+  line: Line,
+  next: Line | undefined,
+  body: BodyStyle,
+): boolean {
+  if (!next || !isNextLine(line, next, body) || isCentered(line, next)) return false;
+  // Right-aligned lines start anywhere, whereas indented text has only two starting positions.
+  const isAligned = [line, next].some(
+    (other) => Math.abs(getIndent(previous, other)) < MAX_ALIGNMENT_OFFSET,
+  );
+  if (!isAligned) return false;
+  const indent = getIndent(next, line);
+  const isWrapped = continuesSentence(line, next) || endsMidSentence(line.text);
+  return indent >= MIN_INDENT && indent <= MAX_OUTDENT && isWrapped && !findListMarker(next.text);
+}
+
+/** True when `line` is further below `group` than its last two lines and the body's are apart. */
+function followsParagraphSpacing(group: LineGroup, line: Line, body: BodyStyle): boolean {
+  const previous = getLastLine(group);
+  const earlier = group.lines[group.lines.length - 2] ?? previous;
+  const pitch = Math.max(previous.baseline - earlier.baseline, body.getLinePitch(line.fontSize));
+  return line.baseline - previous.baseline - pitch >= line.fontSize * MIN_PARAGRAPH_SPACING;
+}
+
 /** Titles are broken by hand, well before the end of the column. */
 function continuesTitle(previous: Line, line: Line, body: BodyStyle): boolean {
   const isTitle = line.fontSize >= body.minHeadingSize || (previous.isBold && line.isBold);
@@ -102,7 +137,12 @@ function continuesTitle(previous: Line, line: Line, body: BodyStyle): boolean {
 }
 
 /** True when `line` belongs to `group`, the text directly before it on the same page. */
-export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle): boolean {
+export function continuesParagraph(
+  group: LineGroup,
+  line: Line,
+  next: Line | undefined,
+  body: BodyStyle,
+): boolean {
   const previous = getLastLine(group);
   const fontSize = Math.max(line.fontSize, previous.fontSize);
   const step = line.baseline - previous.baseline;
@@ -126,7 +166,13 @@ export function continuesParagraph(group: LineGroup, line: Line, body: BodyStyle
   }
   if (pitchRatio > MAX_PITCH_RATIO || sizeRatio > MAX_SIZE_RATIO) return false;
   if (crossesBoldTitle(group, line) || !matchesIndentation(group, line)) return false;
-  if (endsSentence(previous.text)) return group.isLastLineFull && !isCaption(line.text);
+  if (endsSentence(previous.text)) {
+    if (!group.isLastLineFull || isCaption(line.text)) return false;
+    return (
+      !isIndentedFirstLine(previous, line, next, body) &&
+      !followsParagraphSpacing(group, line, body)
+    );
+  }
   if (group.isLastLineFull || isMidSentence || continuesTitle(previous, line, body)) return true;
   return isWrappedByHand(group);
 }

@@ -67,7 +67,13 @@ function isInlineCode(group: LineGroup, line: Line, body: BodyStyle): boolean {
   return group.isLastLineFull && isNextLine(previous, line, body) && isInSentence && isAligned;
 }
 
-function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: BodyStyle): boolean {
+function continuesGroup(
+  group: LineGroup,
+  line: Line,
+  next: Line | undefined,
+  kind: GroupKind,
+  body: BodyStyle,
+): boolean {
   if (isOverlong(group)) return false;
   if (group.kind === "tableRow") return continuesTableRow(group, line, kind, body);
   if (group.kind === "preformatted") {
@@ -78,7 +84,7 @@ function continuesGroup(group: LineGroup, line: Line, kind: GroupKind, body: Bod
     return group.kind === kind && isNextLine(getLastLine(group), line, body);
   if (kind === "tableRow") return endsContentsEntry(group, line, body);
   if (kind === "preformatted") return isInlineCode(group, line, body);
-  return continuesParagraph(group, line, body);
+  return continuesParagraph(group, line, next, body);
 }
 
 /** Groups the body lines of one page, which are in reading order, into classified blocks. */
@@ -88,7 +94,7 @@ export function groupLines(lines: readonly Line[], body: BodyStyle): LineGroup[]
   let group: LineGroup | undefined;
   lines.forEach((line, index) => {
     const kind = verseLines.has(line) ? "verse" : classifyLine(lines, index, line, group, body);
-    if (group && continuesGroup(group, line, kind, body)) {
+    if (group && continuesGroup(group, line, lines[index + 1], kind, body)) {
       group.lines.push(line);
       if (kind === "tableRow") group.kind = kind;
     } else {

@@ -1,9 +1,11 @@
-import { isSuperscriptText, toSuperscript } from "../characters";
+import { isSuperscriptText, toSubscript, toSuperscript } from "../characters";
 import type { Span } from "../types";
 
 // In multiples of the font size of the line.
 const MIN_RISE = 0.18;
+const MIN_DROP = 0.06;
 const MAX_SIZE = 0.86;
+const MAX_SUBSCRIPT_GAP = 0.15;
 
 const NOTE_NUMBERS = /^[\d, ]+$/;
 
@@ -20,6 +22,18 @@ function isRaised(span: Span | undefined, main: Span): boolean {
     span !== undefined &&
     span.fontSize <= main.fontSize * MAX_SIZE &&
     main.baseline - span.baseline >= main.fontSize * MIN_RISE
+  );
+}
+
+/** True for lowered digits after a digit, which would otherwise read as part of the number. */
+function isNumberSubscript(span: Span, previousText: string, previous: Span | undefined): boolean {
+  return (
+    previous !== undefined &&
+    span.fontSize <= previous.fontSize * MAX_SIZE &&
+    span.baseline - previous.baseline >= previous.fontSize * MIN_DROP &&
+    span.left - previous.right < previous.fontSize * MAX_SUBSCRIPT_GAP &&
+    /\d ?$/.test(previousText) &&
+    /^\d+ ?$/.test(span.text)
   );
 }
 
@@ -44,13 +58,14 @@ function formatRun(texts: readonly string[], baseText: string, nextText: string)
   return texts.map((text) => (NOTE_NUMBERS.test(text) ? toSuperscript(text) : text));
 }
 
-/** Returns the text of each of a line's `spans`, with raised ones written as in 10⁻⁵ or 2^k. */
+/** Returns the text of each of a line's `spans`, with scripts written as in 10⁻⁵, 2^k or 17₈. */
 export function formatExponents(spans: readonly Span[], main: Span): string[] {
   const texts: string[] = [];
   let runTexts: string[] = [];
   spans.forEach((span, index) => {
     if (!isRaised(span, main)) {
-      texts.push(span.text);
+      const isSubscript = isNumberSubscript(span, texts[index - 1] ?? "", spans[index - 1]);
+      texts.push(isSubscript ? toSubscript(span.text) : span.text);
       return;
     }
     runTexts.push(span.text);

@@ -18,6 +18,7 @@ async function readLine(...pieces) {
 }
 
 const raise = (text, style) => ({ text, y: 96, size: 7, ...style });
+const lower = (text) => ({ text, y: 101.5, size: 7 });
 const createSymbol = (text, style) => ({ text, font: "MathSymbols", ...style });
 
 it.each([
@@ -36,6 +37,26 @@ it.each([
     ["at T ", { text: "¼", font: "JournalSymbols" }, " 6"],
     "at T = 6",
   ],
+  [
+    "a micro sign of a journal's font",
+    ["1.2 ", { text: "m", font: "JournalGreek" }, "m"],
+    "1.2 μm",
+  ],
+  [
+    "a degree sign of a journal's font",
+    ["at 650 ", { text: "1", font: "JournalEntities" }, "C"],
+    "at 650 °C",
+  ],
+  [
+    "the unmapped sign of an exponent as a minus",
+    ["rate of 10", raise("\x02", { font: "JournalSymbols" }), raise("8")],
+    "rate of 10⁻⁸",
+  ],
+  [
+    "no minus for an unmapped operator on the baseline",
+    ["area 5 ", { text: "\x02", font: "JournalSymbols" }, " 5"],
+    "area 5 5",
+  ],
   ["no symbol at the same code in a text font", ["page 6 = X"], "page 6 = X"],
   ["no pieces of a tall bracket", ["the matrix ⎛ a"], "the matrix a"],
 ])("reads %s", async (_, pieces, expected) => {
@@ -44,6 +65,9 @@ it.each([
 
 it.each([
   ["a negative exponent", ["rate of 10", raise("−"), raise("5")], "rate of 10⁻⁵"],
+  ["a spaced exponent", ["rate of 10 ", raise("− "), raise("5")], "rate of 10⁻⁵"],
+  ["the radix of a number", ["below 11000", lower("8"), " words"], "below 11000₈ words"],
+  ["an index after a letter as a plain digit", ["pure H", lower("2"), "O"], "pure H2O"],
   ["the power of a unit", ["per cm", raise("−2")], "per cm⁻²"],
   ["the charge of an ion", ["free Ca", raise("2+")], "free Ca²⁺"],
   ["a raised ring as degrees", ["at 90", raise("◦")], "at 90°"],

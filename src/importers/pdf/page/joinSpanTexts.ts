@@ -9,6 +9,7 @@ const MAX_ITALIC_CORRECTION = 0.26;
 /** Punctuation or an exponent. */
 const MARK = /^[(),.\]”^¹²³⁰-ⁿ]/;
 const CLOSING_MARK = /^(?:[),\]”]|\.(?![\w/.)]| \.))/;
+const SUPERSCRIPT_START = /^[⁰¹²³⁴-⁹⁻]/;
 const VARIABLE = /^[^A-Za-z]?[A-Zb-z]$/;
 
 /** The combining mark for each accent that TeX prints as a separate glyph over a letter. */
@@ -66,10 +67,17 @@ function isItalicCorrection(before: string, after: string, gap: number): boolean
   return VARIABLE.test(ending);
 }
 
+/** True on either side of the sign in 10⁻⁸, which some typesetters space like an operator. */
+function isExponentJoint(before: string, after: string): boolean {
+  if (!SUPERSCRIPT_START.test(after)) return false;
+  return (after.startsWith("⁻") ? /\d ?$/ : /\d⁻ ?$/).test(before.slice(-3));
+}
+
 /** Joins the texts of two neighbouring spans that are `gap` times their font size apart. */
 export function joinSpanTexts(before: string, after: string, gap: number): string {
   if (gap < -MIN_ACCENT_OVERLAP) return joinOverlapping(before, after);
-  if (isItalicCorrection(before, after, gap)) return before.trimEnd() + after;
+  if (isItalicCorrection(before, after, gap) || isExponentJoint(before, after))
+    return before.trimEnd() + after;
   const firstCharacter = after.charAt(0);
   if (
     UNSPACED_CHARACTER.test(firstCharacter) &&

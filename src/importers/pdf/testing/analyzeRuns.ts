@@ -15,6 +15,8 @@ const STYLES = {
   MathExtension: { name: "ABCDEF+CMEX10", fontFamily: "sans-serif" },
   JournalBold: { name: "ABCDEF+AdvOT1ef757c0.B", fontFamily: "serif" },
   JournalSymbols: { name: "ABCDEF+AdvMacMthSyN", fontFamily: "sans-serif" },
+  JournalGreek: { name: "ABCDEF+AdvPi1", fontFamily: "sans-serif" },
+  JournalEntities: { name: "ABCDEF+AdvEls-ent5", fontFamily: "sans-serif" },
   Vertical: { name: "Mincho", fontFamily: "monospace", vertical: true },
 };
 
