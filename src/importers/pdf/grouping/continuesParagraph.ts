@@ -168,6 +168,7 @@ export function continuesParagraph(
   if (crossesBoldTitle(group, line) || !matchesIndentation(group, line)) return false;
   if (endsSentence(previous.text)) {
     if (!group.isLastLineFull || isCaption(line.text)) return false;
+    if (continuesRightAlignedText(group, line)) return true;
     return (
       !isIndentedFirstLine(previous, line, next, body) &&
       !followsParagraphSpacing(group, line, body)

@@ -3,6 +3,7 @@ import { endsSentence } from "../characters";
 import { getSizeRatio, getWidth, isSameSize, MAX_LABEL_WIDTH, MIN_INDENT } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 import { continuesSentence } from "./continuesParagraph";
+import { isWrappedByHand } from "./irregularWraps";
 import { hasGutter } from "./isTableRow";
 import { getLastLine, isOverlong } from "./lineGroups";
 import { isCaption } from "./linePatterns";
@@ -106,7 +107,8 @@ function resumesParagraph(open: OpenParagraph, next: LineGroup): boolean {
   // A single line before a table row is another row of that table.
   if (group.lines.length === 1 && skippedGroups[0]?.kind === "tableRow") return false;
   const isWrapped =
-    group.isLastLineFull && (group.lines.length > 1 || isWide(previous, MIN_SINGLE_LINE_WIDTH));
+    (group.isLastLineFull || isWrappedByHand(group)) &&
+    (group.lines.length > 1 || isWide(previous, MIN_SINGLE_LINE_WIDTH));
   const isSameStyle =
     isSameSize(line.fontSize, previous.fontSize) && line.isBold === previous.isBold;
   if (!isWrapped || !isSameStyle || isIndented(next)) return false;

@@ -33,3 +33,14 @@ it("keeps right-aligned lines together after the end of a sentence", async () =>
   ]);
   expect(blocks).toHaveLength(1);
 });
+
+it("continues a sentence whose long next word wrapped to the next page", async () => {
+  const blocks = await describePages(
+    stackLines([
+      "Every spring the snow melted on the hills, and the water rose to a",
+      "height that the village had last seen in the flood of the",
+    ]),
+    stackLines(["Nineteen-Twenties, when the mill and both of the bridges were swept", "away."]),
+  );
+  expect(blocks).toEqual([expect.stringContaining("flood of the Nineteen-Twenties")]);
+});

@@ -96,6 +96,30 @@ describe("lines", () => {
     ]);
   });
 
+  it("moves a numbered sidenote out of the sentence, under a header that spans the margin", async () => {
+    const lines = stackLines([
+      "Rivers carry sand from the hills and",
+      "drop it where the current slows, in",
+      "the plain.",
+    ]);
+    const header = { text: "Sediment", x: 320, y: 150 };
+    const number = { text: "4", x: 300, y: 209, size: 6 };
+    const note = stackLines(["Also silt", "and clay."], { x: 305, y: 212, size: 8, pitch: 9 });
+    const blocks = await describePages([
+      header,
+      ...lines.slice(0, 2),
+      number,
+      ...note,
+      ...lines.slice(2),
+    ]);
+    expect(blocks).toEqual(
+      expect.arrayContaining([
+        "paragraph: Rivers carry sand from the hills and drop it where the current slows, in the plain.",
+        expect.stringContaining("Also silt and clay."),
+      ]),
+    );
+  });
+
   it("joins a drop cap to its word", async () => {
     const blocks = await describePages([
       { text: "R", x: 72, y: 212, size: 30 },
