@@ -21,7 +21,8 @@ export async function pickFile(
 
 export async function importFromShelf(page: Page, name: string, content: string | Uint8Array) {
   await tapButton(page, "Add a text");
-  await pickFile(page, /^Import a file/, name, content);
+  // The comma selects the menu's row; an empty Shelf has its own "Import a file" behind the sheet.
+  await pickFile(page, /^Import a file, /, name, content);
 }
 
 /** The Shelf rows, whose accessible names hold the title and the percentage read. */
