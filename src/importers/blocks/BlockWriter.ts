@@ -1,11 +1,11 @@
 import type { SourceBlock, SourcePageStart } from "@/domain/document/source";
 
+import { toSubscript, toSuperscript } from "../scriptCharacters";
 import { BlockList, type BlockStyle } from "./BlockList";
 import { findBlockRanges } from "./findBlockRanges";
 import { MAX_BLOCK_LENGTH } from "./splitLongText";
 
 const PARAGRAPH: BlockStyle = { kind: "paragraph" };
-const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const TEXT_END_LENGTH = 5;
 const SOURCE_WHITESPACE = /[\t\n\r\f]/g;
 
@@ -97,12 +97,11 @@ export class BlockWriter {
     if (this.text.length > 2 * MAX_BLOCK_LENGTH) this.emitRanges(true);
   }
 
-  /** An exponent after a digit keeps its form, so that 10³ does not read as 103. */
-  appendSuperscript(text: string): void {
-    const isExponent = /\d$/.test(this.textEnd) && /^[-−–]?\d+$/.test(text);
-    const toSuperscript = (character: string): string =>
-      SUPERSCRIPT_DIGITS[Number(character)] ?? "⁻";
-    this.appendText(isExponent ? text.replace(/./g, toSuperscript) : text);
+  /** A number after a digit keeps its position, so that 10³ and 17₈ do not read as 103 and 178. */
+  appendSubOrSuperscript(text: string, position: "sup" | "sub"): void {
+    const isNumberAfterDigit = /\d$/.test(this.textEnd) && /^[-−–]?\d+$/.test(text);
+    const formatNumber = position === "sup" ? toSuperscript : toSubscript;
+    this.appendText(isNumberAfterDigit ? formatNumber(text.replace("–", "−")) : text);
   }
 
   addPageStart(label: string): void {

@@ -117,7 +117,9 @@ export class RunReader {
     if (this.isContentsEntry && this.isAfterTab && PAGE_NUMBER.test(text)) return;
     this.isAfterTab = false;
     this.isAllBold &&= isOn(properties, "b") || text.trim() === "";
-    if (getValue(properties, "vertAlign") === "superscript") this.writer.appendSuperscript(text);
+    const alignment = getValue(properties, "vertAlign");
+    if (alignment === "superscript") this.writer.appendSubOrSuperscript(text, "sup");
+    else if (alignment === "subscript") this.writer.appendSubOrSuperscript(text, "sub");
     else this.writer.appendText(text);
   }
 

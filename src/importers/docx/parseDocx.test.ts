@@ -71,6 +71,7 @@ describe("runs", () => {
       createRun("10") + createRun("-6", '<w:vertAlign w:val="superscript"/>'),
       "10⁻⁶",
     ],
+    ["a number base", createRun("17") + createRun("8", '<w:vertAlign w:val="subscript"/>'), "17₈"],
     [
       "an equation",
       "<m:oMath><m:sSup><m:sSupPr/><m:e><m:r><m:t>x</m:t></m:r></m:e><m:sup><m:r><m:t>2</m:t></m:r></m:sup></m:sSup></m:oMath>",

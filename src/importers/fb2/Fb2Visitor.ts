@@ -64,8 +64,9 @@ export class Fb2Visitor implements TreeVisitor {
         writer.addFigure(cleanAltText(element.attributes.title ?? element.attributes.alt));
         return SKIP;
       case "sup":
+      case "sub":
         if (element.children.some(isElement)) return element;
-        writer.appendSuperscript(getText(element));
+        writer.appendSubOrSuperscript(getText(element), element.name);
         return SKIP;
       case "a":
         return this.visitLink(element);

@@ -12,6 +12,11 @@ it.each([
     "<p>A <strong>wet</strong> ba<emphasis>nk</emphasis> 007</p>",
     ["paragraph: A wet bank 007"],
   ],
+  [
+    "raised and lowered numbers",
+    "<p>2<sup>4</sup> is 20<sub>8</sub></p>",
+    ["paragraph: 2⁴ is 20₈"],
+  ],
   ["escaped tags", "<p>&lt;v&gt; &amp;lt;</p>", ["paragraph: <v> &lt;"]],
   ["HTML entities", "<p>caf&eacute;&nbsp;bar</p>", ["paragraph: café bar"]],
   [

@@ -14,6 +14,7 @@ describe("inline content", () => {
     ["invisible characters", "sedi&shy;ment\u2060—\ufb01ne", "sediment—fine"],
     ["ruby", "<ruby>川<rp>(</rp><rt>かわ</rt><rp>)</rp></ruby>は", "川は"],
     ["an exponent", "10<sup>3</sup> grains on the 2<sup>nd</sup>", "10³ grains on the 2nd"],
+    ["a number base", "17<sub>8</sub> drops of H<sub>2</sub>O", "17₈ drops of H2O"],
     ["a quotation element", "He said <q>wait</q>", "He said “wait”"],
     ["hidden text", 'Sand<span hidden="">!</span><span style="display: none">?</span>', "Sand"],
     ["a navigation bar", '<span role="navigation">Next</span>Sand', "Sand"],

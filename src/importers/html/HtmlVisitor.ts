@@ -22,7 +22,7 @@ import {
 /** The anchor that marks where an element declares the start of the body matter. */
 export const BODY_MATTER_ANCHOR = "bodymatter";
 
-const MAX_SUPERSCRIPT_LENGTH = 8;
+const MAX_SUB_OR_SUPERSCRIPT_LENGTH = 8;
 const NUMBER_FORMATS = new Map<string | undefined, NumberFormat>([
   ["a", "lowerLetter"],
   ["A", "upperLetter"],
@@ -85,7 +85,8 @@ export class HtmlVisitor implements TreeVisitor {
         this.writer.appendText(formatMath(element));
         return SKIP;
       case "sup":
-        return this.visitSuperscript(element);
+      case "sub":
+        return this.visitSubOrSuperscript(element, element.name);
       case "q":
         return /^\s*["“„«‘']/.test(getText(element, 1))
           ? element
@@ -163,10 +164,10 @@ export class HtmlVisitor implements TreeVisitor {
     return SKIP;
   }
 
-  private visitSuperscript(element: MarkupElement): Visit {
-    const text = getText(element, MAX_SUPERSCRIPT_LENGTH);
-    if (text === "" || text.length > MAX_SUPERSCRIPT_LENGTH) return element;
-    this.writer.appendSuperscript(text);
+  private visitSubOrSuperscript(element: MarkupElement, position: "sup" | "sub"): Visit {
+    const text = getText(element, MAX_SUB_OR_SUPERSCRIPT_LENGTH);
+    if (text === "" || text.length > MAX_SUB_OR_SUPERSCRIPT_LENGTH) return element;
+    this.writer.appendSubOrSuperscript(text, position);
     return SKIP;
   }
 

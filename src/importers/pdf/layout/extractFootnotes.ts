@@ -1,4 +1,5 @@
-import { endsMidSentence, fromSuperscript, toSuperscript } from "../characters";
+import { fromSuperscript, toSuperscript } from "../../scriptCharacters";
+import { endsMidSentence } from "../characters";
 import { isSameSize, sharesColumn } from "../geometry";
 import type { BodyStyle, Line, LineGroup } from "../types";
 

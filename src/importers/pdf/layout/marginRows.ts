@@ -1,4 +1,4 @@
-import { toSuperscript } from "../characters";
+import { toSuperscript } from "../../scriptCharacters";
 import type { BodyStyle, Line, PageLayout } from "../types";
 
 /** Headers and footers are looked for in this many rows from each edge of a page. */

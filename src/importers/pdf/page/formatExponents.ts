@@ -1,4 +1,4 @@
-import { isSuperscriptText, toSubscript, toSuperscript } from "../characters";
+import { isSuperscriptText, toSubscript, toSuperscript } from "../../scriptCharacters";
 import type { Span } from "../types";
 
 // In multiples of the font size of the line.
