@@ -16,12 +16,14 @@ const UNSPACED_RUN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]+
 const SPACED_WORD = /\d+(?:[.,]\d+)+|[\p{L}\p{M}\p{N}]+(?:-[\p{L}\p{M}\p{N}]+)*/gu;
 /** An opening adverb such as "Surprisingly," comments on its sentence and is no part of the matter. */
 const SENTENCE_ADVERB = /^[A-Z][a-z]{4,}ly, /;
+const WEB_OR_EMAIL_ADDRESS = /\b(?:https?:\/\/|www\.)[!-~]+|[\w.+-]{1,64}@[\w.-]+/g;
 
 /** Returns the first of the longest content words, or the best substitute when there is none. */
 export function findLongestContentWord(text: string): string {
+  const prose = text.replace(SENTENCE_ADVERB, "").replace(WEB_OR_EMAIL_ADDRESS, " ");
   const words = [
-    ...(text.match(UNSPACED_WORD) ?? []),
-    ...(text.replace(SENTENCE_ADVERB, "").replace(UNSPACED_RUN, " ").match(SPACED_WORD) ?? []),
+    ...(prose.match(UNSPACED_WORD) ?? []),
+    ...(prose.replace(UNSPACED_RUN, " ").match(SPACED_WORD) ?? []),
   ];
   const contentWords = words.filter((word) => /\p{L}/u.test(word) && !isFunctionWord(word));
   const candidates = contentWords.length > 0 ? contentWords : words;

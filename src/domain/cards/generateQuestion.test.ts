@@ -25,6 +25,14 @@ describe("a key point", () => {
     expect(generateQuestion("keypoint", text)).toEqual({ question, answer });
   });
 
+  it.each([
+    "https://example.org/Sedimentation",
+    "www.sedimentation.org",
+    "hydrographer@example.org",
+  ])("takes no word from the address %s", (address) => {
+    expect(generateQuestion("keypoint", `Maps of deltas: ${address}.`).answer).toBe("deltas");
+  });
+
   it("takes the word from the highlight and shows its whole sentence", () => {
     const { question } = generateQuestion(
       "keypoint",
