@@ -111,7 +111,6 @@ export function HighlightList({
           </EmptyState>
         </ScrollView>
       ) : (
-        // FlatList fills the first frame in one commit; FlashList needs four, each with a layout.
         <FlatList
           key={filter}
           data={items}

@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { Button, Divider, IconButton, TextField } from "@/components/primitives";
 import { Banner, EmptyState, SectionLabel, useIsKeyboardOpen } from "@/components/shared";
@@ -16,9 +15,9 @@ import { DocumentMenu } from "./DocumentMenu";
 import { DocumentRow } from "./DocumentRow";
 
 const MIN_FILTERABLE_COUNT = 8;
-/** Fills a phone below the header. The list itself would mount three times as many at launch. */
-const FIRST_FRAME_ROW_COUNT = 5;
-const POSITION_OPTIONS = { disabled: true };
+/** One batch fills a phone below the header. */
+const BATCH_ROW_COUNT = 5;
+const MOUNTED_SCREEN_COUNT = 5;
 
 interface DocumentListProps {
   readonly documents: readonly DocumentMetadata[];
@@ -31,7 +30,6 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
   const [query, setQuery] = useState("");
   const [isFilterFocused, setIsFilterFocused] = useState(false);
   const isKeyboardOpen = useIsKeyboardOpen();
-  const [hasLoaded, setHasLoaded] = useState(false);
   const [menuDocument, setMenuDocument] = useState<DocumentMetadata | null>(null);
   const sortedDocuments = useMemo(() => sortByRecentUse(documents), [documents]);
   const hasFilter = documents.length >= MIN_FILTERABLE_COUNT;
@@ -84,8 +82,8 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
 
   return (
     <>
-      <FlashList
-        data={hasLoaded ? matches : matches.slice(0, FIRST_FRAME_ROW_COUNT)}
+      <FlatList
+        data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DocumentRow metadata={item} onOpenMenu={setMenuDocument} />}
         ItemSeparatorComponent={RowSeparator}
@@ -100,9 +98,9 @@ export function DocumentList({ documents, onAdd }: DocumentListProps): ReactNode
             )}
           </View>
         }
-        // Not a transition: FlashList keeps the row count of a render that React discards.
-        onLoad={() => setHasLoaded(true)}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
+        initialNumToRender={BATCH_ROW_COUNT}
+        maxToRenderPerBatch={BATCH_ROW_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useLayoutEffect, useRef } from "react";
+import { memo, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -23,15 +23,12 @@ export const DocumentRow = memo(function DocumentRow({
   metadata,
   onOpenMenu,
 }: DocumentRowProps): ReactNode {
-  const { id, title } = metadata;
+  const { title } = metadata;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const deleteDocument = useDeleteDocument();
   const swipeableRef = useRef<SwipeableMethods>(null);
-
-  // The list reuses rows, and the swipe offset must not pass to another document.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [id]);
 
   async function confirmSwipe(): Promise<void> {
     await deleteDocument(metadata);
