@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { openScenario, tapButton } from "./test";
-import { startTouch } from "./touch";
+import { dragFinger, startTouch } from "./touch";
 
 /** The neighbouring pages are in the DOM too, hidden. */
 export function getCurrentPage(page: Page) {
@@ -40,17 +40,12 @@ export async function selectWords(page: Page, firstWordIndex: number, lastWordIn
   const end = await getWordCenter(page, lastWordIndex);
   const touch = await startSelection(page, firstWordIndex);
   await touch.moveTo(end);
-  // Lifting a moving finger starts a fling in Chromium, which swallows the next tap.
-  await page.waitForTimeout(200);
-  await touch.release();
+  await touch.releaseAtRest();
 }
 
-/** Drags the text up by about `distance`, and rests before lifting so that it does not coast. */
+/** Drags the text up by about `distance`. */
 export async function scrollPageByTouch(page: Page, distance: number) {
-  const touch = await startTouch(page, { x: 200, y: 200 + distance });
-  await touch.moveTo({ x: 200, y: 200 });
-  await page.waitForTimeout(200);
-  await touch.release();
+  await dragFinger(page, { x: 200, y: 200 + distance }, { x: 200, y: 200 });
 }
 
 export function getScrollOffset(page: Page) {

@@ -6,6 +6,7 @@ interface Point {
 }
 
 const FRAME_MS = 16;
+const REST_MS = 200;
 
 /** Puts a finger down at `start`, through Chromium's real touch input. */
 export async function startTouch(page: Page, start: Point) {
@@ -31,11 +32,16 @@ export async function startTouch(page: Page, start: Point) {
       await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
       await session.detach();
     },
+    /** Lifting a moving finger starts a fling in Chromium, which swallows the next tap. */
+    async releaseAtRest() {
+      await page.waitForTimeout(REST_MS);
+      await this.release();
+    },
   };
 }
 
 export async function dragFinger(page: Page, start: Point, end: Point) {
   const touch = await startTouch(page, start);
   await touch.moveTo(end);
-  await touch.release();
+  await touch.releaseAtRest();
 }
